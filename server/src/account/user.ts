@@ -1,0 +1,29 @@
+import { z } from '@hono/zod-openapi';
+import { eq } from 'drizzle-orm';
+import { users, type UserRow } from '../db/accounts';
+import type { Transaction } from '../db/client';
+import { ApiError } from '../http/errors';
+import { currencySchema } from '../money/currency';
+
+export const userSchema = z
+  .object({
+    id: z.uuid(),
+    email: z.string(),
+    currency: currencySchema,
+    premium: z.boolean(),
+    createdAt: z.iso.datetime(),
+  })
+  .openapi('User');
+
+export type User = z.infer<typeof userSchema>;
+
+export function serializeUser({ id, email, currency, premium, createdAt }: UserRow): User {
+  return { id, email, currency, premium, createdAt: createdAt.toISOString() };
+}
+
+/** Takes the row lock that serializes an account's writes, and returns the user as of that lock. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
+  const [row] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!row) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
+  return serializeUser(row);
+}

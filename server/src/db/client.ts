@@ -1,0 +1,22 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** The pool connects on the first query. Close it with `database.$client.end()`. */
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+
+  // A lost connection emits 'error' on the pool while idle and on the client while checked out.
+  // Either event terminates the process unless it has a listener.
+  const logConnectionError = (error: Error): void => logger.warn({ error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('acquire', (client) => client.on('error', logConnectionError));
+  pool.on('release', (_error, client) => client.off('error', logConnectionError));
+
+  return drizzle({ client: pool });
+}
