@@ -1,0 +1,22 @@
+export { formatAmount, formatAmountInput, formatVariance, MAX_AMOUNT_MINOR, parseAmount } from './amount';
+export type { AmountResult, ParseErrorCode } from './amount';
+export { getCurrencyExponent, isCurrencyCode, listCurrencies } from './currency';
+export type { Currency } from './currency';
+export {
+  calculateExpectedCost,
+  calculateItemActual,
+  calculateItemVariance,
+  calculateLineTotal,
+  hasItemActual,
+  isOverBudget,
+} from './itemCost';
+export type { ItemActualFields, ItemCostFields, ItemKind } from './itemCost';
+export type { DecimalSeparator, MoneyFormat } from './locale';
+export { parseDecimal } from './parseDecimal';
+export type { DecimalErrorCode, DecimalOptions, DecimalResult } from './parseDecimal';
+export { calculateItemProgress, getStatusAfterTick, toProgressPercent } from './progress';
+export type { ChecklistEntryState, ItemStatus } from './progress';
+export { formatQuantity, MAX_QUANTITY, parseQuantity, QUANTITY_DECIMAL_PLACES } from './quantity';
+export type { QuantityResult } from './quantity';
+export { calculateProjectTotals, sumTotals } from './totals';
+export type { BudgetItem, Totals } from './totals';
