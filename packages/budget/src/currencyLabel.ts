@@ -14,14 +14,17 @@ const SYMBOL_QUALIFIERS = new Set(
 
 /** In lower case, without dots or spaces. */
 const ABBREVIATIONS = new Set([
-  ...`afl ar b/ br bs bss cfa cfpf din dkr fbu fc fcfa fcfp fr ft gs ikr kč km kr ksh lei lekë mtn naf
+  ...`afl ar b/ br bs bss cfa cfp cfpf din dkr fbu fc fcfa fcfp fr ft gs ikr kč km kr ksh lei lekë mtn naf
       nis nkr nu rf rm rp rs s/ sfr skr soʻm tl tsh um ush zig zł euro euros dollar dollars`.split(/\s+/),
-  ...'грн ден дин км лв р руб сом щд 円 元 원 đ บาท रु नेरू රු ብር'.split(' '),
-  ...'دإ دب دج جم دع رإ دأ دك لل دل دم أم رع رق رس جس لس دت ري ریال ريال'.split(' '),
+  ...'грн ден дин км лв р руб сом тмт щд 円 元 원 đ บาท रु नेरू රු ብር'.split(' '),
+  ...'دإ دب دج جم دع رإ دأ دك لل دل دم أم رع رق رس جس لس دت ري ریال ريال فرانکcfa'.split(' '),
 ]);
 
 /** After a number a single letter may be a multiplier: `5K` is 5,000 and `5L` is five lakh. */
 const PREFIX_ONLY_ABBREVIATION = /^[GKLPQR]\.?$/;
+
+/** Matched case-sensitively, because `$bn` means billions of dollars. */
+const BRUNEI_DOLLAR_SYMBOL = '$BN';
 
 function isSymbolLabel(label: string): boolean {
   const symbol = CURRENCY_SYMBOL.exec(label)?.[0];
@@ -37,6 +40,7 @@ function isSymbolLabel(label: string): boolean {
 export function isCurrencyLabel(label: string, position: 'prefix' | 'suffix'): boolean {
   return (
     isSymbolLabel(label) ||
+    label === BRUNEI_DOLLAR_SYMBOL ||
     isCurrencyCode(label.toUpperCase()) ||
     ABBREVIATIONS.has(label.toLowerCase().replace(/\./g, '')) ||
     (position === 'prefix' && PREFIX_ONLY_ABBREVIATION.test(label))

@@ -20,7 +20,7 @@ const QUANTITY_SCALE = 10 ** QUANTITY_DECIMAL_PLACES;
  * The result may exceed `MAX_AMOUNT_MINOR`; callers that accept input must check it.
  */
 export function calculateLineTotal(quantity: number, unitPriceMinor: number): number {
-  // The whole and fractional parts are multiplied separately so that both products stay safe integers.
+  // The whole and fractional parts are multiplied separately so that scaling cannot overflow 2^53.
   const scaledQuantity = Math.round(quantity * QUANTITY_SCALE);
   const wholeUnits = Math.floor(scaledQuantity / QUANTITY_SCALE);
   const scaledFraction = scaledQuantity % QUANTITY_SCALE;

@@ -2,7 +2,7 @@ import type { ParseErrorCode } from './amount';
 import { getLocaleSeparators } from './locale';
 import { parseDecimal } from './parseDecimal';
 
-export const MAX_QUANTITY = 1_000_000;
+export const MAX_QUANTITY = 999_999_999;
 export const QUANTITY_DECIMAL_PLACES = 3;
 
 export type QuantityResult = { ok: true; quantity: number } | { ok: false; errorCode: ParseErrorCode };

@@ -1,0 +1,116 @@
+import Big from 'big.js';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { calculateProjectTotals, MAX_AMOUNT_MINOR, sumTotals } from './index';
+
+const RUN_OPTIONS = { seed: 1, numRuns: 500 };
+
+const amounts = fc.oneof(fc.nat(3), fc.nat(MAX_AMOUNT_MINOR));
+const itemLists = fc.array(
+  fc
+    .record({
+      status: fc.constantFrom('todo', 'in_progress', 'done'),
+      budgetMinor: amounts,
+      actualMinor: fc.option(amounts),
+      entries: fc.array(fc.record({ done: fc.boolean() }), { maxLength: 7 }),
+    })
+    .map(createItem),
+);
+
+function createItem(overrides) {
+  return {
+    kind: 'task',
+    status: 'todo',
+    budgetMinor: 0,
+    actualMinor: null,
+    quantity: null,
+    unitPriceMinor: null,
+    entries: [],
+    ...overrides,
+  };
+}
+
+function calculateTotals(items) {
+  return calculateProjectTotals(items, (item) => item.entries);
+}
+
+function calculateDecimalProgress({ status, entries }) {
+  if (status === 'done') return new Big(1);
+  if (entries.length === 0) return new Big(status === 'todo' ? 0 : 0.5);
+  return new Big(entries.filter(({ done }) => done).length).div(entries.length);
+}
+
+function calculateDecimalPercent(items) {
+  const budgetMinor = items.reduce((sum, item) => sum + item.budgetMinor, 0);
+  const weightedSum = items.reduce(
+    (sum, item) => sum.plus(calculateDecimalProgress(item).times(budgetMinor > 0 ? item.budgetMinor : 1)),
+    new Big(0),
+  );
+  // The first rounding restores exact halves that 20-digit thirds and sevenths fall just short of.
+  return weightedSum
+    .times(100)
+    .div(budgetMinor || items.length)
+    .round(15)
+    .round(0)
+    .toNumber();
+}
+
+describe('calculateProjectTotals', () => {
+  it('is zero without items', () => {
+    expect(calculateTotals([])).toMatchObject({ budgetMinor: 0, varianceMinor: 0, percentDone: 0 });
+  });
+
+  it('sums budgets and actuals', () => {
+    const items = [
+      createItem({ budgetMinor: 50_000, actualMinor: 65_000 }),
+      createItem({ kind: 'material', budgetMinor: 12_000, quantity: 4, unitPriceMinor: 2550 }),
+    ];
+    expect(calculateTotals(items)).toMatchObject({
+      budgetMinor: 62_000,
+      actualMinor: 75_200,
+      varianceMinor: 13_200,
+      itemCount: 2,
+    });
+  });
+
+  it('weights progress by budget', () => {
+    const items = [createItem({ budgetMinor: 300, status: 'done' }), createItem({ budgetMinor: 100 })];
+    expect(calculateTotals(items).percentDone).toBe(75);
+  });
+
+  it('takes the plain mean when the total budget is 0', () => {
+    expect(calculateTotals([createItem({ status: 'in_progress' }), createItem()]).percentDone).toBe(25);
+  });
+
+  it('stays at 99% while a zero-budget item is incomplete', () => {
+    const items = [createItem({ budgetMinor: 300, status: 'done' }), createItem()];
+    expect(calculateTotals(items).percentDone).toBe(99);
+  });
+
+  it('reaches 100% when every item is complete', () => {
+    const items = [createItem({ status: 'done' }), createItem({ entries: [{ done: true }] })];
+    expect(calculateTotals(items).percentDone).toBe(100);
+  });
+
+  it('gives the same percentage as decimal arithmetic', () => {
+    fc.assert(
+      fc.property(itemLists, (generatedItems) => {
+        const items = [...generatedItems, createItem()];
+        expect(calculateTotals(items).percentDone).toBe(Math.min(calculateDecimalPercent(items), 99));
+      }),
+      RUN_OPTIONS,
+    );
+  });
+});
+
+describe('sumTotals', () => {
+  it('equals the project formula over all items of the home', () => {
+    fc.assert(
+      fc.property(fc.array(itemLists, { maxLength: 4 }), (projects) => {
+        expect(sumTotals(projects.map(calculateTotals))).toEqual(calculateTotals(projects.flat()));
+      }),
+      RUN_OPTIONS,
+    );
+  });
+});
