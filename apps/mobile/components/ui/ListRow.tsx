@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { createStyles } from '../../constants/theme';
+import { ListRowContent, type ListRowContentProps } from './ListRowContent';
+import { Touchable } from './Touchable';
+
+export type ListRowProps = ListRowContentProps &
+  Pick<ViewProps, 'aria-label' | 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'> & {
+    /** A 44-point control, such as a `Checkbox`, rendered before the row's button and outside it. */
+    leading?: ReactNode;
+    /** A control rendered after the row's button and outside it. */
+    trailingAction?: ReactNode;
+    hasDivider?: boolean;
+    isDisabled?: boolean;
+    onPress?: () => void;
+    onLongPress?: () => void;
+  };
+
+export function ListRow({
+  leading,
+  trailingAction,
+  hasDivider = true,
+  isDisabled,
+  onPress,
+  onLongPress,
+  'aria-label': ariaLabel,
+  accessibilityHint,
+  accessibilityActions,
+  onAccessibilityAction,
+  ...contentProps
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const bodyProps = {
+    'aria-label': ariaLabel,
+    accessibilityHint,
+    accessibilityActions,
+    onAccessibilityAction,
+    style: styles.body,
+  };
+  const content = <ListRowContent {...contentProps} />;
+  return (
+    <View style={[styles.row, hasDivider && styles.divider]}>
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      {onPress || onLongPress ? (
+        <Touchable disabled={isDisabled} onPress={onPress} onLongPress={onLongPress} {...bodyProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible {...bodyProps}>
+          {content}
+        </View>
+      )}
+      {trailingAction ? <View style={styles.trailingAction}>{trailingAction}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+  // Aligns the control's glyph, rather than its touch target, with the content edge.
+  leading: { marginLeft: -(spacing.sm + spacing.xxs), marginRight: spacing.xxs },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  trailingAction: { maxWidth: '40%', marginLeft: spacing.sm },
+}));

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../../constants/theme';
+import { Text } from './Text';
+
+export function LoadingState({ label = 'Loading…' }: { label?: string }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View accessible role="progressbar" aria-label={label} aria-busy style={styles.container}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Text color="textSecondary" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xxl,
+  },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, useTheme, type ColorName } from '../../constants/theme';
+
+const TRACK_HEIGHT = 6;
+
+interface ProgressBarProps {
+  /** The fraction complete, from 0 to 1. */
+  progress: number;
+  /** The accessible name. */
+  label: string;
+  color?: ColorName;
+  /** Takes the remaining width of a `Row`. */
+  fill?: boolean;
+}
+
+export function ProgressBar({ progress, label, color = 'accent', fill }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  // Rounding must not report unfinished work as 100%.
+  const percent = progress >= 1 ? 100 : Math.min(99, Math.max(0, Math.round(progress * 100)));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, fill && styles.fill]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
+  track: { height: TRACK_HEIGHT, backgroundColor: colors.border, borderRadius: radii.pill },
+  fill: { flex: 1, minWidth: sizes.touchTarget },
+  bar: { height: TRACK_HEIGHT, borderRadius: radii.pill },
+}));

@@ -1,0 +1,50 @@
+export { AmountField } from './AmountField';
+export { Badge } from './Badge';
+export { Banner, type BannerProps } from './Banner';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Checkbox } from './Checkbox';
+export { Chip } from './Chip';
+export { Divider } from './Divider';
+export { EmptyState } from './EmptyState';
+export { Field } from './Field';
+export { FieldRow } from './FieldRow';
+export { FLOATING_BUTTON_LIST_PADDING, FloatingAddButton } from './FloatingAddButton';
+export { useIsLargeText } from './fontScale';
+export { FormScrollView } from './FormScrollView';
+export { playHaptic } from './haptics';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { ListRow, type ListRowProps } from './ListRow';
+export type { ListRowCaption } from './ListRowContent';
+export { LoadingState } from './LoadingState';
+export { BottomSheet } from './overlay/BottomSheet';
+export type { ConfirmOptions } from './overlay/Confirmation';
+export {
+  useConfirm,
+  useConfirmDiscard,
+  useDismissOverlays,
+  useMenu,
+  useSheet,
+  useSheetDiscardGuard,
+  useToast,
+  type ShowSheet,
+} from './overlay/hooks';
+export type { MenuOption } from './overlay/Menu';
+export { OverlayProvider } from './overlay/OverlayProvider';
+export { PickerField } from './PickerField';
+export { ProgressBar } from './ProgressBar';
+export { Row } from './Row';
+export { Screen, type ScreenProps } from './Screen';
+export { ScreenHeader } from './ScreenHeader';
+export { contentStyles, TabBarContext } from './screenLayout';
+export { ScreenScrollView } from './ScreenScrollView';
+export { SectionHeader } from './SectionHeader';
+export { SegmentedControl, type SegmentOption } from './SegmentedControl';
+export { Stack } from './Stack';
+export { StatGrid } from './StatGrid';
+export { StatTile } from './StatTile';
+export { Text, type TextProps } from './Text';
+export { TextButton } from './TextButton';
+export { TextField, type TextFieldProps } from './TextField';
+export { Touchable } from './Touchable';
