@@ -1,0 +1,181 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  customType,
+  date,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgSequence,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type AnyPgColumn,
+  type ExtraConfigColumn,
+} from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import { users } from './accounts';
+
+const parseTimestamp = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ) as (value: string) => Date;
+
+/**
+ * A `timestamptz` that is an ISO string in code, as it is in the API. Drizzle's own timestamp
+ * column reads years below 100 as 19xx or 20xx, so this one uses the parser of `pg`.
+ */
+const isoTimestamp = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp with time zone',
+  toDriver: (value) => new Date(value).toISOString(),
+  fromDriver: (value) => parseTimestamp(value).toISOString(),
+});
+
+export const revisionSequence = pgSequence('record_revision');
+
+function createOwnerColumn() {
+  return uuid('owner_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+}
+
+function createRecordColumns() {
+  return {
+    ownerId: createOwnerColumn(),
+    id: uuid('id').notNull(),
+    revision: bigint('revision', { mode: 'number' })
+      .notNull()
+      .default(sql`nextval('record_revision')`),
+    /** For each field, the `updatedAt` of the edit that set it, in epoch milliseconds. */
+    fieldTimestamps: jsonb('field_timestamps').$type<Record<string, number>>().notNull(),
+    updatedAt: isoTimestamp('updated_at').notNull(),
+    deletedAt: isoTimestamp('deleted_at'),
+  };
+}
+
+/** Devices choose the ids, so every key includes the owner: an id means nothing in another account. */
+function createRecordKeys(table: Record<'ownerId' | 'id' | 'revision', ExtraConfigColumn>) {
+  return [primaryKey({ columns: [table.ownerId, table.id] }), index().on(table.ownerId, table.revision)];
+}
+
+/** Without the index, deleting an account would scan the children once for each parent. */
+function createParentKeys(
+  name: string,
+  columns: [ownerId: ExtraConfigColumn, parentId: ExtraConfigColumn],
+  parent: Record<'ownerId' | 'id', AnyPgColumn>,
+) {
+  return [
+    foreignKey({ name, columns, foreignColumns: [parent.ownerId, parent.id] }).onDelete('cascade'),
+    index().on(...columns),
+  ];
+}
+
+export const homes = pgTable(
+  'homes',
+  {
+    ...createRecordColumns(),
+    name: text('name').notNull(),
+    createdAt: isoTimestamp('created_at').notNull(),
+    sortIndex: doublePrecision('sort_index').notNull(),
+  },
+  (table) => createRecordKeys(table),
+);
+
+export const projects = pgTable(
+  'projects',
+  {
+    ...createRecordColumns(),
+    homeId: uuid('home_id').notNull(),
+    name: text('name').notNull(),
+    startDate: date('start_date'),
+    sortIndex: doublePrecision('sort_index').notNull(),
+    createdAt: isoTimestamp('created_at').notNull(),
+  },
+  (table) => [
+    ...createRecordKeys(table),
+    ...createParentKeys('projects_home_fk', [table.ownerId, table.homeId], homes),
+  ],
+);
+
+export const items = pgTable(
+  'items',
+  {
+    ...createRecordColumns(),
+    projectId: uuid('project_id').notNull(),
+    kind: text('kind').notNull(),
+    title: text('title').notNull(),
+    notes: text('notes').notNull(),
+    budgetMinor: integer('budget_minor').notNull(),
+    actualMinor: integer('actual_minor'),
+    quantity: doublePrecision('quantity'),
+    unitPriceMinor: integer('unit_price_minor'),
+    status: text('status').notNull(),
+    dueAt: isoTimestamp('due_at'),
+    reminderOffsetMin: integer('reminder_offset_min'),
+    sortIndex: doublePrecision('sort_index').notNull(),
+  },
+  (table) => [
+    ...createRecordKeys(table),
+    ...createParentKeys('items_project_fk', [table.ownerId, table.projectId], projects),
+  ],
+);
+
+export const checklistEntries = pgTable(
+  'checklist_entries',
+  {
+    ...createRecordColumns(),
+    itemId: uuid('item_id').notNull(),
+    text: text('text').notNull(),
+    done: boolean('done').notNull(),
+    sortIndex: doublePrecision('sort_index').notNull(),
+  },
+  (table) => [
+    ...createRecordKeys(table),
+    ...createParentKeys('checklist_entries_item_fk', [table.ownerId, table.itemId], items),
+  ],
+);
+
+export const chatThreads = pgTable(
+  'chat_threads',
+  {
+    ...createRecordColumns(),
+    projectId: uuid('project_id'),
+    createdAt: isoTimestamp('created_at').notNull(),
+  },
+  (table) => [
+    ...createRecordKeys(table),
+    ...createParentKeys('chat_threads_project_fk', [table.ownerId, table.projectId], projects),
+  ],
+);
+
+export const chatMessages = pgTable(
+  'chat_messages',
+  {
+    ...createRecordColumns(),
+    threadId: uuid('thread_id').notNull(),
+    role: text('role').notNull(),
+    text: text('text').notNull(),
+    suggestedTasks: jsonb('suggested_tasks'),
+    createdAt: isoTimestamp('created_at').notNull(),
+  },
+  (table) => [
+    ...createRecordKeys(table),
+    ...createParentKeys('chat_messages_thread_fk', [table.ownerId, table.threadId], chatThreads),
+  ],
+);
+
+/** A summary of an account's records, so that a pull skips unchanged tables and a push counts no rows. */
+export const syncStates = pgTable('sync_states', {
+  ownerId: createOwnerColumn().primaryKey(),
+  recordCount: integer('record_count').notNull(),
+  /** The highest revision of each entity, by entity name. */
+  latestRevisions: jsonb('latest_revisions').$type<Record<string, number>>().notNull(),
+});
+
+/** The edits that have been applied, so that a resend after a lost response changes nothing. */
+export const acceptedEdits = pgTable(
+  'accepted_edits',
+  { ownerId: createOwnerColumn(), id: uuid('id').notNull() },
+  (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
+);

@@ -1,0 +1,79 @@
+import { createRoute } from '@hono/zod-openapi';
+import { requireSession } from '../auth/sessions';
+import {
+  BEARER_SECURITY,
+  describeErrorResponse,
+  describeJsonBody,
+  describeJsonResponse,
+  INVALID_RESPONSE,
+  UNAUTHORIZED_RESPONSE,
+} from '../http/openapi';
+import { createRouter, type Router } from '../http/router';
+import type { Services } from '../services';
+import { ENTITIES } from './entities';
+import { preparePull } from './pull';
+import { pushEdits } from './push';
+import {
+  editSchema,
+  pullQuerySchema,
+  pushRequestSchema,
+  pushResponseSchema,
+  syncPageSchema,
+} from './schemas';
+
+export function createSyncRoutes({ database }: Services): Router {
+  const router = createRouter();
+  const middleware = requireSession(database);
+  const pullChanges = preparePull(database);
+
+  // No route validates with these schemas directly, so the generator would not find them.
+  router.openAPIRegistry.register('Edit', editSchema);
+  for (const { componentName, fieldsSchema } of Object.values(ENTITIES)) {
+    router.openAPIRegistry.register(`${componentName}Fields`, fieldsSchema);
+  }
+
+  router.openapi(
+    createRoute({
+      method: 'get',
+      path: '/sync',
+      operationId: 'pullChanges',
+      tags: ['sync'],
+      summary: 'Read the records that changed after a cursor',
+      security: BEARER_SECURITY,
+      middleware,
+      request: { query: pullQuerySchema },
+      responses: {
+        200: describeJsonResponse(syncPageSchema, 'One page of changes, deleted records included.'),
+        400: INVALID_RESPONSE,
+        401: UNAUTHORIZED_RESPONSE,
+      },
+    }),
+    async (context) =>
+      context.json(await pullChanges(context.var.user.id, context.req.valid('query').since), 200),
+  );
+
+  router.openapi(
+    createRoute({
+      method: 'post',
+      path: '/sync',
+      operationId: 'pushEdits',
+      tags: ['sync'],
+      summary: 'Apply queued edits in order',
+      security: BEARER_SECURITY,
+      middleware,
+      request: { body: describeJsonBody(pushRequestSchema) },
+      responses: {
+        200: describeJsonResponse(pushResponseSchema, 'Every edit that is not listed was accepted.'),
+        400: INVALID_RESPONSE,
+        401: UNAUTHORIZED_RESPONSE,
+        413: describeErrorResponse('`too_large`: the body exceeds 4 MB.'),
+      },
+    }),
+    async (context) => {
+      const rejectedEdits = await pushEdits(database, context.var.user.id, context.req.valid('json').edits);
+      return context.json({ rejectedEdits }, 200);
+    },
+  );
+
+  return router;
+}
