@@ -1,5 +1,8 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { createDatabase, type Database } from '../src/db/client';
+import { createLogger } from '../src/logger';
+import { applyMigrations } from '../src/migrations';
 
 /** Returns DATABASE_URL, or else `lintel_dev` on the local server as the operating system user. */
 export function getDevDatabaseUrl(): string {
@@ -47,4 +50,12 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   ]);
   if (rowCount === 0)
     await runMaintenanceQuery(databaseUrl, `create database ${pg.escapeIdentifier(databaseName)}`);
+}
+
+/** Creates the development database if it is missing, migrates it and connects to it. */
+export async function openDevDatabase(): Promise<Database> {
+  const databaseUrl = getDevDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  await applyMigrations(databaseUrl);
+  return createDatabase(databaseUrl, createLogger('warn'));
 }

@@ -1,8 +1,18 @@
 import type { Logger } from 'pino';
+import type { RateLimiter } from './auth/rateLimiter';
+import type { BackgroundTasks } from './backgroundTasks';
 import type { Database } from './db/client';
+import type { Mailer } from './mail/mailer';
 
-/** The dependencies that an entry point passes to `createApp`. */
+/** The dependencies and settings that an entry point passes to `createApp`. */
 export interface Services {
+  backgroundTasks: BackgroundTasks;
   database: Database;
   logger: Logger;
+  mailer: Mailer;
+  rateLimiter: RateLimiter;
+  /** The contact address in the privacy policy. */
+  supportEmail: string;
+  /** The number of reverse proxies in front of the server that append to X-Forwarded-For. */
+  trustedProxyCount: number;
 }

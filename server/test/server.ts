@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
+import { createDevServices } from '../dev/services';
 import { serializeUser } from '../src/account/user';
 import { createApp } from '../src/app';
 import { createSession } from '../src/auth/sessions';
 import { users } from '../src/db/accounts';
 import type { Database } from '../src/db/client';
-import { createLogger } from '../src/logger';
 import type { Services } from '../src/services';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -22,7 +22,7 @@ interface RequestOptions {
 
 /** Creates the app in process, without a listening socket. */
 export function createTestServer(database: Database, overrides: Partial<Services> = {}) {
-  const services = { database, logger: createLogger('error'), ...overrides };
+  const services = { ...createDevServices(database), ...overrides };
   const app = createApp(services);
 
   async function sendRequest(method: string, path: string, options: RequestOptions = {}) {

@@ -18,5 +18,15 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('acquire', (client) => client.on('error', logConnectionError));
   pool.on('release', (_error, client) => client.off('error', logConnectionError));
 
-  return drizzle({ client: pool });
+  const database = drizzle({ client: pool });
+  // Drizzle's own checkout is never released when BEGIN fails, so restarts would exhaust the pool.
+  database.transaction = async (runTransaction, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client }).transaction(runTransaction, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }

@@ -1,0 +1,29 @@
+import { createApp } from './app';
+import { createRateLimiter, PRODUCTION_RATE_LIMITS } from './auth/rateLimiter';
+import { createBackgroundTasks } from './backgroundTasks';
+import { createDatabase } from './db/client';
+import { parseEnv, serverEnvSchema } from './env';
+import { shutDownOnSignal, startHttpServer } from './httpServer';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/mailer';
+import { runCommand } from './runCommand';
+import type { Services } from './services';
+
+await runCommand(async () => {
+  const env = parseEnv(serverEnvSchema, process.env);
+  const logger = createLogger(env.LOG_LEVEL);
+  const database = createDatabase(env.DATABASE_URL, logger);
+  const services: Services = {
+    backgroundTasks: createBackgroundTasks(),
+    database,
+    logger,
+    mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    rateLimiter: createRateLimiter(database, PRODUCTION_RATE_LIMITS),
+    supportEmail: env.SUPPORT_EMAIL,
+    trustedProxyCount: env.TRUSTED_PROXY_COUNT,
+  };
+
+  const server = await startHttpServer(createApp(services), env.PORT);
+  logger.info(`Lintel server listening on port ${server.port}`);
+  await shutDownOnSignal(server, services);
+});

@@ -1,0 +1,53 @@
+import { html } from 'hono/html';
+import { renderPage, type Html } from './layout';
+
+export function renderPrivacyPage(supportEmail: string): Html {
+  return renderPage(
+    'Lintel privacy policy',
+    html`<p>
+        Lintel uses your data only to run the app. It shows no ads, does no tracking and sells no data.
+      </p>
+      <h2>What we store</h2>
+      <ul>
+        <li>Your e-mail address, your currency and a one-way hash of your password.</li>
+        <li>
+          What you enter: homes, projects, items, costs, checklists and conversations with the assistant. A
+          copy stays on your phone so that the app works offline.
+        </li>
+        <li>How many assistant messages you sent each month.</li>
+        <li>If you buy Premium, the store's reference for the purchase. We never see your card details.</li>
+        <li>
+          Your network address, for about two hours after you sign up, sign in or reset your password, to stop
+          people guessing passwords.
+        </li>
+      </ul>
+      <p>
+        Our server logs hold no addresses, passwords or text that you wrote. Reminders are scheduled on your
+        phone.
+      </p>
+      <h2>Who else receives it</h2>
+      <ul>
+        <li>
+          When you message the assistant, the AI service that writes the reply receives the last 20 messages
+          of that conversation, your currency, and the project's name, item titles and kinds, and budget and
+          actual totals.
+        </li>
+        <li>Our mail service receives your e-mail address when you ask to reset your password.</li>
+        <li>Apple or Google handles your purchase and confirms it to us.</li>
+      </ul>
+      <h2>Deleting your data</h2>
+      <p>
+        Things that you delete in the app stay in your account, hidden, so that your other devices learn of
+        the change.
+      </p>
+      <p>
+        Deleting your account, in Settings or <a href="delete-account">on this site</a>, erases the account
+        and everything in it at once. Backups that still contain it are removed within 30 days.
+      </p>
+      <h2>Contact</h2>
+      <p>
+        To ask a question, or to get a copy of your data or have it corrected, write to
+        <a href="mailto:${supportEmail}">${supportEmail}</a>.
+      </p>`,
+  );
+}
