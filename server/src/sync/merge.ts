@@ -6,8 +6,10 @@ import type { Edit } from './schemas';
  * a tie goes to the later arrival. Returns undefined when the edit sets no field.
  */
 export function mergeEdit(record: StoredRecord | undefined, edit: Edit, now: Date): StoredRecord | undefined {
-  // Otherwise a device with a fast clock would override later edits from other devices.
-  const editTimestamp = Math.min(Date.parse(edit.updatedAt), now.getTime());
+  // The cap keeps a device with a fast clock from overriding later edits. It is never below the
+  // record's timestamp, which an instance whose clock is ahead of this one may have written.
+  const maxTimestamp = Math.max(now.getTime(), record ? Date.parse(record.updatedAt) : 0);
+  const editTimestamp = Math.min(Date.parse(edit.updatedAt), maxTimestamp);
   const fieldTimestamps = { ...record?.fieldTimestamps };
   const newerEntries = Object.entries(edit.fields).filter(
     ([field]) => editTimestamp >= (fieldTimestamps[field] ?? -Infinity),
