@@ -1,0 +1,26 @@
+import type { Services } from '../lib/services/services';
+import { browserDatePicker } from './browserDatePicker';
+import { browserTokenStore } from './browserTokenStore';
+
+interface BrowserStandIns extends Partial<Services> {
+  sharedTexts: string[];
+  systemSettings: { openCount: number };
+}
+
+/** Returns replacements for the device services that a browser lacks, and the calls that they record. */
+export function createBrowserStandIns(): BrowserStandIns {
+  const sharedTexts: string[] = [];
+  const systemSettings = { openCount: 0 };
+  return {
+    sharedTexts,
+    systemSettings,
+    tokenStore: browserTokenStore,
+    datePicker: browserDatePicker,
+    async shareText(text) {
+      sharedTexts.push(text);
+    },
+    async openSystemSettings() {
+      systemSettings.openCount += 1;
+    },
+  };
+}
