@@ -33,7 +33,7 @@ export function Card({
   const cardStyle = [
     styles.card,
     tone && getToneStyle(theme, tone),
-    hasAccentEdge && styles.accentEdge,
+    hasAccentEdge && { borderLeftWidth: theme.spacing.xs, borderLeftColor: theme.colors.accent },
     style,
   ];
   if (!onPress) return <View style={cardStyle} {...viewProps} />;
@@ -49,5 +49,4 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.border,
     borderRadius: radii.lg,
   },
-  accentEdge: { borderLeftWidth: spacing.xs, borderLeftColor: colors.accent },
 }));

@@ -6,6 +6,9 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
+/** A longer title takes the row's full width, and the trailing content moves below it. */
+const MAX_INLINE_TITLE_LENGTH = 60;
+
 /** Falsy captions are skipped, so a caller can write `isOverdue && {...}`. */
 export type ListRowCaption = string | { text: string; tone?: Tone } | false | null | undefined;
 
@@ -39,12 +42,12 @@ export function ListRowContent({
   trailing,
   hasChevron,
 }: ListRowContentProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText() || title.length > MAX_INLINE_TITLE_LENGTH;
   return (
     <>
       {icon && <Icon name={icon} size="lg" color={iconColor} />}
-      <View style={isLargeText ? styles.stacked : styles.inline}>
-        <View style={!isLargeText && styles.inlineText}>
+      <View style={isStacked ? styles.stacked : styles.inline}>
+        <View style={!isStacked && styles.inlineText}>
           <Row gap="xs">
             <Text variant={titleVariant} color={titleColor} numberOfLines={titleLines}>
               {title}
@@ -54,7 +57,7 @@ export function ListRowContent({
           {captions?.map(renderCaption)}
         </View>
         {value || trailing ? (
-          <View style={isLargeText ? styles.stackedTrailing : styles.inlineTrailing}>
+          <View style={isStacked ? styles.stackedTrailing : styles.inlineTrailing}>
             {value ? <Text variant="rowAmount">{value}</Text> : null}
             {trailing}
           </View>

@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStyles } from '../../constants/theme';
+import { MAX_TITLE_FONT_SCALE } from './fontScale';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-/** The header does not scroll, so a larger title would leave little room for content. */
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 export interface ScreenHeaderProps {
   title: string;

@@ -18,6 +18,7 @@ export { IconButton } from './IconButton';
 export { ListRow, type ListRowProps } from './ListRow';
 export type { ListRowCaption } from './ListRowContent';
 export { LoadingState } from './LoadingState';
+export { Logo } from './Logo';
 export { BottomSheet } from './overlay/BottomSheet';
 export type { ConfirmOptions } from './overlay/Confirmation';
 export {

@@ -29,6 +29,7 @@ export function Menu({ options, onSelect }: MenuProps): ReactElement {
   return (
     <FlatList
       data={options}
+      style={styles.list}
       initialNumToRender={INITIAL_ROW_COUNT}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Divider}
@@ -65,6 +66,7 @@ export function Menu({ options, onSelect }: MenuProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
   option: {
     minHeight: sizes.touchTarget + spacing.sm,
     flexDirection: 'row',

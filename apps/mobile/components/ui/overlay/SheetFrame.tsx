@@ -6,13 +6,12 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStyles, spacing } from '../../../constants/theme';
+import { MAX_TITLE_FONT_SCALE } from '../fontScale';
 import { Text } from '../Text';
 import type { SheetOptions } from './overlayStore';
 
 export const SHEET_ANIMATION_MS = 220;
 const DISMISS_DRAG_DISTANCE = 60;
-/** The title does not scroll, so a larger one would leave little room for content. */
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface SheetFrameProps extends SheetOptions {
   isActive: boolean;
@@ -59,7 +58,7 @@ export function SheetFrame({
   const backdropStyle = useAnimatedStyle(() => ({ opacity: openProgress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateY: `${Math.round((1 - openProgress.get()) * 1000) / 10}%` },
+      { translateY: `${Math.round((1 - openProgress.get()) * 100)}%` },
       { translateY: dragY.get() },
     ],
   }));
@@ -102,6 +101,7 @@ export function SheetFrame({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
+              style={styles.scrollView}
               contentContainerStyle={styles.content}
             >
               {children}
@@ -117,7 +117,8 @@ export function SheetFrame({
 
 const useStyles = createStyles(({ colors, radii }) => ({
   overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
-  inactive: { pointerEvents: 'none' },
+  // Absorbs touches during the exit animation, so a double tap cannot reach the screen behind.
+  inactive: { pointerEvents: 'box-only' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   fill: { flex: 1 },
   panel: {
@@ -134,6 +135,8 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.borderStrong,
     borderRadius: radii.pill,
   },
+  // The default flexGrow of 1 would stretch a short sheet to the full screen height.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xxs },
   listContent: { flexShrink: 1, paddingBottom: spacing.sm },
 }));

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Image } from 'react-native';
+import { useTheme } from '../../constants/theme';
+
+const LIGHT_MARK: number = require('../../assets/splash-icon.png');
+const DARK_MARK: number = require('../../assets/splash-icon-dark.png');
+
+export function Logo({ size = 72 }: { size?: number }): ReactElement {
+  const { isDark } = useTheme();
+  return <Image aria-hidden source={isDark ? DARK_MARK : LIGHT_MARK} style={{ width: size, height: size }} />;
+}
