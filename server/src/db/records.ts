@@ -5,7 +5,6 @@ import {
   customType,
   date,
   doublePrecision,
-  foreignKey,
   index,
   integer,
   jsonb,
@@ -14,7 +13,6 @@ import {
   primaryKey,
   text,
   uuid,
-  type AnyPgColumn,
   type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -54,21 +52,15 @@ function createRecordColumns() {
   };
 }
 
-/** Devices choose the ids, so every key includes the owner: an id means nothing in another account. */
+/**
+ * Devices choose the ids, so every key includes the owner: an id means nothing in another account.
+ *
+ * Parent ids have no foreign key. A push checks them under the owner's lock, and rows are erased
+ * only with their account. PostgreSQL can plan such a key's check on the revision index, which
+ * scans the account's parents once for each inserted child.
+ */
 function createRecordKeys(table: Record<'ownerId' | 'id' | 'revision', ExtraConfigColumn>) {
   return [primaryKey({ columns: [table.ownerId, table.id] }), index().on(table.ownerId, table.revision)];
-}
-
-/** Without the index, deleting an account would scan the children once for each parent. */
-function createParentKeys(
-  name: string,
-  columns: [ownerId: ExtraConfigColumn, parentId: ExtraConfigColumn],
-  parent: Record<'ownerId' | 'id', AnyPgColumn>,
-) {
-  return [
-    foreignKey({ name, columns, foreignColumns: [parent.ownerId, parent.id] }).onDelete('cascade'),
-    index().on(...columns),
-  ];
 }
 
 export const homes = pgTable(
@@ -79,7 +71,7 @@ export const homes = pgTable(
     createdAt: isoTimestamp('created_at').notNull(),
     sortIndex: doublePrecision('sort_index').notNull(),
   },
-  (table) => createRecordKeys(table),
+  createRecordKeys,
 );
 
 export const projects = pgTable(
@@ -92,10 +84,7 @@ export const projects = pgTable(
     sortIndex: doublePrecision('sort_index').notNull(),
     createdAt: isoTimestamp('created_at').notNull(),
   },
-  (table) => [
-    ...createRecordKeys(table),
-    ...createParentKeys('projects_home_fk', [table.ownerId, table.homeId], homes),
-  ],
+  createRecordKeys,
 );
 
 export const items = pgTable(
@@ -115,10 +104,7 @@ export const items = pgTable(
     reminderOffsetMin: integer('reminder_offset_min'),
     sortIndex: doublePrecision('sort_index').notNull(),
   },
-  (table) => [
-    ...createRecordKeys(table),
-    ...createParentKeys('items_project_fk', [table.ownerId, table.projectId], projects),
-  ],
+  createRecordKeys,
 );
 
 export const checklistEntries = pgTable(
@@ -130,10 +116,7 @@ export const checklistEntries = pgTable(
     done: boolean('done').notNull(),
     sortIndex: doublePrecision('sort_index').notNull(),
   },
-  (table) => [
-    ...createRecordKeys(table),
-    ...createParentKeys('checklist_entries_item_fk', [table.ownerId, table.itemId], items),
-  ],
+  createRecordKeys,
 );
 
 export const chatThreads = pgTable(
@@ -143,10 +126,7 @@ export const chatThreads = pgTable(
     projectId: uuid('project_id'),
     createdAt: isoTimestamp('created_at').notNull(),
   },
-  (table) => [
-    ...createRecordKeys(table),
-    ...createParentKeys('chat_threads_project_fk', [table.ownerId, table.projectId], projects),
-  ],
+  createRecordKeys,
 );
 
 export const chatMessages = pgTable(
@@ -159,10 +139,7 @@ export const chatMessages = pgTable(
     suggestedTasks: jsonb('suggested_tasks'),
     createdAt: isoTimestamp('created_at').notNull(),
   },
-  (table) => [
-    ...createRecordKeys(table),
-    ...createParentKeys('chat_messages_thread_fk', [table.ownerId, table.threadId], chatThreads),
-  ],
+  createRecordKeys,
 );
 
 /** A summary of an account's records, so that a pull skips unchanged tables and a push counts no rows. */

@@ -12,7 +12,6 @@ import {
   projectFieldsSchema,
 } from './fieldSchemas';
 
-/** Parents come before their children: a push writes the tables in this order. */
 export const ENTITY_NAMES = [
   'home',
   'project',

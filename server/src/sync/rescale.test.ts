@@ -82,7 +82,7 @@ describe('a currency change', () => {
 
       const response = await changeCurrency(client, 'KWD');
 
-      expect(response).toMatchObject({ status: 400, body: { error: { code: 'amount_too_large' } } });
+      expect(response).toMatchObject({ status: 409, body: { error: { code: 'amount_too_large' } } });
       expect(await client.pullPage()).toMatchObject({ user, records });
     },
   );

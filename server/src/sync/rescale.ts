@@ -88,7 +88,7 @@ export async function rescaleRecords(
         const rescaled = { ...record, ...rescaleFields(entity, record, fromCurrency, toCurrency) };
         if (findRecordError(entity, rescaled)) {
           throw new ApiError(
-            400,
+            409,
             'amount_too_large',
             `currency: an amount is above the maximum in ${toCurrency}.`,
           );
