@@ -1,0 +1,34 @@
+import type { Services } from '../services/services';
+import type { AppStore } from '../store/appStore';
+import type { EditDraft } from '../store/edits';
+import type { SessionManager } from '../sync/sessionManager';
+
+export interface ActionContext {
+  services: Services;
+  store: AppStore;
+  sessions: SessionManager;
+  /** Returns the current time by the server's clock, as an ISO string. */
+  getTimestamp(): string;
+  /** Saves one user action's edits in one durable write. Screens show them when it resolves. */
+  saveEdits(drafts: readonly EditDraft[]): Promise<void>;
+}
+
+export function createActionContext(
+  services: Services,
+  store: AppStore,
+  sessions: SessionManager,
+): ActionContext {
+  return {
+    services,
+    store,
+    sessions,
+    getTimestamp: () => new Date(sessions.getSession().localCopy.getServerTime()).toISOString(),
+    async saveEdits(drafts) {
+      if (drafts.length === 0) return;
+      const { localCopy, scheduler } = sessions.getSession();
+      await localCopy.enqueueEdits(drafts);
+      if (store.getState().storageFailure === 'write') store.setState({ storageFailure: null });
+      if (store.getState().isOnline) scheduler.scheduleSyncAfterEdit();
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { createActionContext } from './actions/actionContext';
+import { createActions, type Actions } from './actions/createActions';
+import type { Services, Unsubscribe } from './services/services';
+import { reportWriteFailures } from './storage/keyValueStorage';
+import { createAppStore, type AppStore } from './store/appStore';
+import { SessionManager } from './sync/sessionManager';
+
+export interface AppRuntime {
+  services: Services;
+  store: AppStore;
+  actions: Actions;
+  /** Opens the local copy and starts the background work. Call it again to retry a failed launch. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createAppRuntime(entryServices: Services): AppRuntime {
+  const store = createAppStore();
+  const storage = reportWriteFailures(entryServices.storage, () =>
+    store.setState({ storageFailure: 'write' }),
+  );
+  const services = { ...entryServices, storage };
+  const sessions = new SessionManager(services, store);
+  const actions = createActions(createActionContext(services, store, sessions));
+  const subscriptions: Unsubscribe[] = [];
+
+  function handleConnectivity(isOnline: boolean): void {
+    if (isOnline === store.getState().isOnline) return;
+    store.setState({ isOnline });
+    if (isOnline) void sessions.findSession()?.scheduler.requestSync();
+  }
+
+  function removeSubscriptions(): void {
+    for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
+  }
+
+  return {
+    services,
+    store,
+    actions,
+    async start() {
+      removeSubscriptions();
+      subscriptions.push(
+        services.addConnectivityListener(handleConnectivity),
+        services.addForegroundListener((isForeground) =>
+          sessions.findSession()?.scheduler.setForeground(isForeground),
+        ),
+      );
+      try {
+        await sessions.restoreSession();
+        store.setState({ launchStatus: 'ready' });
+      } catch {
+        store.setState({ launchStatus: 'failed' });
+      }
+    },
+    stop() {
+      removeSubscriptions();
+      return sessions.suspendSession();
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import type { KeyValueStorage } from '../services/services';
+import { ENTITIES, type AnyRecord, type Entity } from '../store/entities';
+import { splitIntoJsonChunks } from './jsonChunks';
+import { readJson } from './keyValueStorage';
+import { KeySequence, type UserKeys } from './storageKeys';
+
+export interface SyncCursor {
+  /** The highest revision that the stored records include. */
+  revision: number;
+  /** The server's clock minus the device's. */
+  clockOffsetMs: number;
+  /** When a pull last reached the final page. */
+  syncedAt: string | null;
+}
+
+export const INITIAL_CURSOR: SyncCursor = { revision: 0, clockOffsetMs: 0, syncedAt: null };
+
+export interface RecordShard {
+  entity: Entity;
+  records: AnyRecord[];
+}
+
+export type RecordsByEntity = Readonly<Record<Entity, readonly AnyRecord[]>>;
+
+/** Reading one more shard at launch costs about as much as parsing this many records. */
+const SHARD_COST = 20;
+/** The wasted load cost, in records, below which compaction is not worth its writes. */
+const MIN_COMPACTION_GAIN = 2_000;
+
+/**
+ * The server's records on the device: a log of shards in which a later copy of a record replaces an
+ * earlier one. No shard is ever rewritten, so a crash between two writes loses nothing.
+ */
+export class RecordStorage {
+  private readonly keySequence: KeySequence;
+  private shardKeys: string[];
+  /** Includes the copies that a later shard replaces. */
+  private storedRecordCount = 0;
+  private unreadableKeys: string[] = [];
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly keys: UserKeys,
+    allKeys: readonly string[],
+  ) {
+    this.keySequence = new KeySequence(keys.recordPrefix, allKeys);
+    this.shardKeys = [...this.keySequence.existingKeys];
+  }
+
+  /** When a shard is unreadable, the cursor's revision is 0, so the next pull downloads everything. */
+  async readShards(): Promise<{ shards: RecordShard[]; cursor: SyncCursor }> {
+    const [storedCursor, ...values] = await Promise.all([
+      readJson<SyncCursor>(this.storage, this.keys.cursorKey),
+      ...this.shardKeys.map((key) => readJson<RecordShard>(this.storage, key).catch(() => null)),
+    ]);
+    const shards = values.filter((shard) => shard !== null);
+    const cursor = storedCursor ?? INITIAL_CURSOR;
+    this.unreadableKeys = this.shardKeys.filter((_key, index) => values[index] === null);
+    this.storedRecordCount = shards.reduce((count, shard) => count + shard.records.length, 0);
+    return {
+      shards,
+      cursor: this.unreadableKeys.length > 0 ? { ...cursor, revision: 0, syncedAt: null } : cursor,
+    };
+  }
+
+  async appendRecords(records: RecordsByEntity): Promise<void> {
+    for (const entity of ENTITIES) {
+      for (const { values, json } of splitIntoJsonChunks(records[entity])) {
+        const key = this.keySequence.createKey();
+        await this.storage.setItem(key, `{"entity":"${entity}","records":${json}}`);
+        this.shardKeys.push(key);
+        this.storedRecordCount += values.length;
+      }
+    }
+  }
+
+  async writeCursor(cursor: SyncCursor): Promise<void> {
+    await this.storage.setItem(this.keys.cursorKey, JSON.stringify(cursor));
+    // An unreadable shard is what tells a launch to distrust the old cursor, so it outlives that cursor.
+    await this.removeShards(this.unreadableKeys);
+    this.unreadableKeys = [];
+  }
+
+  needsCompaction(currentRecordCount: number): boolean {
+    const wastedCost = this.storedRecordCount - currentRecordCount + this.shardKeys.length * SHARD_COST;
+    return wastedCost > MIN_COMPACTION_GAIN + currentRecordCount / 2;
+  }
+
+  /** Replaces the log with one copy of each record. */
+  async compactShards(currentRecords: RecordsByEntity): Promise<void> {
+    const oldKeys = [...this.shardKeys];
+    const oldRecordCount = this.storedRecordCount;
+    await this.appendRecords(currentRecords);
+    await this.removeShards(oldKeys);
+    this.storedRecordCount -= oldRecordCount;
+  }
+
+  /** The cursor goes first: a cursor without its records would skip them forever. */
+  async eraseRecords(): Promise<void> {
+    await this.storage.removeItem(this.keys.cursorKey);
+    await this.removeShards(this.shardKeys);
+    this.storedRecordCount = 0;
+  }
+
+  private async removeShards(keys: readonly string[]): Promise<void> {
+    const removedKeys = new Set(keys);
+    await this.storage.multiRemove(keys);
+    this.shardKeys = this.shardKeys.filter((key) => !removedKeys.has(key));
+  }
+}

@@ -1,0 +1,54 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Limits, Usage, User } from '../api/generated/client';
+import type { QueuedEdit } from './edits';
+import { EMPTY_TABLES, type Tables } from './tables';
+
+export interface Account {
+  user: User;
+  /** Null until the first pull. */
+  usage: Usage | null;
+  /** The free limits. Null until the first pull. */
+  limits: Limits | null;
+}
+
+export interface SessionState {
+  /** Null while nobody is signed in. */
+  account: Account | null;
+  /** The server's records with the queue applied on top. */
+  tables: Tables;
+  queue: readonly QueuedEdit[];
+  /** Null until the records have been downloaded in full. */
+  lastSyncedAt: string | null;
+  isSyncing: boolean;
+  syncFailure: 'connection' | 'storage' | 'server' | null;
+  storageFailure: 'write' | 'unreadableEdits' | null;
+}
+
+export interface AppState extends SessionState {
+  launchStatus: 'loading' | 'ready' | 'failed';
+  /** Whether the server, not the user, ended the last session. */
+  hasSessionExpired: boolean;
+  isOnline: boolean;
+}
+
+export type AppStore = StoreApi<AppState>;
+
+export const SIGNED_OUT_STATE: SessionState = {
+  account: null,
+  tables: EMPTY_TABLES,
+  queue: [],
+  lastSyncedAt: null,
+  isSyncing: false,
+  syncFailure: null,
+  storageFailure: null,
+};
+
+export function createAppStore(): AppStore {
+  return createStore<AppState>(() => ({
+    ...SIGNED_OUT_STATE,
+    launchStatus: 'loading',
+    hasSessionExpired: false,
+    isOnline: true,
+  }));
+}

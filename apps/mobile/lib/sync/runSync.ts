@@ -1,0 +1,72 @@
+import { REQUEST_TIMEOUT_MS, type ApiClient } from '../api/apiClient';
+import type { Edit } from '../api/generated/client';
+import { splitIntoJsonChunks } from '../storage/jsonChunks';
+import type { QueuedEdit, Rejection } from '../store/edits';
+import type { LocalCopy } from './localCopy';
+
+const MAX_EDITS_PER_PUSH = 500;
+
+export interface SyncContext {
+  api: ApiClient;
+  localCopy: LocalCopy;
+  getTime(): number;
+}
+
+function toRequestEdit({ rejection: _rejection, ...edit }: QueuedEdit): Edit {
+  return edit as Edit;
+}
+
+/** Sends the queue in order, marks what the server refuses, and resolves to the accepted ids. */
+async function pushEdits({ api, localCopy }: SyncContext): Promise<Set<string>> {
+  const acceptedIds = new Set<string>();
+  const newRejections = new Map<string, Rejection>();
+  const sendableEdits = localCopy.getQueue().filter((edit) => edit.rejection?.code !== 'invalid');
+
+  for (const { values: edits } of splitIntoJsonChunks(sendableEdits, MAX_EDITS_PER_PUSH)) {
+    const { data } = await api.pushEdits({ edits: edits.map(toRequestEdit) });
+    const rejections = new Map(data.rejectedEdits.map(({ id, ...rejection }) => [id, rejection]));
+    for (const edit of edits) {
+      const rejection = rejections.get(edit.id);
+      if (!rejection) acceptedIds.add(edit.id);
+      else if (rejection.code !== edit.rejection?.code) newRejections.set(edit.id, rejection);
+    }
+  }
+
+  if (newRejections.size > 0) await localCopy.markRejectedEdits(newRejections);
+  return acceptedIds;
+}
+
+/** Pulls and stores one page, and resolves to whether more follow. */
+async function pullPage({ api, localCopy, getTime }: SyncContext): Promise<boolean> {
+  const cursor = localCopy.getCursor();
+  const requestTime = getTime();
+  const { data: page } = await api.pullChanges({ since: cursor.revision });
+  const responseTime = getTime();
+
+  await localCopy.updateAccount({ user: page.user, usage: page.usage, limits: page.limits });
+  const hasErasedRecords = localCopy.getCursor().revision !== cursor.revision;
+  if (hasErasedRecords) return true;
+
+  // A response that waited while the app was suspended says nothing about the server's clock now.
+  const isServerTimeFresh = responseTime - requestTime <= REQUEST_TIMEOUT_MS;
+  await localCopy.storeRecords(page.records, {
+    revision: page.cursor,
+    clockOffsetMs: isServerTimeFresh ? Date.parse(page.serverTime) - responseTime : cursor.clockOffsetMs,
+    syncedAt: page.hasMore ? cursor.syncedAt : page.serverTime,
+  });
+  return page.hasMore;
+}
+
+/** Accepted edits leave the queue last, once the records that include them are stored. */
+export async function runSync(context: SyncContext): Promise<void> {
+  const { localCopy } = context;
+  const acceptedIds = await pushEdits(context);
+  try {
+    let hasMore = true;
+    while (hasMore) hasMore = await pullPage(context);
+    if (acceptedIds.size > 0) await localCopy.removeEdits(acceptedIds);
+  } finally {
+    localCopy.publishState();
+  }
+  await localCopy.compactRecords();
+}
