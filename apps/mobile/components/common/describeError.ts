@@ -1,0 +1,16 @@
+import { ApiError, ConnectionError } from '../../lib/api/apiErrors';
+import { StorageWriteError } from '../../lib/storage/keyValueStorage';
+
+export const NEEDS_CONNECTION_MESSAGE = 'Needs a connection';
+
+/** Returns what to tell the user about a failed action. The server's own messages are for developers. */
+export function describeError(error: unknown): string {
+  if (error instanceof ConnectionError) return NEEDS_CONNECTION_MESSAGE;
+  if (error instanceof StorageWriteError)
+    return 'That wasn’t saved. Free up storage on your phone and try again.';
+  if (error instanceof ApiError && error.status === 429)
+    return 'Too many tries. Wait a few minutes and try again.';
+  if (error instanceof ApiError && error.status >= 500)
+    return 'Lintel is having trouble. Try again in a moment.';
+  return 'Something went wrong. Please try again.';
+}

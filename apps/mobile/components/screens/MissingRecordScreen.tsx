@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { AppScreen } from '../common/AppScreen';
+import { FirstDownloadGate } from '../common/FirstDownloadGate';
+import { goBack } from '../navigation/routes';
+import { EmptyState, ScreenScrollView } from '../ui';
+
+/** Stands in for a screen whose record is not visible. */
+export function MissingRecordScreen({ noun }: { noun: string }): ReactElement {
+  return (
+    <AppScreen title="Lintel" onBack={goBack}>
+      <ScreenScrollView>
+        <FirstDownloadGate>
+          <EmptyState
+            icon="trash-outline"
+            title={`This ${noun} was deleted`}
+            message="You can restore anything from the last 30 days in Settings, under Recently deleted."
+            actionLabel="Go back"
+            onAction={goBack}
+          />
+        </FirstDownloadGate>
+      </ScreenScrollView>
+    </AppScreen>
+  );
+}
