@@ -1,0 +1,121 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { RefreshControl } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { OrderedEntity, RecordOf } from '../../lib/store/entities';
+import { contentStyles, playHaptic } from '../ui';
+import { useOptimisticOrder } from './useOptimisticOrder';
+import { RowPositionContext, type RowPosition } from './useReorderableRow';
+import { useSyncRefresh } from './useSyncRefresh';
+
+/** Just after Pressable's 500 ms long press. Until then a touch is free to scroll, swipe, refresh or go back. */
+const PAN_ACTIVATION_DELAY_MS = 520;
+const PAN_ACTIVATION_DISTANCE = 10;
+/** In screen heights. Rows with gestures are costly to mount, so this is below FlatList's 21. */
+const WINDOW_SIZE = 7;
+
+type ReorderableRecordListProps<E extends OrderedEntity> = Pick<
+  ReorderableListProps<RecordOf<E>>,
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'contentContainerStyle'
+  | 'keyExtractor'
+  | 'testID'
+> & {
+  entity: E;
+  /** Siblings in their saved order. A filter may have left some out. */
+  records: readonly RecordOf<E>[];
+  /** Returns a component that calls `useReorderableRow`. Space rows with padding: a drag ignores `gap`. */
+  renderRow(record: RecordOf<E>): ReactElement;
+  /** Lets a drag start without a long press. Turns off pull to refresh, which Android cannot combine with that. */
+  hasDragHandles?: boolean;
+};
+
+interface RecordCellProps<Row> extends RowPosition {
+  record: Row;
+  renderRow(record: Row): ReactElement;
+}
+
+function RecordCell<Row>({
+  record,
+  renderRow,
+  index,
+  rowCount,
+  onReorder,
+}: RecordCellProps<Row>): ReactElement {
+  return <RowPositionContext value={{ index, rowCount, onReorder }}>{renderRow(record)}</RowPositionContext>;
+}
+
+function getRecordId(record: { id: string }): string {
+  return record.id;
+}
+
+/** A virtualized list of records that saves the order into which they are dragged. */
+export function ReorderableRecordList<E extends OrderedEntity>({
+  entity,
+  records,
+  renderRow,
+  hasDragHandles = false,
+  ...listProps
+}: ReorderableRecordListProps<E>): ReactElement {
+  const { orderedRecords, moveRecord } = useOptimisticOrder(entity, records);
+  const { refreshing, onRefresh } = useSyncRefresh();
+  const [isDragging, setIsDragging] = useState(false);
+  const rowCount = orderedRecords.length;
+
+  // The list attaches its callbacks through the builder API, so `usePanGesture` does not fit.
+  const panGesture = useMemo(
+    () =>
+      hasDragHandles
+        ? Gesture.Pan().activeOffsetY([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
+        : Gesture.Pan().activateAfterLongPress(PAN_ACTIVATION_DELAY_MS),
+    [hasDragHandles],
+  );
+
+  const handleDragStart = (): void => {
+    'worklet';
+    scheduleOnRN(setIsDragging, true);
+    scheduleOnRN(playHaptic, 'medium');
+  };
+  const handleIndexChange = (): void => {
+    'worklet';
+    scheduleOnRN(playHaptic, 'selection');
+  };
+  const handleDragEnd = (): void => {
+    'worklet';
+    scheduleOnRN(setIsDragging, false);
+  };
+
+  // While enabled, Android's control would read a downward drag of a row as a pull.
+  const refreshControl = (
+    <RefreshControl refreshing={refreshing} onRefresh={onRefresh} enabled={refreshing || !isDragging} />
+  );
+
+  return (
+    <ReorderableList
+      data={orderedRecords}
+      keyExtractor={getRecordId}
+      renderItem={({ item, index }) => (
+        <RecordCell
+          record={item}
+          renderRow={renderRow}
+          index={index}
+          rowCount={rowCount}
+          onReorder={moveRecord}
+        />
+      )}
+      windowSize={WINDOW_SIZE}
+      contentContainerStyle={contentStyles.list}
+      refreshControl={hasDragHandles ? undefined : refreshControl}
+      panGesture={panGesture}
+      onDragStart={handleDragStart}
+      onIndexChange={handleIndexChange}
+      onDragEnd={handleDragEnd}
+      onReorder={moveRecord}
+      {...listProps}
+    />
+  );
+}
