@@ -7,14 +7,9 @@ export const APP_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile')
 export const DEV_PROJECT_DIRECTORY = path.join(APP_DIRECTORY, 'dev');
 export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** Returns `process.env` over defaults that let Expo's CLI run without a network. */
+/** Expo's CLI runs without a network only in offline mode. `EXPO_OFFLINE=0` turns that mode off. */
 export function getExpoEnvironment(): NodeJS.ProcessEnv {
-  return {
-    EXPO_OFFLINE: '1',
-    // Skips the download of React Native DevTools' desktop shell.
-    EXPO_UNSTABLE_HEADLESS: '1',
-    ...process.env,
-  };
+  return { EXPO_OFFLINE: '1', ...process.env };
 }
 
 /** Runs `expo export` in `projectDirectory`. Rejects with the CLI's error output. */

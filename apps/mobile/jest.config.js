@@ -17,6 +17,8 @@ function createProject(displayName, preset) {
       [APP_SOURCE_PATTERN]: [babelJestPath, { ...babelOptions, caller: compilerCaller }],
       ...preset.transform,
     },
+    // A real periodic sync timer would keep Jest from exiting.
+    fakeTimers: { enableGlobally: true },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
 }
