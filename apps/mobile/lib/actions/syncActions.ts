@@ -1,3 +1,7 @@
+import { findAncestors, type EntityRecord } from '../store/deletedSelectors';
+import { buildUpdateEdit, type EditDraft } from '../store/edits';
+import { selectRejectedChanges, type RejectedChange } from '../store/queueSelectors';
+import type { Tables } from '../store/tables';
 import type { ActionContext } from './actionContext';
 
 export interface SyncActions {
@@ -5,13 +9,40 @@ export interface SyncActions {
   requestSync(): Promise<boolean>;
   /** Removes a rejected edit from the queue, with the edits that depend on it. */
   discardEdit(editId: string): Promise<void>;
+  restoreRecords(records: readonly EntityRecord[]): Promise<void>;
   dismissStorageFailure(): Promise<void>;
 }
 
-export function createSyncActions({ store, sessions }: ActionContext): SyncActions {
+/**
+ * A record that was created under the rejected one and then moved elsewhere must outlive the discard.
+ * Its original `create` names the discarded parent, so it gets a new one with the fields as shown.
+ */
+function buildReplacementEdits(tables: Tables, { edit, dependentEdits }: RejectedChange): EditDraft[] {
+  return dependentEdits.flatMap(({ entity, operation, recordId }) => {
+    const record = tables[entity].getRecord(recordId);
+    if (operation !== 'create' || !record) return [];
+    const ancestors = findAncestors(tables, entity, record);
+    if (!ancestors || ancestors.some((ancestor) => ancestor.record.id === edit.recordId)) return [];
+    const { id: _id, updatedAt: _updatedAt, ...fields } = record;
+    return [{ entity, operation, recordId, fields }];
+  });
+}
+
+export function createSyncActions({ store, sessions, saveEdits }: ActionContext): SyncActions {
   return {
-    requestSync: () => sessions.getSession().scheduler.requestSync(),
-    discardEdit: (editId) => sessions.getSession().localCopy.discardEdit(editId),
+    requestSync: async () => sessions.findSession()?.scheduler.requestSync() ?? false,
+    async discardEdit(editId) {
+      const { localCopy, scheduler } = sessions.getSession();
+      const state = store.getState();
+      const change = selectRejectedChanges(state).find(({ edit }) => edit.id === editId);
+      // A sync may have delivered the edit while the confirmation was open.
+      if (!change) return;
+      await localCopy.enqueueEdits(buildReplacementEdits(state.tables, change));
+      await localCopy.removeEdits(new Set([editId, ...change.dependentEdits.map((edit) => edit.id)]));
+      scheduler.scheduleSyncAfterEdit();
+    },
+    restoreRecords: (records) =>
+      saveEdits(records.map(({ entity, record }) => buildUpdateEdit(entity, record.id, {}))),
     async dismissStorageFailure() {
       if (store.getState().storageFailure === 'unreadableEdits') {
         await sessions.getSession().localCopy.discardUnreadableEdits();

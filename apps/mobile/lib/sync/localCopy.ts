@@ -13,7 +13,6 @@ import { ACCOUNT_KEY, getUserKeys } from '../storage/storageKeys';
 import type { Account, AppStore } from '../store/appStore';
 import type { EditDraft, QueuedEdit, Rejection } from '../store/edits';
 import { ENTITIES } from '../store/entities';
-import { findEditWithDependents } from './dependentEdits';
 import { Replica } from './replica';
 
 export class SessionEndedError extends Error {
@@ -118,10 +117,6 @@ export class LocalCopy {
 
   removeEdits(ids: ReadonlySet<string>): Promise<void> {
     return this.rewriteQueue(() => this.queueStorage.removeEdits(ids));
-  }
-
-  discardEdit(editId: string): Promise<void> {
-    return this.removeEdits(new Set(findEditWithDependents(this.queue, editId).map((edit) => edit.id)));
   }
 
   discardUnreadableEdits(): Promise<void> {

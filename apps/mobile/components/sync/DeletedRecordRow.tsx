@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import type { DeletedRecord, EntityRecord } from '../../lib/store/deletedSelectors';
+import { useActions } from '../app/runtimeContext';
+import { useFormatDate } from '../common/useFormatDate';
+import { useRunAction } from '../common/useRunAction';
+import { ListRow, TextButton, useConfirm, useToast } from '../ui';
+import { capitalizeText, ENTITY_LABELS, getRecordName } from './recordLabels';
+
+function describeAncestor({ entity, record }: EntityRecord): string {
+  return `the deleted ${ENTITY_LABELS[entity].noun} “${getRecordName(entity, record)}”`;
+}
+
+export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedRecord }): ReactElement {
+  const { entity, record, deletedAt, ancestors } = deletedRecord;
+  const { restoreRecords } = useActions();
+  const confirm = useConfirm();
+  const formatDate = useFormatDate();
+  const runAction = useRunAction();
+  const showToast = useToast();
+  const { noun, icon } = ENTITY_LABELS[entity];
+  const name = getRecordName(entity, record);
+  const [parent] = ancestors;
+  const location = parent ? ` in ${getRecordName(parent.entity, parent.record)}` : '';
+
+  async function handleRestore(): Promise<void> {
+    // A record under a deleted ancestor stays invisible unless that ancestor is restored too.
+    const deletedAncestors = ancestors.filter((ancestor) => ancestor.record.deletedAt !== null);
+    if (deletedAncestors.length > 0) {
+      const isConfirmed = await confirm({
+        title: `Restore more than this ${noun}?`,
+        message: `“${name}” is part of ${deletedAncestors.map(describeAncestor).join(' and ')}, which will come back too.`,
+        confirmLabel: deletedAncestors.length === 1 ? 'Restore both' : 'Restore all',
+      });
+      if (!isConfirmed) return;
+    }
+    const isRestored = await runAction(() => restoreRecords([...deletedAncestors, deletedRecord]));
+    if (isRestored) showToast(`${capitalizeText(noun)} restored`);
+  }
+
+  return (
+    <ListRow
+      icon={icon}
+      title={name}
+      captions={[`${capitalizeText(noun)}${location}`, `Deleted ${formatDate(deletedAt, 'dateTime')}`]}
+      trailingAction={<TextButton label="Restore" aria-label={`Restore ${name}`} onPress={handleRestore} />}
+    />
+  );
+}

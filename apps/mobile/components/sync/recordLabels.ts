@@ -1,0 +1,29 @@
+import type { Entity } from '../../lib/store/entities';
+import type { IconName } from '../ui';
+
+interface EntityLabels {
+  /** What the user calls this kind of record, in lower case. */
+  noun: string;
+  icon: IconName;
+  /** The field by which the user knows a record. */
+  nameField?: string;
+}
+
+export const ENTITY_LABELS: Record<Entity, EntityLabels> = {
+  home: { noun: 'home', icon: 'home-outline', nameField: 'name' },
+  project: { noun: 'project', icon: 'folder-outline', nameField: 'name' },
+  item: { noun: 'item', icon: 'construct-outline', nameField: 'title' },
+  checklistEntry: { noun: 'step', icon: 'checkbox-outline', nameField: 'text' },
+  chatThread: { noun: 'conversation', icon: 'chatbubble-outline' },
+  chatMessage: { noun: 'message', icon: 'chatbubble-outline' },
+};
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns the name in a record or in an edit's fields, or the entity's noun when there is none. */
+export function getRecordName(entity: Entity, fields: object): string {
+  const { noun, nameField } = ENTITY_LABELS[entity];
+  return (nameField && (fields as Record<string, string>)[nameField]) || capitalizeText(noun);
+}
