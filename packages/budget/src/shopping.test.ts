@@ -1,0 +1,34 @@
+import { expect, it } from 'vitest';
+
+import { calculateShoppingTotals } from './shopping';
+import type { BudgetItem } from './totals';
+
+function buildMaterial(fields: Partial<BudgetItem>): BudgetItem {
+  return {
+    kind: 'material',
+    status: 'todo',
+    budgetMinor: 0,
+    actualMinor: null,
+    quantity: null,
+    unitPriceMinor: null,
+    ...fields,
+  };
+}
+
+it('sums prices, and the budget of a material that has no price', () => {
+  const totals = calculateShoppingTotals([
+    buildMaterial({ budgetMinor: 15_000, quantity: 4, unitPriceMinor: 2_550 }),
+    buildMaterial({ budgetMinor: 3_000 }),
+  ]);
+
+  expect(totals.expectedCostMinor).toBe(13_200);
+});
+
+it('counts an ordered material separately and omits its cost', () => {
+  const totals = calculateShoppingTotals([
+    buildMaterial({ actualMinor: 500 }),
+    buildMaterial({ actualMinor: 90_000, status: 'in_progress' }),
+  ]);
+
+  expect(totals).toEqual({ toBuyCount: 1, orderedCount: 1, expectedCostMinor: 500 });
+});
