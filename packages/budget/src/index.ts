@@ -18,5 +18,7 @@ export { calculateItemProgress, getStatusAfterTick, toProgressPercent } from './
 export type { ChecklistEntryState, ItemStatus } from './progress';
 export { formatQuantity, MAX_QUANTITY, parseQuantity, QUANTITY_DECIMAL_PLACES } from './quantity';
 export type { QuantityResult } from './quantity';
+export { calculateShoppingTotals } from './shopping';
+export type { ShoppingTotals } from './shopping';
 export { calculateProjectTotals, sumTotals } from './totals';
 export type { BudgetItem, Totals } from './totals';
