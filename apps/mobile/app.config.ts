@@ -1,6 +1,21 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.lintel.mobile';
+
+/** Android's default of 6 MB is less than a large account's local copy. */
+const ASYNC_STORAGE_SIZE_MB = 512;
+
+function withAsyncStorageSize(expoConfig: ExpoConfig): ExpoConfig {
+  return withGradleProperties(expoConfig, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ASYNC_STORAGE_SIZE_MB),
+    );
+    return gradleConfig;
+  });
+}
 
 const config: ExpoConfig = {
   name: 'Lintel',
@@ -14,6 +29,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -26,7 +42,10 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-secure-store',
     '@react-native-community/datetimepicker',
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#2563EB' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#2563EB', enableRemoteNotifications: false },
+    ],
     [
       'expo-splash-screen',
       {
@@ -40,4 +59,4 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+export default withAsyncStorageSize(config);

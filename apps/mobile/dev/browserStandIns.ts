@@ -1,6 +1,7 @@
 import type { Services } from '../lib/services/services';
 import { browserDatePicker } from './browserDatePicker';
 import { browserTokenStore } from './browserTokenStore';
+import { createFakeNotifier } from './fakeNotifier';
 
 interface BrowserStandIns extends Partial<Services> {
   sharedTexts: string[];
@@ -16,6 +17,7 @@ export function createBrowserStandIns(): BrowserStandIns {
     systemSettings,
     tokenStore: browserTokenStore,
     datePicker: browserDatePicker,
+    notifier: createFakeNotifier(),
     async shareText(text) {
       sharedTexts.push(text);
     },

@@ -1,5 +1,6 @@
 import { createActionContext } from './actions/actionContext';
 import { createActions, type Actions } from './actions/createActions';
+import { ReminderReconciler } from './reminders/reminderReconciler';
 import type { Services, Unsubscribe } from './services/services';
 import { reportWriteFailures } from './storage/keyValueStorage';
 import { createAppStore, type AppStore } from './store/appStore';
@@ -21,13 +22,19 @@ export function createAppRuntime(entryServices: Services): AppRuntime {
   );
   const services = { ...entryServices, storage };
   const sessions = new SessionManager(services, store);
-  const actions = createActions(createActionContext(services, store, sessions));
+  const reminders = new ReminderReconciler(services, store);
+  const actions = createActions(createActionContext(services, store, sessions), reminders);
   const subscriptions: Unsubscribe[] = [];
 
   function handleConnectivity(isOnline: boolean): void {
     if (isOnline === store.getState().isOnline) return;
     store.setState({ isOnline });
     if (isOnline) void sessions.findSession()?.scheduler.requestSync();
+  }
+
+  function handleForeground(isForeground: boolean): void {
+    sessions.findSession()?.scheduler.setForeground(isForeground);
+    if (isForeground) void reminders.requestReconcile();
   }
 
   function removeSubscriptions(): void {
@@ -42,9 +49,8 @@ export function createAppRuntime(entryServices: Services): AppRuntime {
       removeSubscriptions();
       subscriptions.push(
         services.addConnectivityListener(handleConnectivity),
-        services.addForegroundListener((isForeground) =>
-          sessions.findSession()?.scheduler.setForeground(isForeground),
-        ),
+        services.addForegroundListener(handleForeground),
+        reminders.subscribeToStore(),
       );
       try {
         await sessions.restoreSession();

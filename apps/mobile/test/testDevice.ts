@@ -1,5 +1,6 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
 
+import { createFakeNotifier } from '../dev/fakeNotifier';
 import type { Services } from '../lib/services/services';
 import { createMemoryStorage, createMemoryTokenStore } from './memoryStorage';
 
@@ -39,6 +40,7 @@ export function createTestDevice(serverAdapter: AxiosAdapter, apiUrl = 'http://l
 
   const device = {
     storage: createMemoryStorage(),
+    notifier: createFakeNotifier(),
     networkFault: null as NetworkFault | null,
     clockSkewMs: 0,
     /** What the date dialog answers; null dismisses it. */
@@ -62,6 +64,7 @@ export function createTestDevice(serverAdapter: AxiosAdapter, apiUrl = 'http://l
     storage: device.storage,
     tokenStore: createMemoryTokenStore(),
     datePicker: { presentation: 'dialog', openDialog: async () => device.pickedDate },
+    notifier: device.notifier,
     createId: () => crypto.randomUUID(),
     getTime: () => Date.now() + device.clockSkewMs,
     addConnectivityListener(listener) {

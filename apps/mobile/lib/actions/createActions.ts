@@ -1,9 +1,11 @@
+import type { ReminderReconciler } from '../reminders/reminderReconciler';
 import { createAccountActions, type AccountActions } from './accountActions';
 import type { ActionContext } from './actionContext';
 import { createChecklistActions, type ChecklistActions } from './checklistActions';
 import { createHomeActions, type HomeActions } from './homeActions';
 import { createItemActions, type ItemActions } from './itemActions';
 import { createRecordActions, type RecordActions } from './recordActions';
+import { createReminderActions, type ReminderActions } from './reminderActions';
 import { createSyncActions, type SyncActions } from './syncActions';
 
 export type Actions = AccountActions &
@@ -11,15 +13,17 @@ export type Actions = AccountActions &
   HomeActions &
   ItemActions &
   RecordActions &
+  ReminderActions &
   SyncActions;
 
-export function createActions(context: ActionContext): Actions {
+export function createActions(context: ActionContext, reminders: ReminderReconciler): Actions {
   return {
     ...createAccountActions(context),
     ...createChecklistActions(context),
     ...createHomeActions(context),
     ...createItemActions(context),
     ...createRecordActions(context),
+    ...createReminderActions(context, reminders),
     ...createSyncActions(context),
   };
 }

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { DatePicker } from './datePicker';
+import type { Notifier } from './notifier';
 
 export type Unsubscribe = () => void;
 
@@ -33,6 +34,7 @@ export interface Services {
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   datePicker: DatePicker;
+  notifier: Notifier;
   createId(): string;
   /** The device clock, in milliseconds since the epoch. */
   getTime(): number;

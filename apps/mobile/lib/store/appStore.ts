@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Limits, Usage, User } from '../api/generated/client';
+import type { ExactAlarmPermission, NotificationPermission } from '../services/notifier';
 import type { QueuedEdit } from './edits';
 import { EMPTY_TABLES, type Tables } from './tables';
 
@@ -30,6 +31,11 @@ export interface AppState extends SessionState {
   /** Whether the server, not the user, ended the last session. */
   hasSessionExpired: boolean;
   isOnline: boolean;
+  /** Null until it has been read from the system. */
+  notificationPermission: NotificationPermission | null;
+  exactAlarmPermission: ExactAlarmPermission;
+  /** Whether the system refused a change in the last reconciliation of reminders. */
+  hasReminderFailure: boolean;
 }
 
 export type AppStore = StoreApi<AppState>;
@@ -50,5 +56,8 @@ export function createAppStore(): AppStore {
     launchStatus: 'loading',
     hasSessionExpired: false,
     isOnline: true,
+    notificationPermission: null,
+    exactAlarmPermission: 'notApplicable',
+    hasReminderFailure: false,
   }));
 }

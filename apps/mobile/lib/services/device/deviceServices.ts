@@ -9,6 +9,7 @@ import { AppState, Share } from 'react-native';
 import type { Services } from '../services';
 import { addConnectivityListener } from './connectivity';
 import { deviceDatePicker } from './deviceDatePicker';
+import { createDeviceNotifier } from './deviceNotifier';
 import { secureTokenStore } from './secureTokenStore';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -21,6 +22,7 @@ export function createDeviceServices(apiUrl: string): Services {
     storage: AsyncStorage,
     tokenStore: secureTokenStore,
     datePicker: deviceDatePicker,
+    notifier: createDeviceNotifier(),
     createId: randomUUID,
     getTime: Date.now,
     addConnectivityListener: (listener) => addConnectivityListener(apiUrl, listener),
