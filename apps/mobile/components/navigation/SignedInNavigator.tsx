@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
+import { useReminderTaps } from '../reminders/useReminderTaps';
 import { useDismissOverlays } from '../ui';
 import { StackNavigator } from './StackNavigator';
 
@@ -7,6 +8,7 @@ export function SignedInNavigator(): ReactElement {
   const dismissOverlays = useDismissOverlays();
   // A sheet with the user's figures must not stay open over Sign in.
   useEffect(() => dismissOverlays, [dismissOverlays]);
+  useReminderTaps();
 
   return <StackNavigator />;
 }

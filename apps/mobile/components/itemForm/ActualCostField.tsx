@@ -1,0 +1,37 @@
+import { formatQuantity, MAX_AMOUNT_MINOR } from '@lintel/budget';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useMoney, type Money } from '../common/useMoney';
+import { FormAmountField } from '../forms/FormAmountField';
+import { parseLineTotal, type ItemFormMethods, type LineTotal } from './itemFormSchema';
+
+function describeDefaultCost(
+  lineTotal: LineTotal | null,
+  money: Money,
+): { placeholder: string; hint?: string } {
+  if (lineTotal === null || lineTotal.totalMinor > MAX_AMOUNT_MINOR) return { placeholder: 'Not known yet' };
+  const { quantity, unitPriceMinor, totalMinor } = lineTotal;
+  return {
+    placeholder: money.formatAmount(totalMinor),
+    hint: `${formatQuantity(quantity, money)} × ${money.formatAmount(unitPriceMinor)}. Type an amount to use your own.`,
+  };
+}
+
+export function ActualCostField({ form: { control } }: { form: ItemFormMethods }): ReactElement {
+  const [kind, quantity, unitPriceMinor] = useWatch({
+    control,
+    name: ['kind', 'quantity', 'unitPriceMinor'],
+  });
+  const money = useMoney();
+  const lineTotal = kind === 'material' ? parseLineTotal({ quantity, unitPriceMinor }, money) : null;
+
+  return (
+    <FormAmountField
+      control={control}
+      name="actualMinor"
+      label="Actual cost"
+      {...describeDefaultCost(lineTotal, money)}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  calculateLineTotal,
+  formatAmount,
+  MAX_AMOUNT_MINOR,
+  parseAmount,
+  parseQuantity,
+  type MoneyFormat,
+} from '@lintel/budget';
+import type { UseFormReturn } from 'react-hook-form';
+import * as z from 'zod';
+
+import type { ItemInput } from '../../lib/actions/itemActions';
+import { MAX_ITEM_NOTES_LENGTH, MAX_ITEM_TITLE_LENGTH } from '../../lib/api/fieldLimits';
+import { createAmountSchema, createQuantitySchema, createTextSchema } from '../forms/fieldSchemas';
+
+/** The fields that are typed, in the order in which the form shows them. */
+export const TEXT_FIELD_NAMES = [
+  'title',
+  'budgetMinor',
+  'quantity',
+  'unitPriceMinor',
+  'actualMinor',
+  'notes',
+] as const;
+
+export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
+
+/** An item as the form holds it: numbers are still the text that was typed. */
+export type ItemFormValues = Omit<ItemInput, TextFieldName> & Record<TextFieldName, string>;
+
+export type ItemFormMethods = UseFormReturn<ItemFormValues, unknown, ItemInput>;
+
+export interface LineTotal {
+  quantity: number;
+  unitPriceMinor: number;
+  totalMinor: number;
+}
+
+/** Returns quantity × unit price, or null unless both texts are valid. */
+export function parseLineTotal(
+  values: Pick<ItemFormValues, 'quantity' | 'unitPriceMinor'>,
+  format: MoneyFormat,
+): LineTotal | null {
+  const quantityResult = parseQuantity(values.quantity, format);
+  const unitPriceResult = parseAmount(values.unitPriceMinor, format);
+  if (!quantityResult.ok || !unitPriceResult.ok) return null;
+  const { quantity } = quantityResult;
+  const unitPriceMinor = unitPriceResult.amountMinor;
+  return { quantity, unitPriceMinor, totalMinor: calculateLineTotal(quantity, unitPriceMinor) };
+}
+
+/** A task's hidden fields keep their text for a switch back to material, but are neither checked nor saved. */
+function clearHiddenFields(values: ItemFormValues): ItemFormValues {
+  return values.kind === 'task' ? { ...values, quantity: '', unitPriceMinor: '' } : values;
+}
+
+export function createItemSchema(format: MoneyFormat): z.ZodType<ItemInput, ItemFormValues> {
+  const amountSchema = createAmountSchema(format);
+  const fieldsSchema = z
+    .object({
+      kind: z.custom<ItemInput['kind']>(),
+      title: createTextSchema(MAX_ITEM_TITLE_LENGTH, 'Enter a title.'),
+      budgetMinor: amountSchema.transform((amountMinor) => amountMinor ?? 0),
+      quantity: createQuantitySchema(format.locale),
+      unitPriceMinor: amountSchema,
+      actualMinor: amountSchema,
+      dueAt: z.string().nullable(),
+      reminderOffsetMin: z.custom<ItemInput['reminderOffsetMin']>(),
+      status: z.custom<ItemInput['status']>(),
+      notes: createTextSchema(MAX_ITEM_NOTES_LENGTH),
+    })
+    .refine(
+      ({ quantity, unitPriceMinor }) =>
+        calculateLineTotal(quantity ?? 0, unitPriceMinor ?? 0) <= MAX_AMOUNT_MINOR,
+      {
+        path: ['unitPriceMinor'],
+        error: `Quantity × unit price can’t be more than ${formatAmount(MAX_AMOUNT_MINOR, format)}.`,
+      },
+    )
+    .overwrite((input) => (input.dueAt === null ? { ...input, reminderOffsetMin: null } : input));
+
+  return z.transform(clearHiddenFields).pipe(fieldsSchema);
+}
