@@ -1,9 +1,11 @@
 import { createRateLimiter, type RateLimit, type RateLimits } from '../src/auth/rateLimiter';
 import { createBackgroundTasks } from '../src/backgroundTasks';
 import type { Database } from '../src/db/client';
+import { MAX_ASSISTANT_TIMEOUT_MS } from '../src/env';
 import { createLogger } from '../src/logger';
 import type { Mailer } from '../src/mail/mailer';
 import type { Services } from '../src/services';
+import { createFakeAssistant } from './fakeAssistant';
 
 // End-to-end tests and benchmarks create thousands of accounts from one address.
 const DEV_RATE_LIMIT: RateLimit = { maxPerAddress: 1_000_000, maxPerEmail: 1_000_000, windowSeconds: 60 };
@@ -24,6 +26,8 @@ const consoleMailer: Mailer = {
 /** Returns services that need nothing but `database`. Shared by the dev entry, the scripts and the tests. */
 export function createDevServices(database: Database): Services {
   return {
+    assistant: createFakeAssistant(),
+    assistantTimeoutMs: MAX_ASSISTANT_TIMEOUT_MS,
     backgroundTasks: createBackgroundTasks(),
     database,
     // Request logs would scroll Expo's QR code out of the shared terminal.

@@ -1,6 +1,7 @@
 import { compress } from 'hono/compress';
 import { createAccountRoutes } from './account/routes';
 import { createAuthRoutes } from './auth/routes';
+import { createChatRoutes } from './chat/routes';
 import { createHealthRoutes } from './health/routes';
 import { limitBodySize } from './http/bodyLimit';
 import { handleError } from './http/errorHandler';
@@ -27,6 +28,7 @@ export function createApp(services: Services): Router {
   app.route('/', createAuthRoutes(services));
   app.route('/', createAccountRoutes(services));
   app.route('/', createSyncRoutes(services));
+  app.route('/', createChatRoutes(services));
   app.route('/', createHealthRoutes(services));
   app.route('/', createPageRoutes(services));
 

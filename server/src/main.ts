@@ -1,8 +1,9 @@
 import { createApp } from './app';
 import { createRateLimiter, PRODUCTION_RATE_LIMITS } from './auth/rateLimiter';
 import { createBackgroundTasks } from './backgroundTasks';
+import { createModelAssistant } from './chat/modelAssistant';
 import { createDatabase } from './db/client';
-import { parseEnv, serverEnvSchema } from './env';
+import { assistantEnvSchema, parseEnv, serverEnvSchema } from './env';
 import { shutDownOnSignal, startHttpServer } from './httpServer';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
@@ -10,10 +11,13 @@ import { runCommand } from './runCommand';
 import type { Services } from './services';
 
 await runCommand(async () => {
-  const env = parseEnv(serverEnvSchema, process.env);
+  const env = parseEnv(serverEnvSchema.and(assistantEnvSchema), process.env);
   const logger = createLogger(env.LOG_LEVEL);
+  if (!env.ASSISTANT_BASE_URL) logger.warn('ASSISTANT_BASE_URL is not set, so POST /chat responds with 503');
   const database = createDatabase(env.DATABASE_URL, logger);
   const services: Services = {
+    assistant: createModelAssistant(env),
+    assistantTimeoutMs: env.ASSISTANT_TIMEOUT_MS,
     backgroundTasks: createBackgroundTasks(),
     database,
     logger,

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
+import { buildChatRequest } from '../../test/chat';
 import { createTestDatabase } from '../../test/database';
 import { createTestServer, TEST_PASSWORD } from '../../test/server';
 import { createSyncFixture } from '../../test/sync';
-import { usageCounters } from '../db/accounts';
 
 const database = await createTestDatabase();
 const server = createTestServer(database, { mailer: { sendMail: vi.fn() } });
@@ -27,7 +27,7 @@ async function createPopulatedAccount() {
   const { client } = await createSyncFixture(server);
   await server.sendRequest('POST', '/auth/reset-request', { body: { email: client.user.email } });
   await server.services.backgroundTasks.waitUntilIdle();
-  await database.insert(usageCounters).values({ userId: client.user.id, month: '2027-01', aiMessages: 3 });
+  await server.sendRequest('POST', '/chat', { token: client.token, body: buildChatRequest() });
   return client;
 }
 

@@ -14,7 +14,10 @@ export function renderPrivacyPage(supportEmail: string): Html {
           What you enter: homes, projects, items, costs, checklists and conversations with the assistant. A
           copy stays on your phone so that the app works offline.
         </li>
-        <li>How many assistant messages you sent each month.</li>
+        <li>
+          How many assistant messages you sent each month, and a second copy of each reply for about a week,
+          so that a retry isn't counted twice.
+        </li>
         <li>If you buy Premium, the store's reference for the purchase. We never see your card details.</li>
         <li>
           Your network address, for about two hours after you sign up, sign in or reset your password, to stop

@@ -1,0 +1,63 @@
+import { createRoute } from '@hono/zod-openapi';
+import { requireSession } from '../auth/sessions';
+import { ApiError } from '../http/errors';
+import {
+  BEARER_SECURITY,
+  describeErrorResponse,
+  describeJsonBody,
+  describeJsonResponse,
+  INVALID_RESPONSE,
+  UNAUTHORIZED_RESPONSE,
+} from '../http/openapi';
+import { createRouter, type Router } from '../http/router';
+import type { Services } from '../services';
+import { answerMessage } from './answerMessage';
+import { AssistantError } from './assistant';
+import { chatReplySchema, chatRequestSchema } from './schemas';
+
+const sendChatMessageRoute = createRoute({
+  method: 'post',
+  path: '/chat',
+  operationId: 'sendChatMessage',
+  tags: ['chat'],
+  summary: 'Ask the assistant',
+  description:
+    'Only a new reply counts towards the monthly usage. Repeating a `messageId` returns its stored reply.',
+  security: BEARER_SECURITY,
+  request: { body: describeJsonBody(chatRequestSchema) },
+  responses: {
+    200: describeJsonResponse(chatReplySchema, 'The reply. `suggestedTasks` is null rather than empty.'),
+    400: INVALID_RESPONSE,
+    401: UNAUTHORIZED_RESPONSE,
+    402: describeErrorResponse("`limit_reached`: this month's free messages are used."),
+    409: describeErrorResponse('`currency_changed`: the currency changed during the request. Retryable.'),
+    503: describeErrorResponse('`assistant_unavailable`: the model gave no usable reply. Retryable.'),
+    504: describeErrorResponse('`assistant_timeout`: the model did not reply in time. Retryable.'),
+  },
+});
+
+export function createChatRoutes(services: Services): Router {
+  const router = createRouter();
+  const middleware = requireSession(services.database);
+
+  router.openapi({ ...sendChatMessageRoute, middleware }, async (context) => {
+    const disconnectSignal = context.req.raw.signal;
+    const timeoutSignal = AbortSignal.timeout(services.assistantTimeoutMs);
+    const signal = AbortSignal.any([disconnectSignal, timeoutSignal]);
+    try {
+      const reply = await answerMessage(services, context.var.user, context.req.valid('json'), signal);
+      return context.json(reply, 200);
+    } catch (error) {
+      // Nobody receives this response. Its status keeps disconnects out of the error log.
+      if (disconnectSignal.aborted) throw new ApiError(408, 'disconnected', 'The client disconnected.');
+      if (timeoutSignal.aborted) {
+        throw new ApiError(504, 'assistant_timeout', `No reply within ${services.assistantTimeoutMs} ms.`);
+      }
+      if (!(error instanceof AssistantError)) throw error;
+      context.var.logger.warn({ error }, 'Assistant failed');
+      throw new ApiError(503, 'assistant_unavailable', 'The assistant gave no usable reply.');
+    }
+  });
+
+  return router;
+}
