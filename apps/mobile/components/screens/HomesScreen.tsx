@@ -1,26 +1,73 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { selectHomes } from '../../lib/store/recordSelectors';
+import { selectNextDueItem } from '../../lib/store/upcomingSelectors';
 import { useAppStore } from '../app/runtimeContext';
 import { AppScreen } from '../common/AppScreen';
-import { HomeForm } from '../homes/HomeForm';
-import { contentStyles, FloatingAddButton, ListRow, useSheet } from '../ui';
+import { FirstDownloadGate } from '../common/FirstDownloadGate';
+import { useFocusedAppStore } from '../common/useFocusedAppStore';
+import { useSyncRefresh } from '../common/useSyncRefresh';
+import { HomeCard } from '../homes/HomeCard';
+import { useAddHome } from '../homes/useAddHome';
+import { openHome } from '../navigation/routes';
+import {
+  contentStyles,
+  EmptyState,
+  FLOATING_BUTTON_LIST_PADDING,
+  FloatingAddButton,
+  IconButton,
+  SectionHeader,
+  Stack,
+} from '../ui';
+import { NextUpCard } from '../upcoming/NextUpCard';
+
+function HomesListHeader(): ReactElement {
+  const nextItem = useFocusedAppStore(selectNextDueItem);
+  return (
+    <Stack>
+      {nextItem && <NextUpCard item={nextItem} />}
+      <SectionHeader title="Your homes" />
+    </Stack>
+  );
+}
 
 export function HomesScreen(): ReactElement {
   const homes = useAppStore(selectHomes);
-  const showSheet = useSheet();
+  const addHome = useAddHome(openHome);
+  const refreshProps = useSyncRefresh();
+  const hasHomes = homes.length > 0;
   return (
-    <AppScreen title="Lintel">
+    <AppScreen
+      title="Lintel"
+      actions={
+        hasHomes && (
+          <IconButton icon="search-outline" label="Search" onPress={() => router.navigate('/search')} />
+        )
+      }
+    >
       <FlatList
         data={homes}
-        contentContainerStyle={contentStyles.list}
-        renderItem={({ item: home }) => <ListRow title={home.name} />}
+        contentContainerStyle={[contentStyles.stack, hasHomes && styles.aboveAddButton]}
+        renderItem={({ item: home }) => <HomeCard home={home} />}
+        ListHeaderComponent={hasHomes ? HomesListHeader : undefined}
+        ListEmptyComponent={
+          <FirstDownloadGate>
+            <EmptyState
+              icon="home-outline"
+              title="Plan your renovation"
+              message="Start with a home, then add its projects, tasks and materials. Lintel adds up the budget as you go."
+              actionLabel="Add your first home"
+              onAction={addHome}
+            />
+          </FirstDownloadGate>
+        }
+        {...refreshProps}
       />
-      <FloatingAddButton
-        label="Add home"
-        onPress={() => showSheet((close) => <HomeForm onDone={close} />, { title: 'New home' })}
-      />
+      {hasHomes && <FloatingAddButton label="Add home" onPress={addHome} />}
     </AppScreen>
   );
 }
+
+const styles = StyleSheet.create({ aboveAddButton: { paddingBottom: FLOATING_BUTTON_LIST_PADDING } });

@@ -1,0 +1,1 @@
+export { HomeDetailScreen as default } from '../../../../../components/screens/HomeDetailScreen';

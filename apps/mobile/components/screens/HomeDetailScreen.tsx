@@ -1,0 +1,94 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Home } from '../../lib/api/generated/client';
+import { selectChildren, selectVisibleRecord } from '../../lib/store/recordSelectors';
+import { useAppStore } from '../app/runtimeContext';
+import { AppScreen } from '../common/AppScreen';
+import { FirstDownloadGate } from '../common/FirstDownloadGate';
+import { ReorderableRecordList } from '../common/ReorderableRecordList';
+import { useNow } from '../common/useNow';
+import { BudgetChartCard } from '../homes/BudgetChartCard';
+import { HomeSummaryCard } from '../homes/HomeSummaryCard';
+import { ProjectRow } from '../homes/ProjectRow';
+import { useAddProject } from '../homes/useAddProject';
+import { useHomeMenuOptions } from '../homes/useHomeMenuOptions';
+import { goBack, openProject } from '../navigation/routes';
+import {
+  contentStyles,
+  EmptyState,
+  FLOATING_BUTTON_LIST_PADDING,
+  FloatingAddButton,
+  IconButton,
+  SectionHeader,
+  Stack,
+  useMenu,
+} from '../ui';
+import { MissingRecordScreen } from './MissingRecordScreen';
+
+export function HomeDetailScreen(): ReactElement {
+  const { homeId } = useLocalSearchParams<{ homeId: string }>();
+  const home = useAppStore((state) => selectVisibleRecord(state, 'home', homeId));
+  return home ? <HomeDetail home={home} /> : <MissingRecordScreen noun="home" />;
+}
+
+function HomeDetail({ home }: { home: Home }): ReactElement {
+  const projects = useAppStore((state) => selectChildren(state, 'project', home.id));
+  const addProject = useAddProject(home.id, openProject);
+  const options = useHomeMenuOptions(home, { onDeleted: goBack });
+  const showMenu = useMenu();
+  const now = useNow();
+  const hasProjects = projects.length > 0;
+
+  return (
+    <AppScreen
+      title={home.name}
+      onBack={goBack}
+      actions={
+        <>
+          <IconButton
+            icon="cart-outline"
+            label="Shopping list"
+            onPress={() => router.navigate(`/shopping?homeId=${home.id}`)}
+          />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More actions"
+            onPress={() => showMenu({ title: home.name, options })}
+          />
+        </>
+      }
+    >
+      <ReorderableRecordList
+        entity="project"
+        records={projects}
+        renderRow={(project) => <ProjectRow project={project} now={now} />}
+        contentContainerStyle={[contentStyles.list, hasProjects && styles.aboveAddButton]}
+        ListHeaderComponent={
+          hasProjects ? (
+            <Stack>
+              <HomeSummaryCard homeId={home.id} />
+              <BudgetChartCard homeId={home.id} />
+              <SectionHeader title="Projects" />
+            </Stack>
+          ) : undefined
+        }
+        ListEmptyComponent={
+          <FirstDownloadGate>
+            <EmptyState
+              icon="construct-outline"
+              title="No projects yet"
+              message="A project is a room or a job, such as the kitchen or a new roof."
+              actionLabel="Add project"
+              onAction={addProject}
+            />
+          </FirstDownloadGate>
+        }
+      />
+      {hasProjects && <FloatingAddButton label="Add project" onPress={addProject} />}
+    </AppScreen>
+  );
+}
+
+const styles = StyleSheet.create({ aboveAddButton: { paddingBottom: FLOATING_BUTTON_LIST_PADDING } });

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { Project } from '../../lib/api/generated/client';
+import { useActions } from '../app/runtimeContext';
+import { useMoney } from '../common/useMoney';
+import { FormTextField } from '../forms/FormTextField';
+import { SheetForm } from '../forms/SheetForm';
+import { useToast } from '../ui';
+import { createMaterialSchema, type MaterialInput } from './materialSchema';
+import { QuantityFields } from './QuantityFields';
+import { RecordPickerField } from './RecordPickerField';
+
+interface NewMaterialFormProps {
+  projects: readonly Project[];
+  initialProjectId: string;
+  onCreated(projectId: string): void;
+  onDone(): void;
+}
+
+export function NewMaterialForm({
+  projects,
+  initialProjectId,
+  onCreated,
+  onDone,
+}: NewMaterialFormProps): ReactElement {
+  const { createItem } = useActions();
+  const money = useMoney();
+  const showToast = useToast();
+  const [projectId, setProjectId] = useState(initialProjectId);
+  const form = useForm({
+    resolver: zodResolver(createMaterialSchema(money)),
+    defaultValues: { title: '', quantity: '', unitPriceMinor: '', actualMinor: '' },
+  });
+
+  async function createMaterial(input: MaterialInput): Promise<void> {
+    await createItem(projectId, { ...input, kind: 'material' });
+    onCreated(projectId);
+    showToast('Material added');
+  }
+
+  return (
+    <SheetForm form={form} submitLabel="Save" onSubmit={createMaterial} onDone={onDone}>
+      {(submit) => (
+        <>
+          <FormTextField
+            control={form.control}
+            name="title"
+            label="Title"
+            autoFocus
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('quantity')}
+          />
+          <QuantityFields form={form} onSubmit={submit} />
+          {projects.length > 1 && (
+            <RecordPickerField
+              label="Project"
+              records={projects}
+              selectedId={projectId}
+              onChange={setProjectId}
+            />
+          )}
+        </>
+      )}
+    </SheetForm>
+  );
+}

@@ -1,0 +1,49 @@
+import {
+  calculateExpectedCost,
+  formatAmount,
+  formatQuantity,
+  hasItemActual,
+  type MoneyFormat,
+} from '@lintel/budget';
+
+import type { Item } from '../../lib/api/generated/client';
+import { truncateText } from '../../lib/format/truncateText';
+import type { ShoppingList } from '../../lib/store/shoppingSelectors';
+
+const MAX_SHARED_NOTES_LENGTH = 200;
+
+/** Returns "4 × $25.50", "Quantity 4" or "$25.50 each", or null when the material has neither value. */
+export function describeQuantity({ quantity, unitPriceMinor }: Item, format: MoneyFormat): string | null {
+  const unitPriceText = unitPriceMinor === null ? null : formatAmount(unitPriceMinor, format);
+  if (quantity === null) return unitPriceText && `${unitPriceText} each`;
+  const quantityText = formatQuantity(quantity, format);
+  return unitPriceText ? `${quantityText} × ${unitPriceText}` : `Quantity ${quantityText}`;
+}
+
+/** Returns the cost, the budget as "est. $150.00" while there is no cost, or null when there is neither. */
+export function describeExpectedCost(item: Item, format: MoneyFormat): string | null {
+  const amountText = formatAmount(calculateExpectedCost(item), format);
+  if (hasItemActual(item)) return amountText;
+  return item.budgetMinor > 0 ? `est. ${amountText}` : null;
+}
+
+function formatMaterialLine(item: Item, format: MoneyFormat): string {
+  const parts = [
+    item.status === 'in_progress' ? `${item.title} (ordered)` : item.title,
+    describeQuantity(item, format),
+    describeExpectedCost(item, format),
+    truncateText(item.notes, MAX_SHARED_NOTES_LENGTH),
+  ];
+  return `• ${parts.filter(Boolean).join(' · ')}`;
+}
+
+/** Returns the list as plain text for a message. */
+export function formatShoppingList(homeName: string, list: ShoppingList, format: MoneyFormat): string {
+  return [
+    `Shopping list for ${homeName}`,
+    ...list.sections.map(({ project, data }) =>
+      [project.name, ...data.map((item) => formatMaterialLine(item, format))].join('\n'),
+    ),
+    `Expected cost: ${formatAmount(list.expectedCostMinor, format)}`,
+  ].join('\n\n');
+}

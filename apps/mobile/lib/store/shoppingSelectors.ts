@@ -1,0 +1,38 @@
+import { calculateShoppingTotals, type ShoppingTotals } from '@lintel/budget';
+import { weakMapMemoize } from 'reselect';
+
+import type { Item, Project } from '../api/generated/client';
+import type { AppState } from './appStore';
+import type { Tables } from './tables';
+
+export interface ShoppingSection {
+  key: string;
+  project: Project;
+  data: readonly Item[];
+}
+
+export interface ShoppingList extends ShoppingTotals {
+  /** One for each project that has open materials. */
+  sections: readonly ShoppingSection[];
+}
+
+const listOpenMaterials = weakMapMemoize((items: readonly Item[]) =>
+  items.filter((item) => item.kind === 'material' && item.status !== 'done'),
+);
+
+const buildShoppingList = weakMapMemoize(
+  (projects: readonly Project[], items: Tables['item']): ShoppingList => {
+    const sections = projects
+      .map((project) => ({
+        key: project.id,
+        project,
+        data: listOpenMaterials(items.listChildren(project.id)),
+      }))
+      .filter((section) => section.data.length > 0);
+    return { sections, ...calculateShoppingTotals(sections.flatMap((section) => section.data)) };
+  },
+);
+
+export function selectShoppingList({ tables }: AppState, homeId: string): ShoppingList {
+  return buildShoppingList(tables.project.listChildren(homeId), tables.item);
+}

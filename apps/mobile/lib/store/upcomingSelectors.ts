@@ -1,0 +1,68 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { weakMapMemoize } from 'reselect';
+
+import type { Item, Project } from '../api/generated/client';
+import type { AppState } from './appStore';
+import { selectVisibleProjects } from './recordSelectors';
+import type { Tables } from './tables';
+
+export type DueItem = Item & { dueAt: string };
+
+const DUE_PERIODS = ['overdue', 'today', 'thisWeek', 'later'] as const;
+export type DuePeriod = (typeof DUE_PERIODS)[number];
+
+export interface DueSection<Row> {
+  key: DuePeriod;
+  data: Row[];
+}
+
+/** Timestamps are stored in UTC, so their text order is their time order. */
+function compareDueTimes(first: DueItem, second: DueItem): number {
+  if (first.dueAt === second.dueAt) return 0;
+  return first.dueAt < second.dueAt ? -1 : 1;
+}
+
+const listProjectDueItems = weakMapMemoize((items: readonly Item[]) =>
+  items
+    .filter((item): item is DueItem => item.dueAt !== null && item.status !== 'done')
+    .sort(compareDueTimes),
+);
+
+const listDueItems = weakMapMemoize((projects: readonly Project[], items: Tables['item']) =>
+  projects.flatMap((project) => listProjectDueItems(items.listChildren(project.id))).sort(compareDueTimes),
+);
+
+/** Returns the open items of every home that have a due date, earliest first. */
+export function selectDueItems(state: AppState): readonly DueItem[] {
+  return listDueItems(selectVisibleProjects(state), state.tables.item);
+}
+
+/** Returns the first of `selectDueItems` without merging the projects' items. */
+export function selectNextDueItem(state: AppState): DueItem | undefined {
+  return selectVisibleProjects(state)
+    .flatMap((project) => listProjectDueItems(state.tables.item.listChildren(project.id)).slice(0, 1))
+    .sort(compareDueTimes)[0];
+}
+
+/**
+ * Groups `rows` by local calendar day and omits empty periods. The week is the seven days from today,
+ * so that on a Saturday the Monday's work is not under `later`.
+ */
+export function groupByDuePeriod<Row extends { dueAt: string }>(
+  rows: readonly Row[],
+  now: number,
+): DueSection<Row>[] {
+  const todayEndTime = startOfDay(addDays(now, 1)).getTime();
+  const weekEndTime = startOfDay(addDays(now, 7)).getTime();
+
+  function getPeriod(dueTime: number): DuePeriod {
+    if (dueTime < now) return 'overdue';
+    if (dueTime < todayEndTime) return 'today';
+    return dueTime < weekEndTime ? 'thisWeek' : 'later';
+  }
+
+  const rowsByPeriod: Record<DuePeriod, Row[]> = { overdue: [], today: [], thisWeek: [], later: [] };
+  for (const row of rows) rowsByPeriod[getPeriod(Date.parse(row.dueAt))].push(row);
+  return DUE_PERIODS.map((key) => ({ key, data: rowsByPeriod[key] })).filter(({ data }) => data.length > 0);
+}
