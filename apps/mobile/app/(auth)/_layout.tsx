@@ -1,3 +1,3 @@
-export { StackNavigator as default } from '../../components/navigation/StackNavigator';
+export { SignedOutNavigator as default } from '../../components/account/SignedOutNavigator';
 
 export const unstable_settings = { anchor: 'sign-in' };

@@ -1,33 +1,66 @@
 import { createApiClient } from '../api/apiClient';
+import { ApiError, ConnectionError } from '../api/apiErrors';
+import type { LogInRequest, PasswordResetConfirmation, SignUpRequest } from '../api/generated/client';
 import type { ActionContext } from './actionContext';
 
+export const FLUSH_TIMEOUT_MS = 4_000;
+
 export interface AccountActions {
-  signUp(request: { email: string; password: string; currency: string }): Promise<void>;
-  signIn(request: { email: string; password: string }): Promise<void>;
+  signUp(request: SignUpRequest): Promise<void>;
+  signIn(request: LogInRequest): Promise<void>;
   requestPasswordReset(email: string): Promise<void>;
-  confirmPasswordReset(request: { email: string; code: string; password: string }): Promise<void>;
+  /** Sets the new password and signs in with it. */
+  resetPassword(request: PasswordResetConfirmation): Promise<void>;
+  /** Tries to send the queue, for at most `FLUSH_TIMEOUT_MS`. What it could not send stays queued. */
+  flushQueue(): Promise<void>;
   /** Erases the local copy, unsent edits included. It needs no connection. */
   signOut(): Promise<void>;
-  changeCurrency(currency: string): Promise<void>;
+  /** Resolves to whether this device has also downloaded its records in the new currency. */
+  changeCurrency(currency: string): Promise<boolean>;
   deleteAccount(): Promise<void>;
 }
 
-export function createAccountActions({ services, sessions }: ActionContext): AccountActions {
+export function createAccountActions({ services, store, sessions }: ActionContext): AccountActions {
   const publicApi = createApiClient(services);
+  /** The code of a reset that the server may have applied although the device did not sign in. */
+  let interruptedResetCode: string | null = null;
+
+  async function signIn(request: LogInRequest): Promise<void> {
+    const { data } = await publicApi.logIn(request);
+    await sessions.startSession(data.token, data.user);
+    interruptedResetCode = null;
+  }
+
   return {
+    signIn,
     async signUp(request) {
       const { data } = await publicApi.signUp(request);
-      await sessions.startSession(data.token, data.user);
-    },
-    async signIn(request) {
-      const { data } = await publicApi.logIn(request);
       await sessions.startSession(data.token, data.user);
     },
     async requestPasswordReset(email) {
       await publicApi.requestPasswordReset({ email });
     },
-    async confirmPasswordReset(request) {
-      await publicApi.confirmPasswordReset(request);
+    async resetPassword({ code, ...credentials }) {
+      try {
+        await publicApi.confirmPasswordReset({ code, ...credentials });
+        await signIn(credentials);
+      } catch (error) {
+        const isCodeInvalid = error instanceof ApiError && error.code === 'invalid_code';
+        if (!isCodeInvalid) interruptedResetCode = code;
+        if (!isCodeInvalid || code !== interruptedResetCode) throw error;
+        // A code is single-use, so the interrupted attempt may have consumed it and set the password.
+        await signIn(credentials).catch(() => Promise.reject(error));
+      }
+    },
+    async flushQueue() {
+      const { isOnline, queue } = store.getState();
+      if (!isOnline || queue.length === 0) return;
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const timeout = new Promise<void>((resolve) => {
+        timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
+      });
+      await Promise.race([sessions.getSession().scheduler.requestSync(), timeout]);
+      clearTimeout(timer);
     },
     async signOut() {
       const session = sessions.getSession();
@@ -37,14 +70,19 @@ export function createAccountActions({ services, sessions }: ActionContext): Acc
     },
     async changeCurrency(currency) {
       const { api, scheduler } = sessions.getSession();
+      // Queued amounts go first, so that the server checks them against the new currency's maximum.
+      await scheduler.requestSync();
+      if (store.getState().syncFailure === 'connection') throw new ConnectionError();
       await api.updateAccount({ currency });
       // The device takes the new currency from a pull, together with the records that are in it.
-      await scheduler.requestSync();
+      return scheduler.requestSync();
     },
     async deleteAccount() {
       const session = sessions.getSession();
       await session.api.deleteAccount();
       await sessions.endSession(session, 'signOut');
+      // A concurrent sync can receive its 401 first and mark the session as expired.
+      store.setState({ hasSessionExpired: false });
     },
   };
 }
