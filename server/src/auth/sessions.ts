@@ -7,7 +7,7 @@ import type { Database, Transaction } from '../db/client';
 import { ApiError } from '../http/errors';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const IDLE_TIMEOUT_MS = 180 * DAY_MS;
+export const IDLE_TIMEOUT_MS = 180 * DAY_MS;
 // Renewing at most daily keeps authentication to one read-only query.
 const RENEWAL_INTERVAL_MS = DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
