@@ -23,7 +23,7 @@ export class QueueStorage {
     const entries = await Promise.all(
       this.keySequence.existingKeys.map(async (key) => ({
         key,
-        edits: await readJson<QueuedEdit[]>(this.storage, key),
+        edits: await this.readKey(key),
       })),
     );
     for (const { key, edits } of entries) {
@@ -56,20 +56,28 @@ export class QueueStorage {
     return this.rewriteKeys(ids, (edits) => edits.filter((edit) => !ids.has(edit.id)));
   }
 
-  markRejectedEdits(rejections: ReadonlyMap<string, Rejection>): Promise<void> {
+  setRejections(rejections: ReadonlyMap<string, Rejection | undefined>): Promise<void> {
     return this.rewriteKeys(new Set(rejections.keys()), (edits) =>
       edits.map((edit) => (rejections.has(edit.id) ? { ...edit, rejection: rejections.get(edit.id) } : edit)),
     );
   }
 
+  /** Keeps a key whose read failed only temporarily; the next launch queues its edits. */
   async removeUnreadableEdits(): Promise<void> {
-    await this.storage.multiRemove(this.unreadableKeys);
+    for (const key of this.unreadableKeys) {
+      if (!(await this.readKey(key))) await this.storage.removeItem(key);
+    }
     this.unreadableKeys = [];
   }
 
   async eraseEdits(): Promise<void> {
     await this.storage.multiRemove([...this.editsByKey.keys(), ...this.unreadableKeys]);
     this.editsByKey.clear();
+  }
+
+  /** Resolves to null for a damaged value, which must not keep the app from opening. */
+  private readKey(key: string): Promise<QueuedEdit[] | null> {
+    return readJson<QueuedEdit[]>(this.storage, key).catch(() => null);
   }
 
   /** Rewrites the keys that hold any of `ids`, and removes those that end up empty. */

@@ -50,7 +50,7 @@ export class RecordStorage {
   /** When a shard is unreadable, the cursor's revision is 0, so the next pull downloads everything. */
   async readShards(): Promise<{ shards: RecordShard[]; cursor: SyncCursor }> {
     const [storedCursor, ...values] = await Promise.all([
-      readJson<SyncCursor>(this.storage, this.keys.cursorKey),
+      readJson<SyncCursor>(this.storage, this.keys.cursorKey).catch(() => null),
       ...this.shardKeys.map((key) => readJson<RecordShard>(this.storage, key).catch(() => null)),
     ]);
     const shards = values.filter((shard) => shard !== null);

@@ -111,8 +111,9 @@ export class LocalCopy {
     });
   }
 
-  markRejectedEdits(rejections: ReadonlyMap<string, Rejection>): Promise<void> {
-    return this.rewriteQueue(() => this.queueStorage.markRejectedEdits(rejections));
+  /** `rejections` is keyed by edit id; undefined clears an edit's mark. */
+  setRejections(rejections: ReadonlyMap<string, Rejection | undefined>): Promise<void> {
+    return this.rewriteQueue(() => this.queueStorage.setRejections(rejections));
   }
 
   removeEdits(ids: ReadonlySet<string>): Promise<void> {

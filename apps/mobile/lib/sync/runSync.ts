@@ -9,6 +9,11 @@ const MAX_EDITS_PER_PUSH = 500;
 export interface SyncContext {
   api: ApiClient;
   localCopy: LocalCopy;
+  /**
+   * The queued edits that the server has accepted. It outlives a failed sync, so that a backlog of
+   * several pushes gets through a connection that drops between them.
+   */
+  acceptedIds: Set<string>;
   getTime(): number;
 }
 
@@ -16,24 +21,32 @@ function toRequestEdit({ rejection: _rejection, ...edit }: QueuedEdit): Edit {
   return edit as Edit;
 }
 
-/** Sends the queue in order, marks what the server refuses, and resolves to the accepted ids. */
-async function pushEdits({ api, localCopy }: SyncContext): Promise<Set<string>> {
-  const acceptedIds = new Set<string>();
-  const newRejections = new Map<string, Rejection>();
-  const sendableEdits = localCopy.getQueue().filter((edit) => edit.rejection?.code !== 'invalid');
+/** Sends the queue in order, and records which edits the server accepts and which it refuses. */
+async function pushEdits({ api, localCopy, acceptedIds }: SyncContext): Promise<void> {
+  const sendableEdits = localCopy
+    .getQueue()
+    .filter((edit) => edit.rejection?.code !== 'invalid' && !acceptedIds.has(edit.id));
 
   for (const { values: edits } of splitIntoJsonChunks(sendableEdits, MAX_EDITS_PER_PUSH)) {
     const { data } = await api.pushEdits({ edits: edits.map(toRequestEdit) });
     const rejections = new Map(data.rejectedEdits.map(({ id, ...rejection }) => [id, rejection]));
+    const changedRejections = new Map<string, Rejection | undefined>();
     for (const edit of edits) {
       const rejection = rejections.get(edit.id);
-      if (!rejection) acceptedIds.add(edit.id);
-      else if (rejection.code !== edit.rejection?.code) newRejections.set(edit.id, rejection);
+      if (rejection?.code !== edit.rejection?.code) changedRejections.set(edit.id, rejection);
     }
+    if (changedRejections.size > 0) await localCopy.setRejections(changedRejections);
+    for (const { id } of edits) if (!rejections.has(id)) acceptedIds.add(id);
   }
+}
 
-  if (newRejections.size > 0) await localCopy.markRejectedEdits(newRejections);
-  return acceptedIds;
+/** An accepted delete can make room for an earlier edit that the server refused in the same push. */
+function needsSecondPush({ localCopy, acceptedIds }: SyncContext): boolean {
+  const queue = localCopy.getQueue();
+  return (
+    queue.some((edit) => edit.rejection?.code === 'limit_reached') &&
+    queue.some((edit) => edit.fields.deletedAt && acceptedIds.has(edit.id))
+  );
 }
 
 /** Pulls and stores one page, and resolves to whether more follow. */
@@ -59,12 +72,14 @@ async function pullPage({ api, localCopy, getTime }: SyncContext): Promise<boole
 
 /** Accepted edits leave the queue last, once the records that include them are stored. */
 export async function runSync(context: SyncContext): Promise<void> {
-  const { localCopy } = context;
-  const acceptedIds = await pushEdits(context);
+  const { localCopy, acceptedIds } = context;
+  await pushEdits(context);
+  if (needsSecondPush(context)) await pushEdits(context);
   try {
     let hasMore = true;
     while (hasMore) hasMore = await pullPage(context);
     if (acceptedIds.size > 0) await localCopy.removeEdits(acceptedIds);
+    acceptedIds.clear();
   } finally {
     localCopy.publishState();
   }

@@ -64,6 +64,7 @@ export class SessionManager {
       await localCopy.eraseRecords();
       await tokenStore.writeToken(token);
       await storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+      this.store.setState({ storageFailure: null });
       await this.openSession(token, localCopy);
     });
   }
@@ -74,7 +75,8 @@ export class SessionManager {
       if (session === this.session) {
         await this.closeSession();
         this.store.setState({ ...SIGNED_OUT_STATE, hasSessionExpired: reason === 'expired' });
-        await this.services.tokenStore.deleteToken();
+        // A keychain failure must not stop the erasing. The next launch deletes a token without an account.
+        await this.services.tokenStore.deleteToken().catch(() => undefined);
         await this.services.storage.removeItem(ACCOUNT_KEY);
         await session.localCopy.eraseRecords();
       }
@@ -93,9 +95,10 @@ export class SessionManager {
 
   private async openSession(token: string, localCopy: LocalCopy): Promise<void> {
     await localCopy.loadFromStorage();
+    const acceptedIds = new Set<string>();
     const session: Session = {
       localCopy,
-      scheduler: new SyncScheduler(() => this.attemptSync(session)),
+      scheduler: new SyncScheduler(() => this.attemptSync(session, acceptedIds)),
       api: createApiClient(this.services, {
         getToken: () => token,
         onUnauthorized: () => this.endSession(session, 'expired'),
@@ -113,11 +116,11 @@ export class SessionManager {
     await session?.localCopy.close();
   }
 
-  private async attemptSync(session: Session): Promise<boolean> {
+  private async attemptSync(session: Session, acceptedIds: Set<string>): Promise<boolean> {
     const { store } = this;
     store.setState({ isSyncing: true });
     try {
-      await runSync({ ...session, getTime: this.services.getTime });
+      await runSync({ ...session, acceptedIds, getTime: this.services.getTime });
     } catch (error) {
       if (session === this.session)
         store.setState({ isSyncing: false, syncFailure: classifySyncError(error) });
