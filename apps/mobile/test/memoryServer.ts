@@ -71,7 +71,7 @@ function pullChanges({ account, params }: MemoryRequest): MemoryResponse {
   return { status: 200, data };
 }
 
-/** The API in memory. It applies edits in arrival order, and knows nothing of conflicts or limits. */
+/** The API in memory. It applies edits in arrival order, and knows nothing of conflicts, limits or rescaling. */
 export function createMemoryServer() {
   const accounts = new Map<string, MemoryAccount>();
   const emailsByToken = new Map<string, string>();
@@ -113,6 +113,11 @@ export function createMemoryServer() {
       emailsByToken.delete(token);
       return { status: 204 };
     },
+    'POST /auth/reset-request': () => ({ status: 204 }),
+    'PATCH /account'({ account, body: { currency } }) {
+      account.user.currency = currency;
+      return { status: 200, data: { user: account.user } };
+    },
     'DELETE /account'({ account }) {
       accounts.delete(account.user.email);
       return { status: 204 };
@@ -137,8 +142,8 @@ export function createMemoryServer() {
   const adapter: AxiosAdapter = async (config) => {
     const { status, data } = await handleRequest(config);
     const response = { status, statusText: '', headers: {}, config, data: JSON.stringify(data) };
-    if (status >= 400) throw new AxiosError(`Status ${status}`, undefined, config, null, response);
-    return response;
+    if (!config.validateStatus || config.validateStatus(status)) return response;
+    throw new AxiosError(`Status ${status}`, undefined, config, null, response);
   };
 
   return { adapter, routes, accounts, endAllSessions: () => emailsByToken.clear() };
