@@ -5,6 +5,7 @@ import { formatCount } from '../../lib/format/counts';
 import { selectRejectedChangeCount, selectWaitingEditCount } from '../../lib/store/queueSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useRunAction } from '../common/useRunAction';
+import { useNotificationBanner } from '../reminders/useNotificationBanner';
 import { Banner, type BannerProps } from '../ui';
 import { describeWaitingEdits, selectSyncProblem, SYNC_PROBLEM_LABELS } from './syncStatus';
 
@@ -58,6 +59,8 @@ export function StatusBanner({
   const storageBanner = useStorageBanner();
   const rejectionBanner = useRejectionBanner();
   const syncProblemBanner = useSyncProblemBanner();
-  const banner = storageBanner ?? (hidesRejections ? null : rejectionBanner) ?? syncProblemBanner;
+  const notificationBanner = useNotificationBanner();
+  const banner =
+    storageBanner ?? (hidesRejections ? null : rejectionBanner) ?? syncProblemBanner ?? notificationBanner;
   return banner ? <Banner {...banner} /> : null;
 }
