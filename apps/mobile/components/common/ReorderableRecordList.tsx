@@ -1,13 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
+import ReorderableList, {
+  type ReorderableListDragEndEvent,
+  type ReorderableListProps,
+} from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { OrderedEntity, RecordOf } from '../../lib/store/entities';
-import { contentStyles, playHaptic } from '../ui';
+import { contentStyles, playHaptic, type MenuOption } from '../ui';
 import { useOptimisticOrder } from './useOptimisticOrder';
-import { RowPositionContext, type RowPosition } from './useReorderableRow';
+import { buildMoveOptions, RowPositionContext, type RowPosition } from './useReorderableRow';
 import { useSyncRefresh } from './useSyncRefresh';
 
 /** Just after Pressable's 500 ms long press. Until then a touch is free to scroll, swipe, refresh or go back. */
@@ -32,6 +35,8 @@ type ReorderableRecordListProps<E extends OrderedEntity> = Pick<
   renderRow(record: RecordOf<E>): ReactElement;
   /** Lets a drag start without a long press. Turns off pull to refresh, which Android cannot combine with that. */
   hasDragHandles?: boolean;
+  /** Called when a row is lifted and released at the same index, which is a plain long press. */
+  onOpenRowMenu?(record: RecordOf<E>, moveOptions: MenuOption[]): void;
 };
 
 interface RecordCellProps<Row> extends RowPosition {
@@ -59,6 +64,7 @@ export function ReorderableRecordList<E extends OrderedEntity>({
   records,
   renderRow,
   hasDragHandles = false,
+  onOpenRowMenu,
   ...listProps
 }: ReorderableRecordListProps<E>): ReactElement {
   const { orderedRecords, moveRecord } = useOptimisticOrder(entity, records);
@@ -75,6 +81,13 @@ export function ReorderableRecordList<E extends OrderedEntity>({
     [hasDragHandles],
   );
 
+  const finishDrag = ({ from, to }: ReorderableListDragEndEvent): void => {
+    setIsDragging(false);
+    const record = orderedRecords[from];
+    if (record && from === to)
+      onOpenRowMenu?.(record, buildMoveOptions({ index: from, rowCount, onReorder: moveRecord }));
+  };
+
   const handleDragStart = (): void => {
     'worklet';
     scheduleOnRN(setIsDragging, true);
@@ -84,9 +97,9 @@ export function ReorderableRecordList<E extends OrderedEntity>({
     'worklet';
     scheduleOnRN(playHaptic, 'selection');
   };
-  const handleDragEnd = (): void => {
+  const handleDragEnd = (event: ReorderableListDragEndEvent): void => {
     'worklet';
-    scheduleOnRN(setIsDragging, false);
+    scheduleOnRN(finishDrag, event);
   };
 
   // While enabled, Android's control would read a downward drag of a row as a pull.
@@ -110,6 +123,7 @@ export function ReorderableRecordList<E extends OrderedEntity>({
       windowSize={WINDOW_SIZE}
       contentContainerStyle={contentStyles.list}
       refreshControl={hasDragHandles ? undefined : refreshControl}
+      // @ts-expect-error The list's types predate gesture-handler 3, which renamed this type LegacyPanGesture.
       panGesture={panGesture}
       onDragStart={handleDragStart}
       onIndexChange={handleIndexChange}

@@ -12,7 +12,7 @@ export interface RowPosition {
 export const RowPositionContext = createContext<RowPosition | null>(null);
 
 export interface ReorderableRow {
-  /** For the row's `onLongPress`, or a drag handle's `onPressIn`. */
+  /** For the `onLongPress` of the row or of its drag handle. */
   startDrag(): void;
   /** The alternative to dragging: for the row's menu and for `buildAccessibilityActionProps`. */
   moveOptions: MenuOption[];

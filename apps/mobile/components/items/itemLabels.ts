@@ -23,6 +23,10 @@ export const REMINDER_LABELS: Record<NonNullable<Item['reminderOffsetMin']>, str
   10080: '1 week before',
 };
 
+export function isItemOverdue({ dueAt, status }: Item, now: number): boolean {
+  return dueAt !== null && status !== 'done' && Date.parse(dueAt) < now;
+}
+
 /** Returns "Due Jan 15" or "Overdue since Jan 6", or null for an item that is done or has no due date. */
 export function describeDueDate(
   item: Item,
@@ -31,7 +35,7 @@ export function describeDueDate(
 ): { text: string; tone?: 'warning' } | null {
   if (item.dueAt === null || item.status === 'done') return null;
   const date = formatDate(item.dueAt, 'date');
-  return Date.parse(item.dueAt) < now
+  return isItemOverdue(item, now)
     ? { text: `Overdue since ${date}`, tone: 'warning' }
     : { text: `Due ${date}` };
 }

@@ -48,7 +48,8 @@ export interface ItemActions {
   createItem(projectId: string, input: NewItemInput): Promise<void>;
   /** `changes` holds only what the user changed, so that another device's edits to other fields stand. */
   updateItem(itemId: string, changes: Partial<ItemInput>): Promise<void>;
-  moveItemToProject(itemId: string, projectId: string): Promise<void>;
+  /** Without `sortIndex`, the item goes after the project's items. */
+  moveItemToProject(itemId: string, projectId: string, sortIndex?: number): Promise<void>;
 }
 
 export function createItemActions(context: ActionContext): ItemActions {
@@ -59,8 +60,7 @@ export function createItemActions(context: ActionContext): ItemActions {
       if (Object.keys(changes).length > 0)
         await saveEdits([buildItemUpdateEdit(store.getState(), itemId, changes)]);
     },
-    moveItemToProject(itemId, projectId) {
-      const sortIndex = getNextSortIndex(store.getState(), 'item', projectId);
+    moveItemToProject(itemId, projectId, sortIndex = getNextSortIndex(store.getState(), 'item', projectId)) {
       return saveEdits([buildUpdateEdit('item', itemId, { projectId, sortIndex })]);
     },
   };

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { formatCount } from '../../lib/format/counts';
+import { useActions } from '../app/runtimeContext';
+import { useRunAction } from '../common/useRunAction';
+import { FormTextField } from '../forms/FormTextField';
+import { useSingleFlight } from '../forms/useSingleFlight';
+import { Button, Stack, useSheetDiscardGuard } from '../ui';
+import { useEntryForm, type EntryValues } from './useEntryForm';
+
+/** Stays open with the keyboard up, so that a whole checklist can be typed in one go. */
+export function AddEntriesForm({ itemId, onDone }: { itemId: string; onDone(): void }): ReactElement {
+  const { createChecklistEntry } = useActions();
+  const form = useEntryForm();
+  const hasText = useWatch({ control: form.control, name: 'text' }).trim() !== '';
+  const [addedCount, setAddedCount] = useState(0);
+  const runAction = useRunAction();
+  const runOnce = useSingleFlight();
+  useSheetDiscardGuard(hasText);
+
+  async function saveEntry({ text }: EntryValues): Promise<boolean> {
+    // Clearing after the write would erase the first letters of the next step.
+    form.reset({ text: '' }, { keepFieldsRef: true });
+    const isSaved = await runAction(() => createChecklistEntry(itemId, text));
+    if (isSaved) setAddedCount((count) => count + 1);
+    else form.setValue('text', text + form.getValues('text'));
+    return isSaved;
+  }
+
+  function saveAndContinue(): void {
+    form.setFocus('text');
+    void runOnce(form.handleSubmit(saveEntry));
+  }
+
+  function saveAndClose(): void {
+    void runOnce(
+      form.handleSubmit(async (values) => {
+        if (await saveEntry(values)) onDone();
+      }),
+    );
+  }
+
+  return (
+    <Stack gap="lg">
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="text"
+        label="Step"
+        hint={
+          addedCount > 0
+            ? `${formatCount(addedCount, 'step')} added`
+            : 'Add as many as you need, one at a time.'
+        }
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={saveAndContinue}
+      />
+      <Stack gap="sm">
+        <Button variant="outline" label="Save and add another" onPress={saveAndContinue} />
+        <Button label={hasText ? 'Save' : 'Done'} onPress={hasText ? saveAndClose : onDone} />
+      </Stack>
+    </Stack>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { ITEM_FILTERS, selectItemsByFilter, type ItemFilter } from '../../lib/store/itemSelectors';
+import { useAppStore } from '../app/runtimeContext';
+import { ReorderableRecordList } from '../common/ReorderableRecordList';
+import { useNow } from '../common/useNow';
+import { openNewItemForm } from '../items/itemRoutes';
+import { ItemRow } from '../items/ItemRow';
+import { useItemCommands } from '../items/useItemCommands';
+import { FLOATING_BUTTON_LIST_PADDING, FloatingAddButton, SegmentedControl, Stack, useMenu } from '../ui';
+import { ProjectEmptyState } from './ProjectEmptyState';
+import { ProjectTotalsCard } from './ProjectTotalsCard';
+
+const FILTER_LABELS: Record<ItemFilter, string> = {
+  all: 'All',
+  task: 'Tasks',
+  material: 'Materials',
+  done: 'Done',
+};
+
+/** A project's items under its totals and its filter. */
+export function ProjectItemList({ projectId }: { projectId: string }): ReactElement {
+  const [filter, setFilter] = useState<ItemFilter>('all');
+  const itemsByFilter = useAppStore((state) => selectItemsByFilter(state, projectId));
+  const now = useNow();
+  const buildCommands = useItemCommands();
+  const showMenu = useMenu();
+  const filterOptions = ITEM_FILTERS.map((value) => ({
+    value,
+    label: `${FILTER_LABELS[value]} ${itemsByFilter[value].length}`,
+  }));
+
+  function addItem(): void {
+    // A new item is open, so this filter would hide it and the save would seem to have failed.
+    if (filter === 'done') setFilter('all');
+    openNewItemForm(projectId, filter === 'material' ? 'material' : 'task');
+  }
+
+  return (
+    <>
+      <ReorderableRecordList
+        entity="item"
+        records={itemsByFilter[filter]}
+        // A drag uses layouts stored by index. New keys make every row report its own after a filter change.
+        keyExtractor={(item) => `${filter}:${item.id}`}
+        renderRow={(item) => <ItemRow item={item} now={now} />}
+        onOpenRowMenu={(item, moveOptions) =>
+          showMenu({ title: item.title, options: buildCommands(item, moveOptions).menuOptions })
+        }
+        ListHeaderComponent={
+          <Stack style={styles.header}>
+            <ProjectTotalsCard projectId={projectId} />
+            <SegmentedControl label="Show" options={filterOptions} value={filter} onChange={setFilter} />
+          </Stack>
+        }
+        ListEmptyComponent={<ProjectEmptyState filter={filter} onAddItem={addItem} />}
+        contentContainerStyle={styles.content}
+      />
+      <FloatingAddButton label="Add item" onPress={addItem} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // No side padding, so that a swiped row slides to the screen's edge.
+  content: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_LIST_PADDING },
+  header: { padding: spacing.lg, paddingBottom: spacing.xs },
+});

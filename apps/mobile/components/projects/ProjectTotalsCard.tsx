@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { selectProjectTotals } from '../../lib/store/totalsSelectors';
+import { useAppStore } from '../app/runtimeContext';
+import { useMoney } from '../common/useMoney';
+import { VarianceBadge } from '../common/VarianceBadge';
+import { Card, ProgressBar, Row, StatGrid, StatTile, Text } from '../ui';
+
+export function ProjectTotalsCard({ projectId }: { projectId: string }): ReactElement {
+  const totals = useAppStore((state) => selectProjectTotals(state, projectId));
+  const money = useMoney();
+  return (
+    <Card>
+      <StatGrid>
+        <StatTile label="Budget" value={money.formatAmount(totals.budgetMinor)} />
+        <StatTile label="Actual" value={money.formatAmount(totals.actualMinor)} />
+      </StatGrid>
+      <Row wrap>
+        <ProgressBar fill label="Project progress" progress={totals.percentDone / 100} />
+        <Text variant="caption" color="textSecondary">
+          {totals.percentDone}% done
+        </Text>
+        <VarianceBadge varianceMinor={totals.varianceMinor} />
+      </Row>
+    </Card>
+  );
+}
