@@ -6,6 +6,7 @@ import { createLogger } from '../src/logger';
 import type { Mailer } from '../src/mail/mailer';
 import type { Services } from '../src/services';
 import { createFakeAssistant } from './fakeAssistant';
+import { fakeStores } from './fakeStores';
 
 // End-to-end tests and benchmarks create thousands of accounts from one address.
 const DEV_RATE_LIMIT: RateLimit = { maxPerAddress: 1_000_000, maxPerEmail: 1_000_000, windowSeconds: 60 };
@@ -34,6 +35,7 @@ export function createDevServices(database: Database): Services {
     logger: createLogger('warn'),
     mailer: consoleMailer,
     rateLimiter: createRateLimiter(database, DEV_RATE_LIMITS),
+    stores: fakeStores,
     supportEmail: 'support@example.com',
     trustedProxyCount: 0,
   };

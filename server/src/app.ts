@@ -1,6 +1,7 @@
 import { compress } from 'hono/compress';
 import { createAccountRoutes } from './account/routes';
 import { createAuthRoutes } from './auth/routes';
+import { createBillingRoutes } from './billing/routes';
 import { createChatRoutes } from './chat/routes';
 import { createHealthRoutes } from './health/routes';
 import { limitBodySize } from './http/bodyLimit';
@@ -29,6 +30,7 @@ export function createApp(services: Services): Router {
   app.route('/', createAccountRoutes(services));
   app.route('/', createSyncRoutes(services));
   app.route('/', createChatRoutes(services));
+  app.route('/', createBillingRoutes(services));
   app.route('/', createHealthRoutes(services));
   app.route('/', createPageRoutes(services));
 

@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { buildTransaction, createAppleSigner } from '../test/appleSigner';
 import { createTestDatabase, getDatabaseUrl } from '../test/database';
 import { createTestServer } from '../test/server';
 import { spawnEntryPoint } from '../test/serverProcess';
 import { startSmtpServer } from '../test/smtpServer';
+import { createSyncClient } from '../test/sync';
+import { writeTemporaryFile } from '../test/temporaryFile';
 
 const database = await createTestDatabase();
+const appleSigner = await createAppleSigner();
 
 async function startProductionServer() {
   const { messages, smtpUrl } = await startSmtpServer();
@@ -14,8 +19,21 @@ async function startProductionServer() {
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'no-reply@example.com',
     SUPPORT_EMAIL: 'support@example.com',
+    APPLE_ROOT_CERTIFICATE_FILE: writeTemporaryFile(appleSigner.rootCertificate.toString('pem')),
   });
   return { ...server, messages, baseUrl: await server.waitUntilListening() };
+}
+
+async function verifyInProduction(platform, purchaseToken) {
+  const { baseUrl } = await startProductionServer();
+  const client = await createSyncClient(createTestServer(database));
+  const response = await fetch(`${baseUrl}/billing/verify`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${client.token}` },
+    body: JSON.stringify({ platform, purchaseToken }),
+  });
+  const { error } = await response.json();
+  return { errorCode: error?.code, premium: (await client.pullPage()).user.premium };
 }
 
 it('exits with the names of the missing variables', async () => {
@@ -30,6 +48,22 @@ it('allows no cross-origin request', async () => {
   const response = await fetch(`${baseUrl}/health`, { headers: { Origin: 'http://localhost:8081' } });
 
   expect(response.headers.has('Access-Control-Allow-Origin')).toBe(false);
+});
+
+it('accepts a transaction signed under the configured Apple root', async () => {
+  const result = await verifyInProduction('ios', await appleSigner.signPayload(buildTransaction()));
+
+  expect(result).toEqual({ premium: true });
+});
+
+// Play stays unconfigured, because with credentials this entry point would call Google.
+it.each([
+  ['ios', 'purchase_invalid'],
+  ['android', 'store_not_configured'],
+])('leaves the user free after a fake receipt on %s', async (platform, errorCode) => {
+  const result = await verifyInProduction(platform, `fake-receipt:${randomUUID()}`);
+
+  expect(result).toEqual({ errorCode, premium: false });
 });
 
 it('delivers a pending reset code before it exits on SIGTERM', async () => {

@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { buildChatRequest } from '../../test/chat';
 import { createTestDatabase } from '../../test/database';
 import { createTestServer, TEST_PASSWORD } from '../../test/server';
 import { createSyncFixture } from '../../test/sync';
+import { applyRefundEvent } from '../billing/entitlements';
 
 const database = await createTestDatabase();
 const server = createTestServer(database, { mailer: { sendMail: vi.fn() } });
@@ -28,12 +30,18 @@ async function createPopulatedAccount() {
   await server.sendRequest('POST', '/auth/reset-request', { body: { email: client.user.email } });
   await server.services.backgroundTasks.waitUntilIdle();
   await server.sendRequest('POST', '/chat', { token: client.token, body: buildChatRequest() });
+  await server.sendRequest('POST', '/billing/verify', {
+    token: client.token,
+    body: { platform: 'ios', purchaseToken: `fake-receipt:${randomUUID()}` },
+  });
   return client;
 }
 
 // Fails when a new table is missing from createPopulatedAccount, and so from the next test.
 it('has a fixture that writes to every table', async () => {
   await createPopulatedAccount();
+  // A refund belongs to no account.
+  await applyRefundEvent(database, { reference: randomUUID(), refundedAt: new Date() });
 
   const emptyTables = Object.entries(await readAllTables()).filter(([, rows]) => rows.length === 0);
 

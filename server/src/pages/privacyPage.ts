@@ -18,7 +18,10 @@ export function renderPrivacyPage(supportEmail: string): Html {
           How many assistant messages you sent each month, and a second copy of each reply for about a week,
           so that a retry isn't counted twice.
         </li>
-        <li>If you buy Premium, the store's reference for the purchase. We never see your card details.</li>
+        <li>
+          If you buy Premium, the date and a one-way hash of the store's reference for the purchase. We never
+          see your card details.
+        </li>
         <li>
           Your network address, for about two hours after you sign up, sign in or reset your password, to stop
           people guessing passwords.
@@ -36,7 +39,10 @@ export function renderPrivacyPage(supportEmail: string): Html {
           actual totals.
         </li>
         <li>Our mail service receives your e-mail address when you ask to reset your password.</li>
-        <li>Apple or Google handles your purchase and confirms it to us.</li>
+        <li>
+          Apple or Google handles your purchase, receives your account's random identifier and confirms the
+          purchase to us.
+        </li>
       </ul>
       <h2>Deleting your data</h2>
       <p>
@@ -46,6 +52,10 @@ export function renderPrivacyPage(supportEmail: string): Html {
       <p>
         Deleting your account, in Settings or <a href="delete-account">on this site</a>, erases the account
         and everything in it at once. Backups that still contain it are removed within 30 days.
+      </p>
+      <p>
+        If a purchase was refunded, we keep its hash and the refund's dates, with no link to you, so that it
+        can't be used again.
       </p>
       <h2>Contact</h2>
       <p>
