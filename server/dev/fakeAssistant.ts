@@ -13,12 +13,11 @@ export function createFakeAssistant(): Assistant {
 
   return {
     async generateReply(request, signal) {
-      signal.throwIfAborted();
       const [, fault, onceSuffix] = FAULT_PATTERN.exec(request.question) ?? [];
       if (!fault || (onceSuffix && failedMessageIds.has(request.messageId))) return buildSampleReply(request);
 
       failedMessageIds.add(request.messageId);
-      if (fault === 'timeout') await once(signal, 'abort');
+      if (fault === 'timeout' && !signal.aborted) await once(signal, 'abort');
       throw new AssistantError('request_failed');
     },
   };

@@ -34,9 +34,11 @@ const GENERAL_TEXT = `Most renovations go in this order:
 function describeBudget({ currency, project }: AssistantRequest): string {
   if (!project) return 'Ask from a project to have its figures reviewed. For any budget:';
   const variance = Number(project.variance);
-  const { format } = new Intl.NumberFormat('en-US', { style: 'currency', currency });
-  const position = variance > 0 ? `${format(variance)} over budget` : `${format(Math.abs(variance))} left`;
-  return `${project.name} has cost ${format(Number(project.actual))} of its ${format(Number(project.budget))} budget: **${position}**.`;
+  const formatAmount = (amount: number): string =>
+    amount.toLocaleString('en-US', { style: 'currency', currency });
+  const position =
+    variance > 0 ? `${formatAmount(variance)} over budget` : `${formatAmount(Math.abs(variance))} left`;
+  return `${project.name} has cost ${formatAmount(Number(project.actual))} of its ${formatAmount(Number(project.budget))} budget: **${position}**.`;
 }
 
 function buildOutput(paragraphs: string[], suggestions: unknown[] = []): AssistantOutput {

@@ -4,7 +4,8 @@ import { SYSTEM_PROMPT } from './systemPrompt';
 import { estimateTokenCount, truncateText } from './text';
 
 const CHAT_TEMPLATE_TOKENS = 64;
-const TRUNCATION_RATIO = 0.9;
+// Each truncation pass removes at least a tenth, which bounds the number of passes.
+const MAX_TRUNCATION_RATIO = 0.9;
 
 /** The part of the context that is kept free for the reply. */
 export function getMaxReplyTokens(contextTokens: number): number {
@@ -23,7 +24,8 @@ function estimateDataTokens(data: unknown): number {
 function truncateToTokens(text: string, maxTokens: number): string {
   let result = text;
   while (result.length > 1 && estimateDataTokens(result) > maxTokens) {
-    result = truncateText(result, Math.floor(result.length * TRUNCATION_RATIO));
+    const ratio = Math.min(maxTokens / estimateDataTokens(result), MAX_TRUNCATION_RATIO);
+    result = truncateText(result, Math.max(1, Math.floor(result.length * ratio)));
   }
   return result;
 }

@@ -11,6 +11,7 @@ import {
 } from '../http/openapi';
 import { createRouter, type Router } from '../http/router';
 import type { Services } from '../services';
+import { setAbortSignals } from './abortSignals';
 import { answerMessage } from './answerMessage';
 import { AssistantError } from './assistant';
 import { chatReplySchema, chatRequestSchema } from './schemas';
@@ -38,14 +39,16 @@ const sendChatMessageRoute = createRoute({
 
 export function createChatRoutes(services: Services): Router {
   const router = createRouter();
-  const middleware = requireSession(services.database);
+  const route = createRoute({
+    ...sendChatMessageRoute,
+    middleware: [setAbortSignals(services.assistantTimeoutMs), requireSession(services.database)] as const,
+  });
 
-  router.openapi({ ...sendChatMessageRoute, middleware }, async (context) => {
-    const disconnectSignal = context.req.raw.signal;
-    const timeoutSignal = AbortSignal.timeout(services.assistantTimeoutMs);
+  router.openapi(route, async (context) => {
+    const { disconnectSignal, timeoutSignal, user, logger } = context.var;
     const signal = AbortSignal.any([disconnectSignal, timeoutSignal]);
     try {
-      const reply = await answerMessage(services, context.var.user, context.req.valid('json'), signal);
+      const reply = await answerMessage(services, user, context.req.valid('json'), signal);
       return context.json(reply, 200);
     } catch (error) {
       // Nobody receives this response. Its status keeps disconnects out of the error log.
@@ -54,7 +57,7 @@ export function createChatRoutes(services: Services): Router {
         throw new ApiError(504, 'assistant_timeout', `No reply within ${services.assistantTimeoutMs} ms.`);
       }
       if (!(error instanceof AssistantError)) throw error;
-      context.var.logger.warn({ error }, 'Assistant failed');
+      logger.warn({ error }, 'Assistant failed');
       throw new ApiError(503, 'assistant_unavailable', 'The assistant gave no usable reply.');
     }
   });

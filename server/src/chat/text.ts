@@ -11,8 +11,8 @@ export function truncateText(text: string, maxLength: number): string {
  * other ASCII character, and per 2 UTF-8 bytes of the rest.
  */
 export function estimateTokenCount(text: string): number {
-  const nonAsciiText = text.replace(/\p{ASCII}/gu, '');
-  const letterCount = text.replace(/[^A-Za-z ]/g, '').length;
+  const nonAsciiText = text.replace(/\p{ASCII}+/gu, '');
+  const letterCount = text.replace(/[^A-Za-z ]+/g, '').length;
   const symbolCount = text.length - nonAsciiText.length - letterCount;
   return Math.ceil(letterCount / 3 + symbolCount + Buffer.byteLength(nonAsciiText) / 2);
 }
