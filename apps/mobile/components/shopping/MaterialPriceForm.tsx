@@ -2,15 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { pickChangedFields } from '../../lib/actions/changedFields';
+import type { ItemInput } from '../../lib/actions/itemActions';
 import type { Item } from '../../lib/api/generated/client';
 import { useActions } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
-import { FormTextField } from '../forms/FormTextField';
 import { SheetForm } from '../forms/SheetForm';
+import { ActualCostField } from '../itemForm/ActualCostField';
+import { createItemSchema } from '../itemForm/itemFormSchema';
+import { buildFormValues, pickItemChanges } from '../itemForm/itemFormValues';
 import { openItem } from '../navigation/routes';
 import { Button, Stack, useConfirmDiscard } from '../ui';
-import { createMaterialSchema, toMaterialFormValues } from './materialSchema';
+import { applyDefaultQuantity } from './defaultQuantity';
 import { QuantityFields } from './QuantityFields';
 
 export function MaterialPriceForm({ item, onDone }: { item: Item; onDone(): void }): ReactElement {
@@ -18,10 +20,15 @@ export function MaterialPriceForm({ item, onDone }: { item: Item; onDone(): void
   const money = useMoney();
   const confirmDiscard = useConfirmDiscard();
   const form = useForm({
-    resolver: zodResolver(createMaterialSchema(money)),
-    defaultValues: toMaterialFormValues(item, money),
+    resolver: zodResolver(createItemSchema(money)),
+    defaultValues: buildFormValues(item, money),
   });
   const { isDirty } = useFormState({ control: form.control });
+
+  function savePrice(input: ItemInput): Promise<void> {
+    const { quantity, unitPriceMinor, actualMinor } = applyDefaultQuantity(input);
+    return updateItem(item.id, pickItemChanges(item, { ...item, quantity, unitPriceMinor, actualMinor }));
+  }
 
   async function openDetails(): Promise<void> {
     if (isDirty && !(await confirmDiscard())) return;
@@ -31,23 +38,11 @@ export function MaterialPriceForm({ item, onDone }: { item: Item; onDone(): void
 
   return (
     <Stack gap="xs">
-      <SheetForm
-        form={form}
-        submitLabel="Save"
-        onSubmit={(input) => updateItem(item.id, pickChangedFields(item, input))}
-        onDone={onDone}
-      >
+      <SheetForm form={form} submitLabel="Save" onSubmit={savePrice} onDone={onDone}>
         {(submit) => (
           <>
             <QuantityFields form={form} onSubmit={submit} />
-            <FormTextField
-              control={form.control}
-              name="actualMinor"
-              label="Actual cost"
-              hint="An amount here is used instead of quantity × unit price."
-              isNumeric
-              onSubmitEditing={submit}
-            />
+            <ActualCostField form={form} />
           </>
         )}
       </SheetForm>

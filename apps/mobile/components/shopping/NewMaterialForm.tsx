@@ -2,13 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { ITEM_DEFAULTS, type ItemInput } from '../../lib/actions/itemActions';
 import type { Project } from '../../lib/api/generated/client';
 import { useActions } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
 import { FormTextField } from '../forms/FormTextField';
 import { SheetForm } from '../forms/SheetForm';
+import { createItemSchema } from '../itemForm/itemFormSchema';
+import { buildFormValues } from '../itemForm/itemFormValues';
 import { useToast } from '../ui';
-import { createMaterialSchema, type MaterialInput } from './materialSchema';
+import { applyDefaultQuantity } from './defaultQuantity';
 import { QuantityFields } from './QuantityFields';
 import { RecordPickerField } from './RecordPickerField';
 
@@ -30,12 +33,12 @@ export function NewMaterialForm({
   const showToast = useToast();
   const [projectId, setProjectId] = useState(initialProjectId);
   const form = useForm({
-    resolver: zodResolver(createMaterialSchema(money)),
-    defaultValues: { title: '', quantity: '', unitPriceMinor: '', actualMinor: '' },
+    resolver: zodResolver(createItemSchema(money)),
+    defaultValues: buildFormValues({ ...ITEM_DEFAULTS, kind: 'material', title: '' }, money),
   });
 
-  async function createMaterial(input: MaterialInput): Promise<void> {
-    await createItem(projectId, { ...input, kind: 'material' });
+  async function createMaterial(input: ItemInput): Promise<void> {
+    await createItem(projectId, applyDefaultQuantity(input));
     onCreated(projectId);
     showToast('Material added');
   }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 
+import { FormAmountField } from '../forms/FormAmountField';
 import { FormTextField } from '../forms/FormTextField';
+import type { ItemFormMethods } from '../itemForm/itemFormSchema';
 import { FieldRow } from '../ui';
-import type { MaterialFormValues, MaterialInput } from './materialSchema';
 
 interface QuantityFieldsProps {
-  form: UseFormReturn<MaterialFormValues, unknown, MaterialInput>;
+  form: ItemFormMethods;
   onSubmit(): void;
 }
 
@@ -23,11 +23,10 @@ export function QuantityFields({ form, onSubmit }: QuantityFieldsProps): ReactEl
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('unitPriceMinor')}
       />
-      <FormTextField
+      <FormAmountField
         control={form.control}
         name="unitPriceMinor"
         label="Unit price"
-        isNumeric
         onSubmitEditing={onSubmit}
       />
     </FieldRow>

@@ -1,24 +1,11 @@
-import {
-  calculateExpectedCost,
-  formatAmount,
-  formatQuantity,
-  hasItemActual,
-  type MoneyFormat,
-} from '@lintel/budget';
+import { calculateExpectedCost, formatAmount, hasItemActual, type MoneyFormat } from '@lintel/budget';
 
 import type { Item } from '../../lib/api/generated/client';
 import { truncateText } from '../../lib/format/truncateText';
 import type { ShoppingList } from '../../lib/store/shoppingSelectors';
+import { describeQuantity } from '../items/describeQuantity';
 
 const MAX_SHARED_NOTES_LENGTH = 200;
-
-/** Returns "4 × $25.50", "Quantity 4" or "$25.50 each", or null when the material has neither value. */
-export function describeQuantity({ quantity, unitPriceMinor }: Item, format: MoneyFormat): string | null {
-  const unitPriceText = unitPriceMinor === null ? null : formatAmount(unitPriceMinor, format);
-  if (quantity === null) return unitPriceText && `${unitPriceText} each`;
-  const quantityText = formatQuantity(quantity, format);
-  return unitPriceText ? `${quantityText} × ${unitPriceText}` : `Quantity ${quantityText}`;
-}
 
 /** Returns the cost, the budget as "est. $150.00" while there is no cost, or null when there is neither. */
 export function describeExpectedCost(item: Item, format: MoneyFormat): string | null {

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+
+import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
+import { goOffline, goOnline } from './support/device';
+import { expect, test } from './support/fixtures';
+
+const MATERIAL_TITLES = ['Tile', 'Grout', 'Sealant', 'Primer', 'Paint'];
+
+test.beforeEach(async ({ account }) => {
+  const home = buildHomeEdit({ name: 'Main house' });
+  const project = buildProjectEdit(home, { name: 'Kitchen' });
+  const materials = MATERIAL_TITLES.map((title, sortIndex) =>
+    buildItemEdit(project, { kind: 'material', title, quantity: 2, unitPriceMinor: 1_000, sortIndex }),
+  );
+  await account.pushEdits([home, project, ...materials]);
+});
+
+async function openShoppingTab(page: Page) {
+  await page.getByLabel('Shopping', { exact: true }).click();
+}
+
+test('materials ticked offline survive a restart and reach a second device', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account);
+  await openShoppingTab(page);
+  await expect(page.getByLabel('To buy: 5 items')).toBeVisible();
+
+  await goOffline(page);
+  for (const title of MATERIAL_TITLES.slice(0, 3)) {
+    await page.getByRole('checkbox', { name: `Mark ${title} as bought` }).click();
+  }
+  await expect(page.getByLabel('To buy: 2 items')).toBeVisible();
+  await page.reload();
+  await expect(page.getByLabel('To buy: 2 items')).toBeVisible();
+  const pushResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/sync') && response.request().method() === 'POST',
+  );
+  await goOnline(page);
+  await pushResponse;
+
+  const secondPage = await openDevice(account);
+  await openShoppingTab(secondPage);
+  await expect(secondPage.getByLabel('To buy: 2 items')).toBeVisible();
+});
+
+test('a price is corrected without leaving the list', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await openShoppingTab(page);
+
+  await page.getByRole('button', { name: /^Tile/ }).click();
+  await page.getByLabel('Unit price').fill('12.50');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByLabel('Expected cost: $105.00')).toBeVisible();
+});
+
+test('Undo puts a bought material back', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await openShoppingTab(page);
+
+  await page.getByRole('checkbox', { name: 'Mark Grout as bought' }).click();
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByLabel('To buy: 5 items')).toBeVisible();
+});
