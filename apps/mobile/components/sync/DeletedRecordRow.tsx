@@ -43,7 +43,9 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
       icon={icon}
       title={name}
       captions={[`${capitalizeText(noun)}${location}`, `Deleted ${formatDate(deletedAt, 'dateTime')}`]}
-      trailingAction={<TextButton label="Restore" aria-label={`Restore ${name}`} onPress={handleRestore} />}
+      trailingAction={
+        <TextButton label="Restore" aria-label={`Restore ${name}`} onPress={() => void handleRestore()} />
+      }
     />
   );
 }

@@ -48,7 +48,12 @@ export function RejectedChangeCard({ change }: { change: RejectedChange }): Reac
           </Stack>
         </Row>
         <Text>{describeRejection(change, isPremium)}</Text>
-        <Button label="Discard" aria-label={`Discard ${name}`} variant="outline" onPress={handleDiscard} />
+        <Button
+          label="Discard"
+          aria-label={`Discard ${name}`}
+          variant="outline"
+          onPress={() => void handleDiscard()}
+        />
       </Stack>
     </Card>
   );
