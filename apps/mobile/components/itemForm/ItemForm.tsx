@@ -50,7 +50,7 @@ export function ItemForm({ isNew, initialInput, warning, onSave }: ItemFormProps
   function startNextItem({ kind }: ItemInput): void {
     setLastSave('addAnother');
     form.reset(buildFormValues({ ...ITEM_DEFAULTS, kind, title: '' }, money), { keepFieldsRef: true });
-    scrollViewRef.current?.scrollTo({ y: 0 });
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     form.setFocus('title');
   }
 

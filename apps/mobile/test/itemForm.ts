@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { selectChildren } from '../lib/store/recordSelectors';
+import { createKitchenApp, type AppFixture } from './appFixture';
+import { pressButton, renderApp } from './renderApp';
+
+/** Renders the form for a new item in an empty kitchen. */
+export async function renderNewItemForm({ kind = 'task', currency = 'USD', locale = 'en-US' } = {}) {
+  const app = await createKitchenApp({ currency });
+  app.runtime.services.locale = locale;
+  await renderApp(app, `/items/new?projectId=${app.projectId}&kind=${kind}`);
+  return { ...app, listItems: () => selectChildren(app.getState(), 'item', app.projectId) };
+}
+
+export async function pressRadio(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function pickDueDate({ device }: AppFixture, dueAt: number): Promise<void> {
+  device.pickedDate = new Date(dueAt);
+  await pressButton(/^Due:/);
+}
+
+export async function pickReminder(label: string): Promise<void> {
+  await pressButton(/^Reminder:/);
+  await pressButton(label);
+}
