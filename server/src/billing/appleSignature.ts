@@ -36,9 +36,12 @@ async function verifyChain(
   trustedRoot: X509Certificate,
   signedDate: Date,
 ): Promise<void> {
-  const [leaf, intermediate, root] = chain;
-  assertChain(root.equal(trustedRoot), 'the root is not the configured Apple root');
-  assertChain(await isIssuedBy(intermediate, trustedRoot), 'the root did not issue the intermediate');
+  // The chain's own root proves nothing, and differs from `trustedRoot` when reissued with the same key.
+  const [leaf, intermediate] = chain;
+  assertChain(
+    await isIssuedBy(intermediate, trustedRoot),
+    'the configured Apple root did not issue the intermediate',
+  );
   assertChain(await isIssuedBy(leaf, intermediate), 'the intermediate did not issue the leaf');
   assertChain(
     Boolean(intermediate.getExtension(INTERMEDIATE_OID)),
@@ -47,7 +50,9 @@ async function verifyChain(
   assertChain(Boolean(leaf.getExtension(LEAF_OID)), `the leaf lacks ${LEAF_OID}`);
   // A device keeps its signed transaction past the leaf's expiry, so the current time does not apply.
   assertChain(
-    chain.every(({ notBefore, notAfter }) => notBefore <= signedDate && signedDate <= notAfter),
+    [leaf, intermediate, trustedRoot].every(
+      ({ notBefore, notAfter }) => notBefore <= signedDate && signedDate <= notAfter,
+    ),
     'a certificate is not valid at signedDate',
   );
 }
