@@ -8,13 +8,19 @@ import { APP_DIRECTORY, runExpoExport } from './expoCli';
 const PLATFORMS = ['ios', 'android'];
 const NON_PRODUCTION_PATTERN = /\/(dev|test)\/|\.test\.tsx?$/;
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 /** Returns the repository's own modules in the bundle for `platform`, relative to the repository root. */
 async function readBundleSources(outputDirectory: string, platform: string): Promise<string[]> {
   const readJson = async (file: string) =>
     JSON.parse(await readFile(path.join(outputDirectory, file), 'utf8'));
   const { fileMetadata } = await readJson('metadata.json');
-  const sourceMap: { sources: string[] } = await readJson(`${fileMetadata[platform].bundle}.map`);
-  return sourceMap.sources.filter((source) => !source.includes('/node_modules/'));
+  const sourceMap: IndexSourceMap = await readJson(`${fileMetadata[platform].bundle}.map`);
+  return sourceMap.sections
+    .flatMap((section) => section.map.sources)
+    .filter((source) => !source.includes('/node_modules/'));
 }
 
 const outputDirectory = await mkdtemp(path.join(os.tmpdir(), 'lintel-bundles-'));
