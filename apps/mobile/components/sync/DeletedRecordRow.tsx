@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { truncateText } from '../../lib/format/truncateText';
 import type { DeletedRecord, EntityRecord } from '../../lib/store/deletedSelectors';
 import { useActions } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
 import { useRunAction } from '../common/useRunAction';
 import { ListRow, TextButton, useConfirm, useToast } from '../ui';
 import { capitalizeText, ENTITY_LABELS, getRecordName } from './recordLabels';
+
+const MAX_PARENT_NAME_LENGTH = 40;
 
 function describeAncestor({ entity, record }: EntityRecord): string {
   return `the deleted ${ENTITY_LABELS[entity].noun} “${getRecordName(entity, record)}”`;
@@ -21,7 +24,9 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
   const { noun, icon } = ENTITY_LABELS[entity];
   const name = getRecordName(entity, record);
   const [parent] = ancestors;
-  const location = parent ? ` in ${getRecordName(parent.entity, parent.record)}` : '';
+  const location = parent
+    ? ` in “${truncateText(getRecordName(parent.entity, parent.record), MAX_PARENT_NAME_LENGTH)}”`
+    : '';
 
   async function handleRestore(): Promise<void> {
     // A record under a deleted ancestor stays invisible unless that ancestor is restored too.
