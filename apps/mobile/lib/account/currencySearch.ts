@@ -3,7 +3,7 @@ import { listCurrencies, type Currency } from '@lintel/budget';
 import { normalizeSearchText } from '../format/searchText';
 
 function splitIntoTerms(text: string): string[] {
-  return normalizeSearchText(text).match(/[a-z]+/g) ?? [];
+  return normalizeSearchText(text).match(/\w+/g) ?? [];
 }
 
 function countMatchingTerms({ code, name }: Currency, queryTerms: readonly string[]): number {
