@@ -35,6 +35,28 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"reply" jsonb,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "chat_requests_user_id_message_id_unique" UNIQUE("user_id","message_id")
+);
+--> statement-breakpoint
+CREATE TABLE "purchase_refunds" (
+	"reference_hash" text PRIMARY KEY NOT NULL,
+	"refunded_at" timestamp with time zone,
+	"reversed_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"reference_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purchased_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "accepted_edits" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -141,28 +163,22 @@ CREATE TABLE "sync_states" (
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_requests" ADD CONSTRAINT "chat_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accepted_edits" ADD CONSTRAINT "accepted_edits_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_fk" FOREIGN KEY ("owner_id","thread_id") REFERENCES "public"."chat_threads"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_project_fk" FOREIGN KEY ("owner_id","project_id") REFERENCES "public"."projects"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_entries" ADD CONSTRAINT "checklist_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "checklist_entries" ADD CONSTRAINT "checklist_entries_item_fk" FOREIGN KEY ("owner_id","item_id") REFERENCES "public"."items"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "homes" ADD CONSTRAINT "homes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "items" ADD CONSTRAINT "items_project_fk" FOREIGN KEY ("owner_id","project_id") REFERENCES "public"."projects"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "projects" ADD CONSTRAINT "projects_home_fk" FOREIGN KEY ("owner_id","home_id") REFERENCES "public"."homes"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_states" ADD CONSTRAINT "sync_states_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chat_requests_expires_at_index" ON "chat_requests" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_owner_id_revision_index" ON "chat_messages" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "chat_messages_owner_id_thread_id_index" ON "chat_messages" USING btree ("owner_id","thread_id");--> statement-breakpoint
 CREATE INDEX "chat_threads_owner_id_revision_index" ON "chat_threads" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "chat_threads_owner_id_project_id_index" ON "chat_threads" USING btree ("owner_id","project_id");--> statement-breakpoint
 CREATE INDEX "checklist_entries_owner_id_revision_index" ON "checklist_entries" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "checklist_entries_owner_id_item_id_index" ON "checklist_entries" USING btree ("owner_id","item_id");--> statement-breakpoint
 CREATE INDEX "homes_owner_id_revision_index" ON "homes" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "items_owner_id_revision_index" ON "items" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "items_owner_id_project_id_index" ON "items" USING btree ("owner_id","project_id");--> statement-breakpoint
-CREATE INDEX "projects_owner_id_revision_index" ON "projects" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "projects_owner_id_home_id_index" ON "projects" USING btree ("owner_id","home_id");
+CREATE INDEX "projects_owner_id_revision_index" ON "projects" USING btree ("owner_id","revision");
