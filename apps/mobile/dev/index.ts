@@ -1,16 +1,19 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { createDeviceServices } from '../lib/services/device/deviceServices';
 import type { Services } from '../lib/services/services';
+import { createFakeBilling } from '../test/fakeBilling';
 import { getApiUrl } from './apiUrl';
 import { createBrowserStandIns } from './browserStandIns';
 
 const standIns = {
+  billing: createFakeBilling(randomUUID),
   ...(Platform.OS === 'web' && createBrowserStandIns()),
 };
 const services: Services = { ...createDeviceServices(getApiUrl()), ...standIns };

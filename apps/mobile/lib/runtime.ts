@@ -3,7 +3,7 @@ import { createActions, type Actions } from './actions/createActions';
 import { ReminderReconciler } from './reminders/reminderReconciler';
 import type { Services, Unsubscribe } from './services/services';
 import { reportWriteFailures } from './storage/keyValueStorage';
-import { createAppStore, type AppStore } from './store/appStore';
+import { createAppStore, type AppState, type AppStore } from './store/appStore';
 import { SessionManager } from './sync/sessionManager';
 
 export interface AppRuntime {
@@ -29,12 +29,21 @@ export function createAppRuntime(entryServices: Services): AppRuntime {
   function handleConnectivity(isOnline: boolean): void {
     if (isOnline === store.getState().isOnline) return;
     store.setState({ isOnline });
-    if (isOnline) void sessions.findSession()?.scheduler.requestSync();
+    if (!isOnline) return;
+    void sessions.findSession()?.scheduler.requestSync();
+    void actions.recoverPurchases();
   }
 
   function handleForeground(isForeground: boolean): void {
     sessions.findSession()?.scheduler.setForeground(isForeground);
-    if (isForeground) void reminders.requestReconcile();
+    if (!isForeground) return;
+    void reminders.requestReconcile();
+    void actions.recoverPurchases();
+  }
+
+  function handleStateChange(state: AppState, previousState: AppState): void {
+    // The user changes at a launch with a stored session as well as at sign-in.
+    if (state.account?.user.id !== previousState.account?.user.id) void actions.recoverPurchases();
   }
 
   function removeSubscriptions(): void {
@@ -50,6 +59,8 @@ export function createAppRuntime(entryServices: Services): AppRuntime {
       subscriptions.push(
         services.addConnectivityListener(handleConnectivity),
         services.addForegroundListener(handleForeground),
+        services.billing.addPurchaseListener(() => void actions.recoverPurchases()),
+        store.subscribe(handleStateChange),
         reminders.subscribeToStore(),
       );
       try {

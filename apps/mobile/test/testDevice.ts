@@ -2,6 +2,7 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 
 import { createFakeNotifier } from '../dev/fakeNotifier';
 import type { Services } from '../lib/services/services';
+import { createFakeBilling } from './fakeBilling';
 import { createMemoryStorage, createMemoryTokenStore } from './memoryStorage';
 
 /** `hang` never answers, `portal` answers 200 with HTML, and `lostResponse` fails after the server has acted. */
@@ -41,6 +42,7 @@ export function createTestDevice(serverAdapter: AxiosAdapter, apiUrl = 'http://l
   const device = {
     storage: createMemoryStorage(),
     notifier: createFakeNotifier(),
+    billing: createFakeBilling(() => crypto.randomUUID()),
     networkFault: null as NetworkFault | null,
     clockSkewMs: 0,
     /** What the date dialog answers; null dismisses it. */
@@ -65,6 +67,7 @@ export function createTestDevice(serverAdapter: AxiosAdapter, apiUrl = 'http://l
     tokenStore: createMemoryTokenStore(),
     datePicker: { presentation: 'dialog', openDialog: async () => device.pickedDate },
     notifier: device.notifier,
+    billing: device.billing,
     createId: () => crypto.randomUUID(),
     getTime: () => Date.now() + device.clockSkewMs,
     addConnectivityListener(listener) {

@@ -1,3 +1,4 @@
+import { LimitReachedError } from '../../lib/actions/freeLimits';
 import { ApiError, ConnectionError } from '../../lib/api/apiErrors';
 import { StorageWriteError } from '../../lib/storage/keyValueStorage';
 
@@ -6,6 +7,7 @@ export const NEEDS_CONNECTION_MESSAGE = 'Needs a connection';
 /** Returns what to tell the user about a failed action. The server's own messages are for developers. */
 export function describeError(error: unknown): string {
   if (error instanceof ConnectionError) return NEEDS_CONNECTION_MESSAGE;
+  if (error instanceof LimitReachedError) return 'You’ve reached a limit of the free plan.';
   if (error instanceof StorageWriteError)
     return 'That wasn’t saved. Free up storage on your phone and try again.';
   if (error instanceof ApiError && error.status === 429)

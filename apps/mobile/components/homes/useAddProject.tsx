@@ -1,16 +1,23 @@
 import { useActions } from '../app/runtimeContext';
+import { useRunAction } from '../common/useRunAction';
 import { ProjectForm } from '../projects/ProjectForm';
 import { useSheet } from '../ui';
 
-/** The returned function opens the form for a new project in the home. */
+/** The returned function opens the form for a new project in the home. At the free limit it offers Premium first. */
 export function useAddProject(homeId: string, onCreated?: (projectId: string) => void): () => void {
-  const { createProject } = useActions();
+  const { assertBelowFreeLimit, createProject } = useActions();
+  const runAction = useRunAction();
   const showSheet = useSheet();
-  return () =>
-    showSheet(
+
+  function openForm(): void {
+    assertBelowFreeLimit('projects');
+    void showSheet(
       (close) => (
         <ProjectForm onSubmit={(input) => createProject(homeId, input).then(onCreated)} onDone={close} />
       ),
       { title: 'New project' },
     );
+  }
+
+  return () => void runAction(openForm);
 }

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
+import { PurchaseSheetHost } from '../premium/PurchaseSheetHost';
 import { useReminderTaps } from '../reminders/useReminderTaps';
 import { useDismissOverlays } from '../ui';
 import { StackNavigator } from './StackNavigator';
@@ -10,5 +11,10 @@ export function SignedInNavigator(): ReactElement {
   useEffect(() => dismissOverlays, [dismissOverlays]);
   useReminderTaps();
 
-  return <StackNavigator />;
+  return (
+    <>
+      <StackNavigator />
+      <PurchaseSheetHost />
+    </>
+  );
 }

@@ -5,6 +5,7 @@ import { formatCurrencyName } from '../../lib/account/currencyText';
 import { useOpenPrivacyPolicy } from '../account/useOpenPrivacyPolicy';
 import { useAppStore, useServices } from '../app/runtimeContext';
 import { AppScreen } from '../common/AppScreen';
+import { PremiumStatus } from '../premium/PremiumStatus';
 import { NotificationStatusRow } from '../reminders/NotificationStatusRow';
 import { DeleteAccountButton } from '../settings/DeleteAccountButton';
 import { SettingsSection } from '../settings/SettingsSection';
@@ -23,6 +24,9 @@ export function SettingsScreen(): ReactElement | null {
       <ScreenScrollView>
         <SettingsSection title="Account">
           <ListRow icon="person-outline" title="Signed in as" captions={[user.email]} />
+        </SettingsSection>
+        <SettingsSection title="Premium">
+          <PremiumStatus />
         </SettingsSection>
         <SettingsSection title="Preferences">
           <ListRow

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
+import { selectIsPremium } from '../../lib/store/premiumSelectors';
 import { SubmitButton } from '../account/SubmitButton';
 import { useAccountSubmission } from '../account/useAccountSubmission';
-import { useActions } from '../app/runtimeContext';
+import { useActions, useAppStore } from '../app/runtimeContext';
 import { FormTextField } from '../forms/FormTextField';
 import { useSingleFlight } from '../forms/useSingleFlight';
 import { Button, Stack, Text, TextButton, useSheet, useToast } from '../ui';
@@ -35,6 +36,7 @@ export function DeleteAccountButton(): ReactElement {
 /** Needs no success callback: the end of the session closes every sheet. */
 function DeleteAccountForm({ onCancel }: { onCancel(): void }): ReactElement {
   const { deleteAccount } = useActions();
+  const isPremium = useAppStore(selectIsPremium);
   const showToast = useToast();
   const form = useForm({ resolver: zodResolver(confirmationSchema), defaultValues: { confirmation: '' } });
   const submission = useAccountSubmission(form, async () => {
@@ -48,6 +50,12 @@ function DeleteAccountForm({ onCancel }: { onCancel(): void }): ReactElement {
         This erases all your homes, projects, items and chats from every device, and cancels your reminders.
         It can’t be undone.
       </Text>
+      {isPremium && (
+        <Text color="textSecondary">
+          Premium isn’t refunded, but the purchase stays with the store account that paid for it. To use it
+          with a new Lintel account, tap Restore purchase in Settings.
+        </Text>
+      )}
       <FormTextField
         control={form.control}
         name="confirmation"

@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
 
+import { selectIsPremium } from '../../lib/store/premiumSelectors';
 import type { RejectedChange } from '../../lib/store/queueSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
 import { useRunAction } from '../common/useRunAction';
+import { usePurchaseSheet } from '../premium/usePurchaseSheet';
 import { Button, Card, Icon, Row, Stack, Text, useConfirm, useToast } from '../ui';
 import { ENTITY_LABELS, getRecordName } from './recordLabels';
-import { describeDependents, describeEdit, describeRejection } from './rejectionLabels';
+import { describeDependents, describeEdit, describeRejection, isFreeLimitRejection } from './rejectionLabels';
 
 export function RejectedChangeCard({ change }: { change: RejectedChange }): ReactElement {
   const { edit } = change;
   const { discardEdit } = useActions();
   const confirm = useConfirm();
   const formatDate = useFormatDate();
+  const openPurchaseSheet = usePurchaseSheet();
   const runAction = useRunAction();
   const showToast = useToast();
-  const isPremium = useAppStore((state) => state.account?.user.premium ?? false);
+  const isPremium = useAppStore(selectIsPremium);
   const record = useAppStore((state) => state.tables[edit.entity].getRecord(edit.recordId));
   const name = getRecordName(edit.entity, record ?? edit.fields);
   const dependents = describeDependents(change);
@@ -48,6 +51,12 @@ export function RejectedChangeCard({ change }: { change: RejectedChange }): Reac
           </Stack>
         </Row>
         <Text>{describeRejection(change, isPremium)}</Text>
+        {isFreeLimitRejection(change, isPremium) && (
+          <Button
+            label="Get Premium"
+            onPress={() => void openPurchaseSheet(edit.entity === 'home' ? 'homes' : 'projects')}
+          />
+        )}
         <Button
           label="Discard"
           aria-label={`Discard ${name}`}

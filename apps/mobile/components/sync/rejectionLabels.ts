@@ -34,7 +34,7 @@ export function describeEdit({ entity, operation, fields }: QueuedEdit): string 
 }
 
 /** The server uses `limit_reached` for the size of an account too, which Premium does not lift. */
-function isFreeLimitRejection({ edit, rejection }: RejectedChange, isPremium: boolean): boolean {
+export function isFreeLimitRejection({ edit, rejection }: RejectedChange, isPremium: boolean): boolean {
   const hasFreeLimit = edit.entity === 'home' || edit.entity === 'project';
   return rejection.code === 'limit_reached' && hasFreeLimit && !isPremium;
 }

@@ -2,6 +2,7 @@ import type { Services } from '../services/services';
 import type { AppStore } from '../store/appStore';
 import type { EditDraft } from '../store/edits';
 import type { SessionManager } from '../sync/sessionManager';
+import { assertEditsWithinFreeLimits } from './freeLimits';
 
 export interface ActionContext {
   services: Services;
@@ -9,7 +10,10 @@ export interface ActionContext {
   sessions: SessionManager;
   /** Returns the current time by the server's clock, as an ISO string. */
   getTimestamp(): string;
-  /** Saves one user action's edits in one durable write. Screens show them when it resolves. */
+  /**
+   * Saves one user action's edits in one durable write. Screens show them when it resolves. It rejects
+   * with `LimitReachedError`, and saves none of them, if they would exceed a free limit.
+   */
   saveEdits(drafts: readonly EditDraft[]): Promise<void>;
 }
 
@@ -26,6 +30,7 @@ export function createActionContext(
     async saveEdits(drafts) {
       if (drafts.length === 0) return;
       const { localCopy, scheduler } = sessions.getSession();
+      assertEditsWithinFreeLimits(store.getState(), drafts);
       await localCopy.enqueueEdits(drafts);
       if (store.getState().storageFailure === 'write') store.setState({ storageFailure: null });
       if (store.getState().isOnline) scheduler.scheduleSyncAfterEdit();

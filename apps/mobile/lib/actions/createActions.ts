@@ -4,6 +4,7 @@ import type { ActionContext } from './actionContext';
 import { createChecklistActions, type ChecklistActions } from './checklistActions';
 import { createHomeActions, type HomeActions } from './homeActions';
 import { createItemActions, type ItemActions } from './itemActions';
+import { createPremiumActions, type PremiumActions } from './premiumActions';
 import { createRecordActions, type RecordActions } from './recordActions';
 import { createReminderActions, type ReminderActions } from './reminderActions';
 import { createSyncActions, type SyncActions } from './syncActions';
@@ -12,6 +13,7 @@ export type Actions = AccountActions &
   ChecklistActions &
   HomeActions &
   ItemActions &
+  PremiumActions &
   RecordActions &
   ReminderActions &
   SyncActions;
@@ -22,6 +24,7 @@ export function createActions(context: ActionContext, reminders: ReminderReconci
     ...createChecklistActions(context),
     ...createHomeActions(context),
     ...createItemActions(context),
+    ...createPremiumActions(context),
     ...createRecordActions(context),
     ...createReminderActions(context, reminders),
     ...createSyncActions(context),

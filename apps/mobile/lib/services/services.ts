@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { Billing } from './billing';
 import type { DatePicker } from './datePicker';
 import type { Notifier } from './notifier';
 
@@ -35,6 +36,7 @@ export interface Services {
   tokenStore: TokenStore;
   datePicker: DatePicker;
   notifier: Notifier;
+  billing: Billing;
   createId(): string;
   /** The device clock, in milliseconds since the epoch. */
   getTime(): number;

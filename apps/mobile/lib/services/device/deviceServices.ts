@@ -8,6 +8,7 @@ import { AppState, Share } from 'react-native';
 
 import type { Services } from '../services';
 import { addConnectivityListener } from './connectivity';
+import { DeviceBilling } from './deviceBilling';
 import { deviceDatePicker } from './deviceDatePicker';
 import { createDeviceNotifier } from './deviceNotifier';
 import { secureTokenStore } from './secureTokenStore';
@@ -23,6 +24,7 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStore: secureTokenStore,
     datePicker: deviceDatePicker,
     notifier: createDeviceNotifier(),
+    billing: new DeviceBilling(),
     createId: randomUUID,
     getTime: Date.now,
     addConnectivityListener: (listener) => addConnectivityListener(apiUrl, listener),
