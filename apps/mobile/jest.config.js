@@ -6,6 +6,7 @@ const APP_SOURCE_PATTERN = '^(?!.*(node_modules|mobile/test/|\\.test\\.)).*\\.ts
 function createProject(displayName, preset) {
   const [babelJestPath, babelOptions] = preset.transform[SCRIPT_PATTERN];
   const compilerCaller = { ...babelOptions.caller, supportsReactCompiler: true };
+  const [packagesPattern, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
 
   return {
     ...preset,
@@ -17,6 +18,8 @@ function createProject(displayName, preset) {
       [APP_SOURCE_PATTERN]: [babelJestPath, { ...babelOptions, caller: compilerCaller }],
       ...preset.transform,
     },
+    // uuid ships only ES modules, so it needs the transform too.
+    transformIgnorePatterns: [`${packagesPattern}(?!uuid/)`, ...otherIgnorePatterns],
     // A real periodic sync timer would keep Jest from exiting.
     fakeTimers: { enableGlobally: true },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
