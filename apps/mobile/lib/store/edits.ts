@@ -7,6 +7,8 @@ export interface EditDraft {
   operation: 'create' | 'update';
   recordId: string;
   fields: Readonly<Record<string, unknown>>;
+  /** Backdates the edit, so that it loses to later edits from other devices. Defaults to the current time. */
+  updatedAt?: string;
 }
 
 export type Rejection = Omit<RejectedEdit, 'id'>;

@@ -168,7 +168,8 @@ export class LocalCopy {
     return drafts.map((draft) => {
       const shownRecord = tables[draft.entity].getRecord(draft.recordId);
       const time = Math.max(serverTime, shownRecord ? Date.parse(shownRecord.updatedAt) + 1 : 0);
-      return { id: this.services.createId(), ...draft, currency, updatedAt: new Date(time).toISOString() };
+      const updatedAt = draft.updatedAt ?? new Date(time).toISOString();
+      return { id: this.services.createId(), ...draft, currency, updatedAt };
     });
   }
 
