@@ -55,6 +55,8 @@ export function AddEntriesForm({ itemId, onDone }: { itemId: string; onDone(): v
         }
         returnKeyType="next"
         submitBehavior="submit"
+        // The older name of the prop above, and the only one that react-native-web reads.
+        blurOnSubmit={false}
         onSubmitEditing={saveAndContinue}
       />
       <Stack gap="sm">

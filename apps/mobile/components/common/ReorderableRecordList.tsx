@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { OrderedEntity, RecordOf } from '../../lib/store/entities';
 import { contentStyles, playHaptic, type MenuOption } from '../ui';
+import { DROP_ANIMATION_MS, useDropHandlers } from './useDropHandlers';
 import { useOptimisticOrder } from './useOptimisticOrder';
 import { buildMoveOptions, RowPositionContext, type RowPosition } from './useReorderableRow';
 import { useSyncRefresh } from './useSyncRefresh';
@@ -18,19 +19,18 @@ const PAN_ACTIVATION_DELAY_MS = 520;
 const PAN_ACTIVATION_DISTANCE = 10;
 /** In screen heights. Rows with gestures are costly to mount, so this is below FlatList's 21. */
 const WINDOW_SIZE = 7;
+/** A lifted row stays opaque, so that the text of the rows under it does not show through. */
+const CELL_ANIMATIONS = { opacity: 1 };
 
 type ReorderableRecordListProps<E extends OrderedEntity> = Pick<
   ReorderableListProps<RecordOf<E>>,
-  | 'ListHeaderComponent'
-  | 'ListFooterComponent'
-  | 'ListEmptyComponent'
-  | 'contentContainerStyle'
-  | 'keyExtractor'
-  | 'testID'
+  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'contentContainerStyle' | 'testID'
 > & {
   entity: E;
   /** Siblings in their saved order. A filter may have left some out. */
   records: readonly RecordOf<E>[];
+  /** Names that filter. A drag uses layouts stored by index, so rows remount and report them when it changes. */
+  filterKey?: string;
   /** Returns a component that calls `useReorderableRow`. Space rows with padding: a drag ignores `gap`. */
   renderRow(record: RecordOf<E>): ReactElement;
   /** Lets a drag start without a long press. Turns off pull to refresh, which Android cannot combine with that. */
@@ -54,14 +54,11 @@ function RecordCell<Row>({
   return <RowPositionContext value={{ index, rowCount, onReorder }}>{renderRow(record)}</RowPositionContext>;
 }
 
-function getRecordId(record: { id: string }): string {
-  return record.id;
-}
-
 /** A virtualized list of records that saves the order into which they are dragged. */
 export function ReorderableRecordList<E extends OrderedEntity>({
   entity,
   records,
+  filterKey = '',
   renderRow,
   hasDragHandles = false,
   onOpenRowMenu,
@@ -81,12 +78,13 @@ export function ReorderableRecordList<E extends OrderedEntity>({
     [hasDragHandles],
   );
 
-  const finishDrag = ({ from, to }: ReorderableListDragEndEvent): void => {
-    setIsDragging(false);
-    const record = orderedRecords[from];
-    if (record && from === to)
-      onOpenRowMenu?.(record, buildMoveOptions({ index: from, rowCount, onReorder: moveRecord }));
-  };
+  const { handleDrop, handleReorder, remountCount } = useDropHandlers({
+    onMove: moveRecord,
+    onDropAtSameIndex: (index) => {
+      const record = orderedRecords[index];
+      if (record) onOpenRowMenu?.(record, buildMoveOptions({ index, rowCount, onReorder: moveRecord }));
+    },
+  });
 
   const handleDragStart = (): void => {
     'worklet';
@@ -99,7 +97,8 @@ export function ReorderableRecordList<E extends OrderedEntity>({
   };
   const handleDragEnd = (event: ReorderableListDragEndEvent): void => {
     'worklet';
-    scheduleOnRN(finishDrag, event);
+    scheduleOnRN(setIsDragging, false);
+    scheduleOnRN(handleDrop, event);
   };
 
   // While enabled, Android's control would read a downward drag of a row as a pull.
@@ -110,7 +109,7 @@ export function ReorderableRecordList<E extends OrderedEntity>({
   return (
     <ReorderableList
       data={orderedRecords}
-      keyExtractor={getRecordId}
+      keyExtractor={(record) => `${filterKey}:${remountCount}:${record.id}`}
       renderItem={({ item, index }) => (
         <RecordCell
           record={item}
@@ -120,6 +119,8 @@ export function ReorderableRecordList<E extends OrderedEntity>({
           onReorder={moveRecord}
         />
       )}
+      animationDuration={DROP_ANIMATION_MS}
+      cellAnimations={CELL_ANIMATIONS}
       windowSize={WINDOW_SIZE}
       contentContainerStyle={contentStyles.list}
       refreshControl={hasDragHandles ? undefined : refreshControl}
@@ -128,7 +129,7 @@ export function ReorderableRecordList<E extends OrderedEntity>({
       onDragStart={handleDragStart}
       onIndexChange={handleIndexChange}
       onDragEnd={handleDragEnd}
-      onReorder={moveRecord}
+      onReorder={handleReorder}
       {...listProps}
     />
   );

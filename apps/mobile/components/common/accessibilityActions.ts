@@ -8,7 +8,8 @@ export function buildAccessibilityActionProps(
 ): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   return {
     accessibilityActions: options.map(({ label }) => ({ name: label, label })),
-    onAccessibilityAction: ({ nativeEvent }) =>
-      options.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+    onAccessibilityAction: ({ nativeEvent }) => {
+      options.find(({ label }) => label === nativeEvent.actionName)?.onPress();
+    },
   };
 }

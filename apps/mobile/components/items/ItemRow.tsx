@@ -1,5 +1,5 @@
 import { calculateItemActual, calculateItemVariance } from '@lintel/budget';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { Item } from '../../lib/api/generated/client';
 import { selectChildren } from '../../lib/store/recordSelectors';
@@ -23,6 +23,8 @@ interface ItemRowProps {
 
 export function ItemRow({ item, now }: ItemRowProps): ReactElement {
   const entries = useAppStore((state) => selectChildren(state, 'checklistEntry', item.id));
+  // The release that ends a swipe must not also open the item.
+  const [isSwiping, setIsSwiping] = useState(false);
   const money = useMoney();
   const formatDate = useFormatDate();
   const { startDrag, moveOptions, isLast } = useReorderableRow();
@@ -46,7 +48,11 @@ export function ItemRow({ item, now }: ItemRowProps): ReactElement {
   ];
 
   return (
-    <SwipeableRow swipeRightOption={statusOption} swipeLeftOption={deleteOption}>
+    <SwipeableRow
+      swipeRightOption={statusOption}
+      swipeLeftOption={deleteOption}
+      onSwipingChange={setIsSwiping}
+    >
       <ListRow
         aria-label={labelParts.filter(Boolean).join(', ')}
         icon={KIND_ICONS[item.kind]}
@@ -55,7 +61,7 @@ export function ItemRow({ item, now }: ItemRowProps): ReactElement {
         captions={[costText, scheduleText && { text: scheduleText, tone: dueDate?.tone }]}
         trailing={<VarianceBadge varianceMinor={varianceMinor} />}
         hasDivider={!isLast}
-        onPress={() => openItem(item.id)}
+        onPress={isSwiping ? undefined : () => openItem(item.id)}
         onLongPress={startDrag}
         {...buildAccessibilityActionProps(menuOptions)}
       />

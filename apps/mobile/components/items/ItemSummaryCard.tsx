@@ -2,7 +2,6 @@ import {
   calculateItemActual,
   calculateItemProgress,
   calculateItemVariance,
-  formatQuantity,
   toProgressPercent,
 } from '@lintel/budget';
 import type { ReactElement } from 'react';
@@ -13,23 +12,15 @@ import type { Item } from '../../lib/api/generated/client';
 import { selectChildren, selectVisibleRecord } from '../../lib/store/recordSelectors';
 import { useAppStore } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
-import { useMoney, type Money } from '../common/useMoney';
+import { useMoney } from '../common/useMoney';
 import { useNow } from '../common/useNow';
 import { VarianceBadge } from '../common/VarianceBadge';
 import { Badge, Card, Icon, ProgressBar, Row, StatGrid, StatTile, Text, type IconName } from '../ui';
+import { describeQuantity } from './describeQuantity';
 import { isItemOverdue, KIND_LABELS, REMINDER_LABELS, STATUS_LABELS } from './itemLabels';
 
 /** The screen header can cut a longer title short on a small phone, so the card repeats it in full. */
 const MAX_HEADER_TITLE_LENGTH = 28;
-
-function describeQuantity({ kind, quantity, unitPriceMinor }: Item, money: Money): string | null {
-  if (kind !== 'material') return null;
-  const quantityText = quantity === null ? null : formatQuantity(quantity, money);
-  const priceText = unitPriceMinor === null ? null : money.formatAmount(unitPriceMinor);
-  if (quantityText && priceText) return `${quantityText} × ${priceText}`;
-  if (quantityText) return `Quantity ${quantityText}`;
-  return priceText && `${priceText} each`;
-}
 
 function DetailLine({ icon, text, tone }: { icon: IconName; text: string; tone?: Tone }): ReactElement {
   return (
@@ -63,7 +54,7 @@ export function ItemSummaryCard({ item }: { item: Item }): ReactElement {
   const projectName = useAppStore((state) => selectVisibleRecord(state, 'project', item.projectId)?.name);
   const money = useMoney();
   const progress = calculateItemProgress(item.status, entries);
-  const quantityText = describeQuantity(item, money);
+  const quantityText = item.kind === 'material' ? describeQuantity(item, money) : null;
 
   return (
     <Card>

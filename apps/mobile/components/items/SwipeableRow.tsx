@@ -16,6 +16,7 @@ const HIT_SLOP = { left: -spacing.xxl };
 interface SwipeableRowProps {
   swipeRightOption: MenuOption;
   swipeLeftOption: MenuOption;
+  onSwipingChange(isSwiping: boolean): void;
   children: ReactNode;
 }
 
@@ -37,6 +38,7 @@ function SwipePanel({ option }: { option: MenuOption }): ReactElement {
 export function SwipeableRow({
   swipeRightOption,
   swipeLeftOption,
+  onSwipingChange,
   children,
 }: SwipeableRowProps): ReactElement {
   const styles = useStyles();
@@ -59,6 +61,8 @@ export function SwipeableRow({
       overshootRight={false}
       renderLeftActions={() => <SwipePanel option={swipeRightOption} />}
       renderRightActions={() => <SwipePanel option={swipeLeftOption} />}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableWillClose={() => onSwipingChange(false)}
       onSwipeableWillOpen={handleSwipe}
       childrenContainerStyle={styles.content}
     >

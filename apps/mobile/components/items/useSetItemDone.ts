@@ -1,8 +1,10 @@
 import type { Item } from '../../lib/api/generated/client';
+import { truncateText } from '../../lib/format/truncateText';
 import { useActions } from '../app/runtimeContext';
 import { useRunAction } from '../common/useRunAction';
 import { playHaptic, useToast } from '../ui';
 
+const MAX_TOAST_TITLE_LENGTH = 40;
 const DONE_MESSAGES: Record<Item['kind'], string> = { task: 'marked as done', material: 'marked as bought' };
 
 /** The returned function completes or reopens an item, and offers an Undo that restores its status. */
@@ -17,9 +19,12 @@ export function useSetItemDone(): (item: Item, isDone: boolean) => Promise<void>
 
     if (!(await saveStatus(isDone ? 'done' : 'todo'))) return;
     playHaptic(isDone ? 'success' : 'light');
-    showToast(`${item.title} ${isDone ? DONE_MESSAGES[item.kind] : 'reopened'}`, {
-      actionLabel: 'Undo',
-      onAction: () => saveStatus(item.status),
-    });
+    showToast(
+      `${truncateText(item.title, MAX_TOAST_TITLE_LENGTH)} ${isDone ? DONE_MESSAGES[item.kind] : 'reopened'}`,
+      {
+        actionLabel: 'Undo',
+        onAction: () => saveStatus(item.status),
+      },
+    );
   };
 }

@@ -43,8 +43,7 @@ export function ProjectItemList({ projectId }: { projectId: string }): ReactElem
       <ReorderableRecordList
         entity="item"
         records={itemsByFilter[filter]}
-        // A drag uses layouts stored by index. New keys make every row report its own after a filter change.
-        keyExtractor={(item) => `${filter}:${item.id}`}
+        filterKey={filter}
         renderRow={(item) => <ItemRow item={item} now={now} />}
         onOpenRowMenu={(item, moveOptions) =>
           showMenu({ title: item.title, options: buildCommands(item, moveOptions).menuOptions })

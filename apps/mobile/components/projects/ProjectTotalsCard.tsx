@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { selectProjectTotals } from '../../lib/store/totalsSelectors';
 import { useAppStore } from '../app/runtimeContext';
+import { openChat } from '../chat/chatRoutes';
 import { useMoney } from '../common/useMoney';
 import { VarianceBadge } from '../common/VarianceBadge';
-import { Card, ProgressBar, Row, StatGrid, StatTile, Text } from '../ui';
+import { Button, Card, ProgressBar, Row, StatGrid, StatTile, Text } from '../ui';
 
 export function ProjectTotalsCard({ projectId }: { projectId: string }): ReactElement {
   const totals = useAppStore((state) => selectProjectTotals(state, projectId));
@@ -22,6 +23,12 @@ export function ProjectTotalsCard({ projectId }: { projectId: string }): ReactEl
         </Text>
         <VarianceBadge varianceMinor={totals.varianceMinor} />
       </Row>
+      <Button
+        variant="outline"
+        icon="sparkles-outline"
+        label="Ask assistant"
+        onPress={() => openChat(projectId)}
+      />
     </Card>
   );
 }
