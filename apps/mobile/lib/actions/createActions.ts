@@ -1,6 +1,7 @@
 import type { ReminderReconciler } from '../reminders/reminderReconciler';
 import { createAccountActions, type AccountActions } from './accountActions';
 import type { ActionContext } from './actionContext';
+import { createChatActions, type ChatActions } from './chatActions';
 import { createChecklistActions, type ChecklistActions } from './checklistActions';
 import { createHomeActions, type HomeActions } from './homeActions';
 import { createItemActions, type ItemActions } from './itemActions';
@@ -10,6 +11,7 @@ import { createReminderActions, type ReminderActions } from './reminderActions';
 import { createSyncActions, type SyncActions } from './syncActions';
 
 export type Actions = AccountActions &
+  ChatActions &
   ChecklistActions &
   HomeActions &
   ItemActions &
@@ -21,6 +23,7 @@ export type Actions = AccountActions &
 export function createActions(context: ActionContext, reminders: ReminderReconciler): Actions {
   return {
     ...createAccountActions(context),
+    ...createChatActions(context),
     ...createChecklistActions(context),
     ...createHomeActions(context),
     ...createItemActions(context),

@@ -13,6 +13,8 @@ export interface Account {
   limits: Limits | null;
 }
 
+export type ChatRequestStatus = 'pending' | 'noResponse' | 'timeout' | 'unavailable' | 'limitReached';
+
 export interface SessionState {
   /** Null while nobody is signed in. */
   account: Account | null;
@@ -24,6 +26,8 @@ export interface SessionState {
   isSyncing: boolean;
   syncFailure: 'connection' | 'storage' | 'server' | null;
   storageFailure: 'write' | 'unreadableEdits' | null;
+  /** Running and failed requests for a reply, by the id of the user's message. Not persisted. */
+  chatRequests: Readonly<Record<string, ChatRequestStatus | undefined>>;
 }
 
 export interface AppState extends SessionState {
@@ -48,6 +52,7 @@ export const SIGNED_OUT_STATE: SessionState = {
   isSyncing: false,
   syncFailure: null,
   storageFailure: null,
+  chatRequests: {},
 };
 
 export function createAppStore(): AppStore {
