@@ -15,6 +15,7 @@ const DEV_RATE_LIMITS: RateLimits = {
   logIn: DEV_RATE_LIMIT,
   requestPasswordReset: DEV_RATE_LIMIT,
   confirmPasswordReset: DEV_RATE_LIMIT,
+  verifyPurchase: DEV_RATE_LIMIT,
 };
 
 const consoleMailer: Mailer = {

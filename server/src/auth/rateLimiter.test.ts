@@ -1,11 +1,18 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createTestDatabase } from '../../test/database';
 import { createTestServer, TEST_PASSWORD } from '../../test/server';
+import { BillingError } from '../billing/errors';
 import { rateLimitCounters } from '../db/accounts';
 import { createRateLimiter } from './rateLimiter';
 
 const LIMIT = { maxPerAddress: 1, maxPerEmail: 1, windowSeconds: 600 };
-const LIMITS = { signUp: LIMIT, logIn: LIMIT, requestPasswordReset: LIMIT, confirmPasswordReset: LIMIT };
+const LIMITS = {
+  signUp: LIMIT,
+  logIn: LIMIT,
+  requestPasswordReset: LIMIT,
+  confirmPasswordReset: LIMIT,
+  verifyPurchase: LIMIT,
+};
 const database = await createTestDatabase();
 
 /** Each attempt goes to a new app instance, so only PostgreSQL can hold the counters. */
@@ -44,6 +51,45 @@ describe.each(['/auth/signup', '/auth/login', '/auth/reset-request', '/auth/rese
     expect((await sendAttempt({ path, email: email.toUpperCase(), remoteAddress: '192.0.2.2' })).status).toBe(
       429,
     );
+  });
+});
+
+describe('/billing/verify', () => {
+  function createVerificationFixture() {
+    const verifyPurchase = vi.fn().mockRejectedValue(new BillingError('purchase_pending', 'Not paid yet.'));
+    const { sendRequest, signUp } = createTestServer(database, {
+      rateLimiter: createRateLimiter(database, LIMITS),
+      stores: { android: { verifyPurchase } },
+    });
+    const body = { platform: 'android', purchaseToken: 'token' };
+    const sendVerification = ({ token }, remoteAddress) =>
+      sendRequest('POST', '/billing/verify', { token, body, remoteAddress });
+    return { sendVerification, signUp, verifyPurchase };
+  }
+
+  it('limits one client address across accounts', async () => {
+    const { sendVerification, signUp } = createVerificationFixture();
+    await sendVerification(await signUp(), '192.0.2.1');
+
+    expect((await sendVerification(await signUp(), '192.0.2.1')).status).toBe(429);
+  });
+
+  it('limits one account across client addresses', async () => {
+    const { sendVerification, signUp } = createVerificationFixture();
+    const account = await signUp();
+    await sendVerification(account, '192.0.2.1');
+
+    expect((await sendVerification(account, '192.0.2.2')).status).toBe(429);
+  });
+
+  it('does not call the store past the limit', async () => {
+    const { sendVerification, signUp, verifyPurchase } = createVerificationFixture();
+    const account = await signUp();
+    await sendVerification(account, '192.0.2.1');
+
+    await sendVerification(account, '192.0.2.1');
+
+    expect(verifyPurchase).toHaveBeenCalledOnce();
   });
 });
 

@@ -5,7 +5,13 @@ import { rateLimitCounters } from '../db/accounts';
 import type { Database, Transaction } from '../db/client';
 import { ApiError } from '../http/errors';
 
-const ACTIONS = ['signUp', 'logIn', 'requestPasswordReset', 'confirmPasswordReset'] as const;
+const ACTIONS = [
+  'signUp',
+  'logIn',
+  'requestPasswordReset',
+  'confirmPasswordReset',
+  'verifyPurchase',
+] as const;
 type Action = (typeof ACTIONS)[number];
 
 export interface RateLimit {
@@ -21,6 +27,8 @@ export const PRODUCTION_RATE_LIMITS: RateLimits = {
   logIn: { maxPerAddress: 60, maxPerEmail: 10, windowSeconds: 15 * 60 },
   requestPasswordReset: { maxPerAddress: 20, maxPerEmail: 5, windowSeconds: 60 * 60 },
   confirmPasswordReset: { maxPerAddress: 60, maxPerEmail: 15, windowSeconds: 60 * 60 },
+  // Each Android verification uses the Play Developer API's quota, which all users share.
+  verifyPurchase: { maxPerAddress: 60, maxPerEmail: 20, windowSeconds: 15 * 60 },
 };
 
 export interface RateLimiter {
@@ -63,6 +71,7 @@ export function createRateLimiter(database: Database, rateLimits: RateLimits): R
     logIn: createActionLimiters(rateLimits.logIn),
     requestPasswordReset: createActionLimiters(rateLimits.requestPasswordReset),
     confirmPasswordReset: createActionLimiters(rateLimits.confirmPasswordReset),
+    verifyPurchase: createActionLimiters(rateLimits.verifyPurchase),
   };
 
   return {

@@ -1,11 +1,13 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { requireSession } from '../auth/sessions';
+import { getClientAddress } from '../http/clientAddress';
 import {
   BEARER_SECURITY,
   describeErrorResponse,
   describeJsonBody,
   describeJsonResponse,
   INVALID_RESPONSE,
+  RATE_LIMITED_RESPONSE,
   UNAUTHORIZED_RESPONSE,
 } from '../http/openapi';
 import { createRouter, type Router } from '../http/router';
@@ -43,6 +45,7 @@ const verifyPurchaseRoute = createRoute({
     401: UNAUTHORIZED_RESPONSE,
     409: describeErrorResponse('`purchase_pending` or `purchase_owned_by_another_account`.'),
     422: describeErrorResponse('`purchase_invalid` or `purchase_refunded`.'),
+    429: RATE_LIMITED_RESPONSE,
     503: describeErrorResponse('`store_unavailable` or `store_not_configured`: send the token again later.'),
   },
 });
@@ -60,7 +63,7 @@ function createNotConfiguredError(platform: Platform): BillingError {
   return new BillingError('store_not_configured', `No store is configured for platform ${platform}.`);
 }
 
-export function createBillingRoutes({ database, stores }: Services): Router {
+export function createBillingRoutes({ database, rateLimiter, stores, trustedProxyCount }: Services): Router {
   const router = createRouter();
 
   router.openapi({ ...verifyPurchaseRoute, middleware: requireSession(database) }, async (context) => {
@@ -68,7 +71,13 @@ export function createBillingRoutes({ database, stores }: Services): Router {
     const store = stores[platform];
     if (!store) throw createNotConfiguredError(platform);
 
-    await claimPurchase(database, context.var.user.id, await store.verifyPurchase(purchaseToken));
+    const { user } = context.var;
+    await rateLimiter.consumeAttempt(
+      'verifyPurchase',
+      getClientAddress(context, trustedProxyCount),
+      user.email,
+    );
+    await claimPurchase(database, user.id, await store.verifyPurchase(purchaseToken));
     return context.json({ premium: true }, 200);
   });
 

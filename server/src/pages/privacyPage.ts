@@ -23,8 +23,8 @@ export function renderPrivacyPage(supportEmail: string): Html {
           see your card details.
         </li>
         <li>
-          Your network address, for about two hours after you sign up, sign in or reset your password, to stop
-          people guessing passwords.
+          Your network address, for about two hours after you sign up, sign in, reset your password or confirm
+          a purchase, to stop password guessing and other abuse.
         </li>
       </ul>
       <p>
