@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { expect, it } from 'vitest';
 import { createTestDatabase, getDatabaseUrl } from '../../test/database';
 import { connectThroughProxy } from '../../test/databaseProxy';
@@ -49,6 +50,25 @@ it('classifies a backend terminated inside a transaction as a connection error',
   const result = database.transaction((transaction) =>
     transaction.execute('select pg_terminate_backend(pg_backend_pid())'),
   );
+
+  await expect(result).rejects.toSatisfy(isConnectionError);
+});
+
+it('asks PostgreSQL to end a transaction that stays idle', async () => {
+  const { rows } = await database.execute('show idle_in_transaction_session_timeout');
+
+  expect(rows).toEqual([{ idle_in_transaction_session_timeout: '30s' }]);
+});
+
+it('classifies an idle transaction timeout as a connection error', async () => {
+  const acquired = once(database.$client, 'acquire');
+
+  const result = database.transaction(async (transaction) => {
+    const [client] = await acquired;
+    const terminated = once(client, 'error');
+    await transaction.execute('set local idle_in_transaction_session_timeout = 1');
+    await terminated;
+  });
 
   await expect(result).rejects.toSatisfy(isConnectionError);
 });

@@ -6,10 +6,17 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// An instance that freezes or loses its network mid-transaction would otherwise hold a user's row lock
+// for hours, and that user's retries would fill the other instances' pools.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 /** The pool connects on the first query. Close it with `database.$client.end()`. */
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
 
   // A lost connection emits 'error' on the pool while idle and on the client while checked out.
   // Either event terminates the process unless it has a listener.

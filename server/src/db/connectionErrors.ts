@@ -1,7 +1,7 @@
 import pg from 'pg';
 
-// Connection exceptions, server shutdown or startup, and too_many_connections.
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|57P0[1-3]|53300)$/;
+// Connection exceptions, idle transaction timeout, server shutdown or startup, and too_many_connections.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|25P03|57P0[1-3]|53300)$/;
 const SOCKET_SYSCALLS = ['getaddrinfo', 'connect', 'read', 'write'];
 // pg raises these without an error code.
 const DRIVER_MESSAGE_PATTERN =
