@@ -22,8 +22,9 @@ const textSchema = z
   .string()
   .refine((text) => text.isWellFormed() && !text.includes('\0'), 'contains a character that cannot be saved');
 
-const nameSchema = textSchema.min(1).max(60);
-const titleSchema = textSchema.min(1).max(120);
+const requiredTextSchema = textSchema.min(1).refine((text) => text.trim() !== '', 'must not be blank');
+const nameSchema = requiredTextSchema.max(60);
+const titleSchema = requiredTextSchema.max(120);
 const kindSchema = z.enum(['task', 'material']);
 const deletedAtSchema = timestampSchema.nullable().optional();
 
@@ -81,7 +82,7 @@ export const itemFieldsSchema = z
 export const checklistEntryFieldsSchema = z
   .object({
     itemId: idSchema,
-    text: textSchema.min(1).max(200),
+    text: requiredTextSchema.max(200),
     done: z.boolean(),
     sortIndex: z.number(),
     deletedAt: deletedAtSchema,

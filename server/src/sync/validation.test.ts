@@ -9,6 +9,9 @@ const server = createTestServer(database);
 describe('an invalid edit', () => {
   it.each([
     ['home', 'name', ''],
+    ['home', 'name', '  '],
+    ['item', 'title', '\n'],
+    ['checklistEntry', 'text', ' '],
     ['home', 'createdAt', '0000-01-01T00:00:00Z'],
     ['project', 'startDate', '0000-01-01'],
     ['project', 'startDate', '2027-02-30'],
