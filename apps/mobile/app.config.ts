@@ -1,35 +1,47 @@
+// Expo transpiles only this file. tsx loads the TypeScript modules that it imports.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
-const APPLICATION_ID = 'app.lintel.mobile';
+import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS } from './config/androidPermissions';
+import { DEFAULT_BUILD_SETTINGS, parseStoreBuildSettings } from './config/buildSettings';
+import { PRIVACY_MANIFEST } from './config/privacyManifest';
+import { withAsyncStorageSize } from './config/withAsyncStorageSize';
+import { version } from './package.json';
 
-/** Android's default of 6 MB is less than a large account's local copy. */
-const ASYNC_STORAGE_SIZE_MB = 512;
+/** `prebuild` and `run` write the native projects. Xcode and Gradle run `export:embed` to bundle a release. */
+const STORE_BUILD_COMMANDS = ['prebuild', 'export:embed', 'run:android', 'run:ios'];
 
-function withAsyncStorageSize(expoConfig: ExpoConfig): ExpoConfig {
-  return withGradleProperties(expoConfig, (gradleConfig) => {
-    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      gradleConfig.modResults,
-      'AsyncStorage_db_size_in_MB',
-      String(ASYNC_STORAGE_SIZE_MB),
-    );
-    return gradleConfig;
-  });
-}
+const isStoreBuild = STORE_BUILD_COMMANDS.some((command) => process.argv.includes(command));
+const { applicationId, buildNumber } = isStoreBuild
+  ? parseStoreBuildSettings(process.env)
+  : DEFAULT_BUILD_SETTINGS;
 
 const config: ExpoConfig = {
   name: 'Lintel',
   slug: 'lintel',
   scheme: 'lintel',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: applicationId,
+    buildNumber: String(buildNumber),
+    // The only encryption is the system's HTTPS and keychain.
+    config: { usesNonExemptEncryption: false },
+    // Replaces the template's value, which allows HTTP on the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    privacyManifests: PRIVACY_MANIFEST,
+  },
   android: {
-    package: APPLICATION_ID,
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    package: applicationId,
+    versionCode: buildNumber,
+    // A restored backup would hold a stale edit queue and a token that the new keystore cannot decrypt.
+    allowBackup: false,
+    permissions: ANDROID_PERMISSIONS,
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -39,8 +51,9 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
+    'expo-iap',
     'expo-localization',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     [
       'expo-notifications',
