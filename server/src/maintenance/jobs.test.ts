@@ -87,6 +87,7 @@ it.each([
 
 it('deletes only the expired rate-limit counters', async () => {
   const { runJobs } = await createMaintenanceFixture();
+  await database.delete(rateLimitCounters);
   await database.insert(rateLimitCounters).values([
     { key: 'expired', expire: Date.now() - DAY_MS },
     { key: 'current', expire: Date.now() + DAY_MS },
