@@ -4,7 +4,7 @@ import { createAuthRoutes } from './auth/routes';
 import { createBillingRoutes } from './billing/routes';
 import { createChatRoutes } from './chat/routes';
 import { createHealthRoutes } from './health/routes';
-import { limitBodySize } from './http/bodyLimit';
+import { discardUnreadBody, limitBodySize } from './http/bodyLimit';
 import { handleError } from './http/errorHandler';
 import { logRequests } from './http/requestLogging';
 import { createRouter, type Router } from './http/router';
@@ -20,7 +20,7 @@ export function createApp(services: Services): Router {
   const app = createRouter();
   app.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', { type: 'http', scheme: 'bearer' });
 
-  app.use(logRequests(services.logger), setSecurityHeaders, disableCaching);
+  app.use(logRequests(services.logger), setSecurityHeaders, disableCaching, discardUnreadBody);
   app.on('POST', ['/auth/*', '/delete-account'], limitBodySize(MAX_CREDENTIALS_BODY_BYTES));
   app.use(limitBodySize(MAX_BODY_BYTES));
   // Responses to the other methods are too small to gain from compression.
