@@ -1,7 +1,9 @@
+export { allocateAmount } from './allocateAmount';
 export { formatAmount, formatAmountInput, formatVariance, MAX_AMOUNT_MINOR, parseAmount } from './amount';
 export type { AmountResult, ParseErrorCode } from './amount';
 export { getCurrencyExponent, isCurrencyCode, listCurrencies } from './currency';
 export type { Currency } from './currency';
+export * from './forecast';
 export {
   calculateExpectedCost,
   calculateItemActual,
