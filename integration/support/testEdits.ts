@@ -6,22 +6,34 @@ type Fields = TestEdit['fields'];
 
 // Records are listed in the order in which a test builds them.
 let nextSortIndex = 0;
+let lastCreationTime = 0;
 
 function buildCreateEdit(entity: string, fields: Fields): TestEdit {
-  return {
-    entity,
-    operation: 'create',
-    recordId: randomUUID(),
-    fields: { sortIndex: nextSortIndex++, ...fields },
-  };
+  return { entity, operation: 'create', recordId: randomUUID(), fields };
+}
+
+function buildOrderedEdit(entity: string, fields: Fields): TestEdit {
+  return buildCreateEdit(entity, { sortIndex: nextSortIndex++, ...fields });
+}
+
+function buildItemChildEdit(entity: string, item: TestEdit, fields: Fields): TestEdit {
+  lastCreationTime = Math.max(Date.now(), lastCreationTime + 1);
+  const createdAt = new Date(lastCreationTime).toISOString();
+  return buildCreateEdit(entity, { itemId: item.recordId, createdAt, ...fields });
 }
 
 export function buildHomeEdit(fields: Fields = {}) {
-  return buildCreateEdit('home', { name: 'Maple Street', createdAt: new Date().toISOString(), ...fields });
+  return buildOrderedEdit('home', {
+    name: 'Maple Street',
+    spendingLimitMinor: null,
+    contingencyPercent: null,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  });
 }
 
 export function buildProjectEdit(home: TestEdit, fields: Fields = {}) {
-  return buildCreateEdit('project', {
+  return buildOrderedEdit('project', {
     homeId: home.recordId,
     name: 'Kitchen',
     startDate: null,
@@ -31,14 +43,16 @@ export function buildProjectEdit(home: TestEdit, fields: Fields = {}) {
 }
 
 export function buildItemEdit(project: TestEdit, fields: Fields = {}) {
-  return buildCreateEdit('item', {
+  return buildOrderedEdit('item', {
     projectId: project.recordId,
     kind: 'task',
     title: 'Install cabinets',
     notes: '',
+    supplier: '',
     budgetMinor: 0,
     actualMinor: null,
     quantity: null,
+    unit: '',
     unitPriceMinor: null,
     status: 'todo',
     dueAt: null,
@@ -48,12 +62,47 @@ export function buildItemEdit(project: TestEdit, fields: Fields = {}) {
 }
 
 export function buildChecklistEntryEdit(item: TestEdit, fields: Fields = {}) {
-  return buildCreateEdit('checklistEntry', {
+  return buildOrderedEdit('checklistEntry', {
     itemId: item.recordId,
     text: 'Measure',
     done: false,
     ...fields,
   });
+}
+
+export function buildPaymentEdit(item: TestEdit, fields: Fields = {}) {
+  return buildItemChildEdit('payment', item, {
+    kind: 'payment',
+    amountMinor: 10_000,
+    date: '2027-01-04',
+    status: 'paid',
+    note: '',
+    ...fields,
+  });
+}
+
+export function buildQuoteEdit(item: TestEdit, fields: Fields = {}) {
+  return buildItemChildEdit('quote', item, {
+    supplier: 'Bright Electric',
+    amountMinor: 10_000,
+    phone: '',
+    note: '',
+    acceptedAt: null,
+    ...fields,
+  });
+}
+
+export function buildPriceChangeEdit(item: TestEdit, fields: Fields = {}) {
+  return buildItemChildEdit('priceChange', item, {
+    previousMinor: 10_000,
+    amountMinor: 12_000,
+    reason: '',
+    ...fields,
+  });
+}
+
+export function buildPhotoEdit(item: TestEdit, fields: Fields = {}) {
+  return buildItemChildEdit('photo', item, { kind: 'receipt', width: 1_200, height: 1_600, ...fields });
 }
 
 export function buildUpdateEdit({ entity, recordId }: TestEdit, fields: Fields): TestEdit {

@@ -68,6 +68,8 @@ export const homes = pgTable(
   {
     ...createRecordColumns(),
     name: text('name').notNull(),
+    spendingLimitMinor: integer('spending_limit_minor'),
+    contingencyPercent: integer('contingency_percent'),
     createdAt: isoTimestamp('created_at').notNull(),
     sortIndex: doublePrecision('sort_index').notNull(),
   },
@@ -95,9 +97,11 @@ export const items = pgTable(
     kind: text('kind').notNull(),
     title: text('title').notNull(),
     notes: text('notes').notNull(),
+    supplier: text('supplier').notNull().default(''),
     budgetMinor: integer('budget_minor').notNull(),
     actualMinor: integer('actual_minor'),
     quantity: doublePrecision('quantity'),
+    unit: text('unit').notNull().default(''),
     unitPriceMinor: integer('unit_price_minor'),
     status: text('status').notNull(),
     dueAt: isoTimestamp('due_at'),
@@ -115,6 +119,62 @@ export const checklistEntries = pgTable(
     text: text('text').notNull(),
     done: boolean('done').notNull(),
     sortIndex: doublePrecision('sort_index').notNull(),
+  },
+  createRecordKeys,
+);
+
+export const payments = pgTable(
+  'payments',
+  {
+    ...createRecordColumns(),
+    itemId: uuid('item_id').notNull(),
+    kind: text('kind').notNull(),
+    amountMinor: integer('amount_minor').notNull(),
+    date: date('date').notNull(),
+    status: text('status').notNull(),
+    note: text('note').notNull(),
+    createdAt: isoTimestamp('created_at').notNull(),
+  },
+  createRecordKeys,
+);
+
+export const quotes = pgTable(
+  'quotes',
+  {
+    ...createRecordColumns(),
+    itemId: uuid('item_id').notNull(),
+    supplier: text('supplier').notNull(),
+    amountMinor: integer('amount_minor').notNull(),
+    phone: text('phone').notNull(),
+    note: text('note').notNull(),
+    acceptedAt: isoTimestamp('accepted_at'),
+    createdAt: isoTimestamp('created_at').notNull(),
+  },
+  createRecordKeys,
+);
+
+export const priceChanges = pgTable(
+  'price_changes',
+  {
+    ...createRecordColumns(),
+    itemId: uuid('item_id').notNull(),
+    previousMinor: integer('previous_minor').notNull(),
+    amountMinor: integer('amount_minor').notNull(),
+    reason: text('reason').notNull(),
+    createdAt: isoTimestamp('created_at').notNull(),
+  },
+  createRecordKeys,
+);
+
+export const photos = pgTable(
+  'photos',
+  {
+    ...createRecordColumns(),
+    itemId: uuid('item_id').notNull(),
+    kind: text('kind').notNull(),
+    width: integer('width').notNull(),
+    height: integer('height').notNull(),
+    createdAt: isoTimestamp('created_at').notNull(),
   },
   createRecordKeys,
 );

@@ -1,7 +1,18 @@
 import type { z } from '@hono/zod-openapi';
 import Big from 'big.js';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { chatMessages, chatThreads, checklistEntries, homes, items, projects } from '../db/records';
+import {
+  chatMessages,
+  chatThreads,
+  checklistEntries,
+  homes,
+  items,
+  payments,
+  photos,
+  priceChanges,
+  projects,
+  quotes,
+} from '../db/records';
 import { MAX_AMOUNT_MINOR } from '../money/amount';
 import {
   chatMessageFieldsSchema,
@@ -9,7 +20,11 @@ import {
   checklistEntryFieldsSchema,
   homeFieldsSchema,
   itemFieldsSchema,
+  paymentFieldsSchema,
+  photoFieldsSchema,
+  priceChangeFieldsSchema,
   projectFieldsSchema,
+  quoteFieldsSchema,
 } from './fieldSchemas';
 
 export const ENTITY_NAMES = [
@@ -17,6 +32,10 @@ export const ENTITY_NAMES = [
   'project',
   'item',
   'checklistEntry',
+  'payment',
+  'quote',
+  'priceChange',
+  'photo',
   'chatThread',
   'chatMessage',
 ] as const;
@@ -32,6 +51,8 @@ interface EntityDefinition {
   /** Has a column for each key of `fieldsSchema`. */
   table: PgTable & Record<'ownerId' | 'id' | 'revision' | 'deletedAt', PgColumn>;
   fieldsSchema: z.ZodObject;
+  /** Defaults of the fields that a `create` from an earlier app version lacks. They apply to new records only. */
+  addedFieldDefaults?: Fields;
   parent?: { entity: EntityName; field: string };
   /** Fields in minor units, which are rescaled when the currency's exponent changes. */
   moneyFields?: readonly string[];
@@ -55,6 +76,8 @@ export const ENTITIES: Record<EntityName, EntityDefinition> = {
     label: 'home',
     table: homes,
     fieldsSchema: homeFieldsSchema,
+    addedFieldDefaults: { spendingLimitMinor: null, contingencyPercent: null },
+    moneyFields: ['spendingLimitMinor'],
   },
   project: {
     componentName: 'Project',
@@ -68,6 +91,7 @@ export const ENTITIES: Record<EntityName, EntityDefinition> = {
     label: 'item',
     table: items,
     fieldsSchema: itemFieldsSchema,
+    addedFieldDefaults: { supplier: '', unit: '' },
     parent: { entity: 'project', field: 'projectId' },
     moneyFields: ['budgetMinor', 'actualMinor', 'unitPriceMinor'],
     findRecordError: findItemError,
@@ -77,6 +101,37 @@ export const ENTITIES: Record<EntityName, EntityDefinition> = {
     label: 'checklist entry',
     table: checklistEntries,
     fieldsSchema: checklistEntryFieldsSchema,
+    parent: { entity: 'item', field: 'itemId' },
+  },
+  payment: {
+    componentName: 'Payment',
+    label: 'payment',
+    table: payments,
+    fieldsSchema: paymentFieldsSchema,
+    parent: { entity: 'item', field: 'itemId' },
+    moneyFields: ['amountMinor'],
+  },
+  quote: {
+    componentName: 'Quote',
+    label: 'quote',
+    table: quotes,
+    fieldsSchema: quoteFieldsSchema,
+    parent: { entity: 'item', field: 'itemId' },
+    moneyFields: ['amountMinor'],
+  },
+  priceChange: {
+    componentName: 'PriceChange',
+    label: 'price change',
+    table: priceChanges,
+    fieldsSchema: priceChangeFieldsSchema,
+    parent: { entity: 'item', field: 'itemId' },
+    moneyFields: ['previousMinor', 'amountMinor'],
+  },
+  photo: {
+    componentName: 'Photo',
+    label: 'photo',
+    table: photos,
+    fieldsSchema: photoFieldsSchema,
     parent: { entity: 'item', field: 'itemId' },
   },
   chatThread: {

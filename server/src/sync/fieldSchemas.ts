@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { amountMinorSchema } from '../money/amount';
 
 const MAX_QUANTITY = 999_999_999;
+const MAX_JPEG_DIMENSION = 65_535;
 const REMINDER_OFFSETS_MIN = [0, 60, 1_440, 10_080] as const;
 
 /** Lower-cased, because PostgreSQL returns UUIDs that way and ids are compared as strings. */
@@ -26,11 +27,14 @@ const requiredTextSchema = textSchema.min(1).refine((text) => text.trim() !== ''
 const nameSchema = requiredTextSchema.max(60);
 const titleSchema = requiredTextSchema.max(120);
 const kindSchema = z.enum(['task', 'material']);
+const dimensionSchema = z.int().min(1).max(MAX_JPEG_DIMENSION).openapi({ description: 'In pixels.' });
 const deletedAtSchema = timestampSchema.nullable().optional();
 
 export const homeFieldsSchema = z
   .object({
     name: nameSchema,
+    spendingLimitMinor: amountMinorSchema.nullable(),
+    contingencyPercent: z.int().min(0).max(100).nullable(),
     createdAt: timestampSchema,
     sortIndex: z.number(),
     deletedAt: deletedAtSchema,
@@ -54,6 +58,7 @@ export const itemFieldsSchema = z
     kind: kindSchema,
     title: titleSchema,
     notes: textSchema.max(4_000),
+    supplier: textSchema.max(60),
     budgetMinor: amountMinorSchema,
     actualMinor: amountMinorSchema.nullable(),
     quantity: z
@@ -66,6 +71,7 @@ export const itemFieldsSchema = z
         multipleOf: 0.001,
         description: 'quantity × unitPriceMinor, rounded half up, has the maximum of an amount.',
       }),
+    unit: textSchema.max(20),
     unitPriceMinor: amountMinorSchema.nullable(),
     status: z.enum(['todo', 'in_progress', 'done']),
     dueAt: timestampSchema.nullable(),
@@ -88,6 +94,56 @@ export const checklistEntryFieldsSchema = z
     deletedAt: deletedAtSchema,
   })
   .openapi('ChecklistEntryFields');
+
+export const paymentFieldsSchema = z
+  .object({
+    itemId: idSchema,
+    kind: z.enum(['payment', 'refund']),
+    amountMinor: amountMinorSchema,
+    date: dateSchema,
+    status: z.enum(['paid', 'scheduled']),
+    note: textSchema.max(200),
+    createdAt: timestampSchema,
+    deletedAt: deletedAtSchema,
+  })
+  .openapi('PaymentFields');
+
+export const quoteFieldsSchema = z
+  .object({
+    itemId: idSchema,
+    supplier: nameSchema,
+    amountMinor: amountMinorSchema,
+    phone: textSchema.max(40),
+    note: textSchema.max(500),
+    acceptedAt: timestampSchema
+      .nullable()
+      .openapi({ description: "Among an item's quotes, the latest `acceptedAt` marks the accepted one." }),
+    createdAt: timestampSchema,
+    deletedAt: deletedAtSchema,
+  })
+  .openapi('QuoteFields');
+
+export const priceChangeFieldsSchema = z
+  .object({
+    itemId: idSchema,
+    previousMinor: amountMinorSchema,
+    amountMinor: amountMinorSchema.openapi({ description: 'The new price, not the difference.' }),
+    reason: textSchema.max(200),
+    createdAt: timestampSchema,
+    deletedAt: deletedAtSchema,
+  })
+  .openapi('PriceChangeFields');
+
+export const photoFieldsSchema = z
+  .object({
+    itemId: idSchema,
+    kind: z.enum(['receipt', 'progress']),
+    width: dimensionSchema,
+    height: dimensionSchema,
+    createdAt: timestampSchema,
+    deletedAt: deletedAtSchema,
+  })
+  .openapi('PhotoFields');
 
 export const chatThreadFieldsSchema = z
   .object({

@@ -1,3 +1,4 @@
+import { ENTITIES } from './entities';
 import type { StoredRecord } from './recordStore';
 import type { Edit } from './schemas';
 
@@ -18,6 +19,8 @@ export function mergeEdit(record: StoredRecord | undefined, edit: Edit, now: Dat
 
   for (const [field] of newerEntries) fieldTimestamps[field] = editTimestamp;
   return {
+    // A default has no timestamp, so any edit of that field replaces it.
+    ...ENTITIES[edit.entity].addedFieldDefaults,
     ...record,
     ...Object.fromEntries(newerEntries),
     id: edit.recordId,

@@ -8,8 +8,13 @@ import { editSchema, type Edit, type UnparsedEdit } from './schemas';
 const IGNORED_FIELDS = new Set(['id', 'ownerId', 'reminderId', 'updatedAt']);
 
 const operationSchemas = mapEntities((entity) => {
-  const fields = ENTITIES[entity].fieldsSchema.strict();
-  return { create: z.object({ fields }), update: z.object({ fields: fields.partial() }) };
+  const { fieldsSchema, addedFieldDefaults = {} } = ENTITIES[entity];
+  const fields = fieldsSchema.strict();
+  const addedFields = Object.entries(fields.partial().shape).filter(([field]) => field in addedFieldDefaults);
+  return {
+    create: z.object({ fields: fields.extend(Object.fromEntries(addedFields)) }),
+    update: z.object({ fields: fields.partial() }),
+  };
 });
 
 function parseOrReject<Output>(schema: z.ZodType<Output>, value: unknown): Output {

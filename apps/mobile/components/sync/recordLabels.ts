@@ -14,6 +14,10 @@ export const ENTITY_LABELS: Record<Entity, EntityLabels> = {
   project: { noun: 'project', icon: 'folder-outline', nameField: 'name' },
   item: { noun: 'item', icon: 'construct-outline', nameField: 'title' },
   checklistEntry: { noun: 'step', icon: 'checkbox-outline', nameField: 'text' },
+  payment: { noun: 'payment', icon: 'card-outline', nameField: 'note' },
+  quote: { noun: 'quote', icon: 'document-text-outline', nameField: 'supplier' },
+  priceChange: { noun: 'price change', icon: 'pricetag-outline', nameField: 'reason' },
+  photo: { noun: 'photo', icon: 'image-outline' },
   chatThread: { noun: 'conversation', icon: 'chatbubble-outline' },
   chatMessage: { noun: 'message', icon: 'chatbubble-outline' },
 };

@@ -5,6 +5,8 @@ import { getNextSortIndex } from './sortIndexes';
 
 export type ProjectInput = Pick<FieldsOf<'project'>, 'name' | 'startDate'>;
 
+export const HOME_DEFAULTS = { spendingLimitMinor: null, contingencyPercent: null };
+
 export interface HomeActions {
   /** Resolves to the new home's id. */
   createHome(name: string): Promise<string>;
@@ -17,7 +19,9 @@ export function createHomeActions({ services, store, saveEdits, getTimestamp }: 
     async createHome(name) {
       const id = services.createId();
       const sortIndex = getNextSortIndex(store.getState(), 'home', null);
-      await saveEdits([buildCreateEdit('home', id, { name, sortIndex, createdAt: getTimestamp() })]);
+      await saveEdits([
+        buildCreateEdit('home', id, { ...HOME_DEFAULTS, name, sortIndex, createdAt: getTimestamp() }),
+      ]);
       return id;
     },
     async createProject(homeId, input) {

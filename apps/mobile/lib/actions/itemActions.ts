@@ -10,9 +10,11 @@ export type NewItemInput = Pick<ItemInput, 'kind' | 'title'> & Partial<ItemInput
 
 export const ITEM_DEFAULTS: Omit<ItemInput, 'kind' | 'title'> = {
   notes: '',
+  supplier: '',
   budgetMinor: 0,
   actualMinor: null,
   quantity: null,
+  unit: '',
   unitPriceMinor: null,
   status: 'todo',
   dueAt: null,

@@ -7,7 +7,16 @@ import type { Tables } from './tables';
 
 export const RESTORE_PERIOD_DAYS = 30;
 
-const RESTORABLE_ENTITIES: readonly Entity[] = ['home', 'project', 'item', 'checklistEntry', 'chatThread'];
+const RESTORABLE_ENTITIES: readonly Entity[] = [
+  'home',
+  'project',
+  'item',
+  'checklistEntry',
+  'payment',
+  'quote',
+  'photo',
+  'chatThread',
+];
 
 export interface EntityRecord {
   entity: Entity;

@@ -20,6 +20,10 @@ export const ENTITY_DEFINITIONS: { [E in Entity]: EntityDefinition<E> } = {
   project: { parent: { entity: 'home', field: 'homeId' }, sortField: 'sortIndex' },
   item: { parent: { entity: 'project', field: 'projectId' }, sortField: 'sortIndex' },
   checklistEntry: { parent: { entity: 'item', field: 'itemId' }, sortField: 'sortIndex' },
+  payment: { parent: { entity: 'item', field: 'itemId' }, sortField: 'createdAt' },
+  quote: { parent: { entity: 'item', field: 'itemId' }, sortField: 'createdAt' },
+  priceChange: { parent: { entity: 'item', field: 'itemId' }, sortField: 'createdAt' },
+  photo: { parent: { entity: 'item', field: 'itemId' }, sortField: 'createdAt' },
   chatThread: { parent: { entity: 'project', field: 'projectId' }, sortField: 'createdAt' },
   chatMessage: { parent: { entity: 'chatThread', field: 'threadId' }, sortField: 'createdAt' },
 };
