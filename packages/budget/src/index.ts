@@ -14,13 +14,17 @@ export {
 } from './itemCost';
 export type { ItemActualFields, ItemCostFields, ItemKind } from './itemCost';
 export type { DecimalSeparator, MoneyFormat } from './locale';
+export * from './moneySummary';
 export { parseDecimal } from './parseDecimal';
 export type { DecimalErrorCode, DecimalOptions, DecimalResult } from './parseDecimal';
+export type { DatedPayment, DueMonth } from './paymentSchedule';
 export { calculateItemProgress, getStatusAfterTick, toProgressPercent } from './progress';
 export type { ChecklistEntryState, ItemStatus } from './progress';
 export { formatQuantity, MAX_QUANTITY, parseQuantity, QUANTITY_DECIMAL_PLACES } from './quantity';
 export type { QuantityResult } from './quantity';
 export { calculateShoppingTotals } from './shopping';
 export type { ShoppingTotals } from './shopping';
+export * from './suppliers';
 export { calculateProjectTotals, sumTotals } from './totals';
 export type { BudgetItem, Totals } from './totals';
+export * from './receipt';

@@ -1,0 +1,30 @@
+import { isOverBudget, type ForecastTotals } from '@lintel/budget';
+
+import type { Tone } from '../../constants/theme';
+import type { Money } from '../common/useMoney';
+import { describeVariance } from '../common/VarianceBadge';
+
+export interface ForecastStatus {
+  text: string;
+  tone: Tone;
+}
+
+/** Compares the forecast with the spending limit if it exceeds that, and otherwise with the budget. */
+export function describeForecastStatus(
+  { forecastVarianceMinor }: ForecastTotals,
+  limitVarianceMinor: number | null,
+  money: Money,
+): ForecastStatus {
+  if (limitVarianceMinor !== null && limitVarianceMinor > 0) {
+    return { text: `${money.formatAmount(limitVarianceMinor)} over your limit`, tone: 'danger' };
+  }
+  return {
+    text: describeVariance(forecastVarianceMinor, money),
+    tone: isOverBudget(forecastVarianceMinor) ? 'warning' : 'success',
+  };
+}
+
+export function describeOutstanding(outstandingMinor: number, money: Money): string {
+  if (outstandingMinor === 0) return 'all paid';
+  return `${money.formatAmount(Math.abs(outstandingMinor))} ${outstandingMinor > 0 ? 'to pay' : 'refund due'}`;
+}

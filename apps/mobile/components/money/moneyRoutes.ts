@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openMoney(homeId: string): void {
+  router.navigate(`/homes/${homeId}/money`);
+}
