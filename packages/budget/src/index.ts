@@ -28,3 +28,4 @@ export * from './suppliers';
 export { calculateProjectTotals, sumTotals } from './totals';
 export type { BudgetItem, Totals } from './totals';
 export * from './receipt';
+export * from './payments';

@@ -7,6 +7,7 @@ import { useActions, useAppStore } from '../app/runtimeContext';
 import { buildMoveOptions } from '../common/useReorderableRow';
 import { useRunAction } from '../common/useRunAction';
 import { goBack } from '../navigation/routes';
+import { usePaymentMenuOptions } from '../payments/usePaymentMenuOptions';
 import { IconButton, useMenu, useToast } from '../ui';
 import { useItemCommands } from './useItemCommands';
 
@@ -15,6 +16,7 @@ export function ItemMenuButton({ item }: { item: Item }): ReactElement {
   const siblings = useAppStore((state) => selectChildren(state, 'item', item.projectId));
   const { reorderRecord } = useActions();
   const buildCommands = useItemCommands({ onDeleted: goBack });
+  const paymentOptions = usePaymentMenuOptions(item);
   const runAction = useRunAction();
   const showMenu = useMenu();
   const showToast = useToast();
@@ -28,7 +30,8 @@ export function ItemMenuButton({ item }: { item: Item }): ReactElement {
   function openMenu(): void {
     const index = siblings.findIndex((sibling) => sibling.id === item.id);
     const moveOptions = buildMoveOptions({ index, rowCount: siblings.length, onReorder: reorderItem });
-    showMenu({ title: item.title, options: buildCommands(item, moveOptions).menuOptions });
+    const { menuOptions } = buildCommands(item, [...paymentOptions, ...moveOptions]);
+    showMenu({ title: item.title, options: menuOptions });
   }
 
   return <IconButton icon="ellipsis-horizontal" label="More actions" onPress={openMenu} />;

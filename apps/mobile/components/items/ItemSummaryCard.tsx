@@ -15,6 +15,8 @@ import { useFormatDate } from '../common/useFormatDate';
 import { useMoney } from '../common/useMoney';
 import { useNow } from '../common/useNow';
 import { VarianceBadge } from '../common/VarianceBadge';
+import { BalanceTiles } from '../payments/BalanceTiles';
+import { PaidInFullOffer } from '../payments/PaidInFullOffer';
 import { Badge, Card, Icon, ProgressBar, Row, StatGrid, StatTile, Text, type IconName } from '../ui';
 import { describeQuantity } from './describeQuantity';
 import { isItemOverdue, KIND_LABELS, REMINDER_LABELS, STATUS_LABELS } from './itemLabels';
@@ -69,6 +71,7 @@ export function ItemSummaryCard({ item }: { item: Item }): ReactElement {
       <StatGrid>
         <StatTile label="Budget" value={money.formatAmount(item.budgetMinor)} />
         <StatTile label="Actual" value={money.formatAmount(calculateItemActual(item))} />
+        <BalanceTiles item={item} />
       </StatGrid>
       <Row>
         <ProgressBar fill label="Item progress" progress={progress} />
@@ -77,7 +80,9 @@ export function ItemSummaryCard({ item }: { item: Item }): ReactElement {
         </Text>
       </Row>
       {quantityText !== null && <DetailLine icon="pricetag-outline" text={quantityText} />}
+      {item.supplier !== '' && <DetailLine icon="storefront-outline" text={item.supplier} />}
       <DueDateLine item={item} />
+      <PaidInFullOffer item={item} />
     </Card>
   );
 }

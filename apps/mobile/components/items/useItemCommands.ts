@@ -14,7 +14,7 @@ export interface ItemCommands {
   menuOptions: MenuOption[];
 }
 
-type BuildItemCommands = (item: Item, moveOptions: readonly MenuOption[]) => ItemCommands;
+type BuildItemCommands = (item: Item, extraOptions: readonly MenuOption[]) => ItemCommands;
 
 /** One definition of what can be done to an item, for its swipes, its menus and screen readers. */
 export function useItemCommands({ onDeleted }: { onDeleted?: () => void } = {}): BuildItemCommands {
@@ -28,7 +28,7 @@ export function useItemCommands({ onDeleted }: { onDeleted?: () => void } = {}):
     if (await deleteRecord({ entity: 'item', id, noun: 'item', message })) onDeleted?.();
   }
 
-  return (item, moveOptions) => {
+  return (item, extraOptions) => {
     const statusOption: MenuOption =
       item.status === 'done'
         ? { label: 'Reopen', icon: 'arrow-undo-outline', onPress: () => setItemDone(item, false) }
@@ -47,7 +47,7 @@ export function useItemCommands({ onDeleted }: { onDeleted?: () => void } = {}):
     const menuOptions: MenuOption[] = [
       statusOption,
       { label: 'Edit item', icon: 'create-outline', onPress: () => openEditItemForm(item.id) },
-      ...moveOptions,
+      ...extraOptions,
       ...(hasOtherProjects ? [projectOption] : []),
       deleteOption,
     ];

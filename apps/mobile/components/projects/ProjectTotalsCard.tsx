@@ -5,6 +5,7 @@ import { useAppStore } from '../app/runtimeContext';
 import { openChat } from '../chat/chatRoutes';
 import { useMoney } from '../common/useMoney';
 import { VarianceBadge } from '../common/VarianceBadge';
+import { ProjectForecastBanner } from '../money/ProjectForecastBanner';
 import { Button, Card, ProgressBar, Row, StatGrid, StatTile, Text } from '../ui';
 
 export function ProjectTotalsCard({ projectId }: { projectId: string }): ReactElement {
@@ -23,6 +24,7 @@ export function ProjectTotalsCard({ projectId }: { projectId: string }): ReactEl
         </Text>
         <VarianceBadge varianceMinor={totals.varianceMinor} />
       </Row>
+      <ProjectForecastBanner projectId={projectId} />
       <Button
         variant="outline"
         icon="sparkles-outline"

@@ -7,11 +7,15 @@ import { Checklist } from '../checklist/Checklist';
 import { AppScreen } from '../common/AppScreen';
 import { ItemMenuButton } from '../items/ItemMenuButton';
 import { ItemNotes } from '../items/ItemNotes';
+import { ItemQuickActions } from '../items/ItemQuickActions';
 import { openEditItemForm } from '../items/itemRoutes';
 import { ItemSummaryCard } from '../items/ItemSummaryCard';
 import { useSetItemDone } from '../items/useSetItemDone';
 import { goBack } from '../navigation/routes';
-import { Button, IconButton } from '../ui';
+import { PaymentsSection } from '../payments/PaymentsSection';
+import { PriceHistorySection } from '../prices/PriceHistorySection';
+import { QuotesSection } from '../quotes/QuotesSection';
+import { Button, IconButton, Stack } from '../ui';
 import { MissingRecordScreen } from './MissingRecordScreen';
 
 export function ItemDetailScreen(): ReactElement {
@@ -41,8 +45,20 @@ export function ItemDetailScreen(): ReactElement {
     >
       <Checklist
         itemId={itemId}
-        header={<ItemSummaryCard item={item} />}
-        footer={<ItemNotes notes={item.notes} />}
+        header={
+          <Stack gap="sm">
+            <ItemSummaryCard item={item} />
+            <ItemQuickActions item={item} />
+          </Stack>
+        }
+        footer={
+          <>
+            <PaymentsSection item={item} />
+            <ItemNotes notes={item.notes} />
+            <QuotesSection item={item} />
+            <PriceHistorySection item={item} />
+          </>
+        }
       />
     </AppScreen>
   );

@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 
 import {
   groupByDuePeriod,
-  selectDueItems,
-  type DueItem,
+  selectUpcomingRows,
   type DuePeriod,
   type DueSection,
+  type UpcomingRow,
 } from '../../lib/store/upcomingSelectors';
 import { AppScreen } from '../common/AppScreen';
 import { FirstDownloadGate } from '../common/FirstDownloadGate';
 import { GroupedList } from '../common/GroupedList';
 import { useFocusedAppStore } from '../common/useFocusedAppStore';
 import { useNow } from '../common/useNow';
+import { PaymentRow } from '../payments/PaymentRow';
 import { EmptyState } from '../ui';
 import { UpcomingItemRow } from '../upcoming/UpcomingItemRow';
 
@@ -24,20 +25,22 @@ const PERIOD_TITLES: Record<DuePeriod, string> = {
 };
 
 export function UpcomingScreen(): ReactElement {
-  const dueItems = useFocusedAppStore(selectDueItems);
+  const rows = useFocusedAppStore(selectUpcomingRows);
   const now = useNow();
   return (
     <AppScreen title="Upcoming">
-      <GroupedList<DueItem, DueSection<DueItem>>
-        sections={groupByDuePeriod(dueItems, now)}
+      <GroupedList<UpcomingRow, DueSection<UpcomingRow>>
+        sections={groupByDuePeriod(rows, now)}
         getSectionTitle={({ key, data }) => `${PERIOD_TITLES[key]} · ${data.length}`}
-        renderItem={({ item }) => <UpcomingItemRow item={item} now={now} />}
+        renderItem={({ item: row }) =>
+          'payment' in row ? <PaymentRow payment={row.payment} /> : <UpcomingItemRow item={row} now={now} />
+        }
         ListEmptyComponent={
           <FirstDownloadGate>
             <EmptyState
               icon="calendar-outline"
               title="Nothing is due"
-              message="Give a task or material a due date and it will show up here."
+              message="Give a task or material a due date, or schedule a payment, and it will show up here."
               actionLabel="Go to your homes"
               onAction={() => router.navigate('/')}
             />

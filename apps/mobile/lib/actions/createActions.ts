@@ -5,7 +5,10 @@ import { createChatActions, type ChatActions } from './chatActions';
 import { createChecklistActions, type ChecklistActions } from './checklistActions';
 import { createHomeActions, type HomeActions } from './homeActions';
 import { createItemActions, type ItemActions } from './itemActions';
+import { createPaymentActions, type PaymentActions } from './paymentActions';
 import { createPremiumActions, type PremiumActions } from './premiumActions';
+import { createPriceActions, type PriceActions } from './priceActions';
+import { createQuoteActions, type QuoteActions } from './quoteActions';
 import { createRecordActions, type RecordActions } from './recordActions';
 import { createReminderActions, type ReminderActions } from './reminderActions';
 import { createSyncActions, type SyncActions } from './syncActions';
@@ -15,7 +18,10 @@ export type Actions = AccountActions &
   ChecklistActions &
   HomeActions &
   ItemActions &
+  PaymentActions &
   PremiumActions &
+  PriceActions &
+  QuoteActions &
   RecordActions &
   ReminderActions &
   SyncActions;
@@ -27,7 +33,10 @@ export function createActions(context: ActionContext, reminders: ReminderReconci
     ...createChecklistActions(context),
     ...createHomeActions(context),
     ...createItemActions(context),
+    ...createPaymentActions(context),
     ...createPremiumActions(context),
+    ...createPriceActions(context),
+    ...createQuoteActions(context),
     ...createRecordActions(context),
     ...createReminderActions(context, reminders),
     ...createSyncActions(context),

@@ -6,9 +6,11 @@ import type { AppState, AppStore } from '../store/appStore';
 import { listExpectedReminders } from './expectedReminders';
 import { planReminders } from './reminderPlan';
 
-/** Until the download is complete, an item that is missing from the local copy may still exist. */
-function isAwaitingDownload(state: AppState, { itemId }: ScheduledReminder): boolean {
-  return state.account !== null && state.lastSyncedAt === null && !state.tables.item.getRecord(itemId);
+/** Until the download is complete, a record that is missing from the local copy may still exist. */
+function isAwaitingDownload(state: AppState, { id, itemId }: ScheduledReminder): boolean {
+  if (state.account === null || state.lastSyncedAt !== null) return false;
+  const isPaymentMissing = id !== itemId && !state.tables.payment.getRecord(id);
+  return isPaymentMissing || !state.tables.item.getRecord(itemId);
 }
 
 /** Keeps the system's scheduled notifications equal to the reminders that the records define. */
@@ -22,7 +24,7 @@ export class ReminderReconciler {
   private hasWaitingRun = false;
 
   constructor(
-    private readonly services: Pick<Services, 'notifier' | 'getTime'>,
+    private readonly services: Pick<Services, 'notifier' | 'getTime' | 'locale'>,
     private readonly store: AppStore,
   ) {}
 
@@ -55,11 +57,11 @@ export class ReminderReconciler {
 
   /** Resolves to whether every change succeeded. A failed change is retried by the next run. */
   private async reconcileReminders(): Promise<boolean> {
-    const { notifier, getTime } = this.services;
+    const { notifier, getTime, locale } = this.services;
     // These native calls come first so that the edit that caused this run renders before the scan.
     const [scheduled] = await Promise.all([notifier.listScheduled(), this.refreshPermissions()]);
     const state = this.store.getState();
-    const { upcoming, obsolete } = planReminders(listExpectedReminders(state), scheduled, getTime());
+    const { upcoming, obsolete } = planReminders(listExpectedReminders(state, locale), scheduled, getTime());
 
     // Cancelling first keeps the pending count under the iOS limit.
     const cancellable = obsolete.filter((reminder) => !isAwaitingDownload(state, reminder));

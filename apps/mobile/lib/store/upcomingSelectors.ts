@@ -1,13 +1,25 @@
 import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 import { weakMapMemoize } from 'reselect';
 
-import type { Item, Project } from '../api/generated/client';
+import type { Item, Payment, Project } from '../api/generated/client';
 import type { AppState } from './appStore';
+import { selectScheduledPayments } from './paymentSelectors';
 import { selectVisibleProjects } from './recordSelectors';
 import type { Tables } from './tables';
 
 export type DueItem = Item & { dueAt: string };
+
+export interface DuePayment {
+  id: string;
+  /** The end of the payment's date in the device's time zone, after which it is overdue. */
+  dueAt: string;
+  payment: Payment;
+}
+
+export type UpcomingRow = DueItem | DuePayment;
 
 const DUE_PERIODS = ['overdue', 'today', 'thisWeek', 'later'] as const;
 export type DuePeriod = (typeof DUE_PERIODS)[number];
@@ -18,7 +30,7 @@ export interface DueSection<Row> {
 }
 
 /** Timestamps are stored in UTC, so their text order is their time order. */
-function compareDueTimes(first: DueItem, second: DueItem): number {
+function compareDueTimes(first: UpcomingRow, second: UpcomingRow): number {
   if (first.dueAt === second.dueAt) return 0;
   return first.dueAt < second.dueAt ? -1 : 1;
 }
@@ -36,6 +48,19 @@ const listDueItems = weakMapMemoize((projects: readonly Project[], items: Tables
 /** Returns the open items of every home that have a due date, earliest first. */
 export function selectDueItems(state: AppState): readonly DueItem[] {
   return listDueItems(selectVisibleProjects(state), state.tables.item);
+}
+
+function toDuePayment(payment: Payment): DuePayment {
+  return { id: payment.id, dueAt: endOfDay(parseISO(payment.date)).toISOString(), payment };
+}
+
+const mergeUpcomingRows = weakMapMemoize((items: readonly DueItem[], payments: readonly Payment[]) =>
+  [...items, ...payments.map(toDuePayment)].sort(compareDueTimes),
+);
+
+/** Returns the due items and the scheduled payments of every home, earliest first. */
+export function selectUpcomingRows(state: AppState): readonly UpcomingRow[] {
+  return mergeUpcomingRows(selectDueItems(state), selectScheduledPayments(state));
 }
 
 /** Returns the first of `selectDueItems` without merging the projects' items. */

@@ -1,0 +1,123 @@
+import {
+  calculateCancelledActual,
+  calculateExpectedCost,
+  calculateItemForecast,
+  calculateReturn,
+  calculateScheduledOverlap,
+  calculateUnscheduledBalance,
+  hasItemActual,
+  isImplicitlyPaid,
+  listScheduledPayments,
+  MAX_AMOUNT_MINOR,
+} from '@lintel/budget';
+
+import type { Item, Payment } from '../api/generated/client';
+import { toIsoDate } from '../format/dates';
+import { buildDeleteEdit, buildUpdateEdit, type EditDraft } from '../store/edits';
+import type { ActionContext } from './actionContext';
+import {
+  buildOverlappingPaymentEdits,
+  buildPaymentCreateEdit,
+  buildScheduleReductionEdits,
+  type PaymentInput,
+} from './paymentEdits';
+import { buildPriceEdits } from './priceEdits';
+import { saveUndoableEdits, type UndoEdits } from './undoableEdits';
+
+export interface PaymentActions {
+  /** Unless `keepsSchedule` is set, a paid payment replaces the scheduled amounts that it covers. */
+  createPayment(
+    itemId: string,
+    input: PaymentInput,
+    options?: { keepsSchedule: boolean },
+  ): Promise<UndoEdits>;
+  /** Also moves the payment's date to today. */
+  markPaymentPaid(paymentId: string): Promise<UndoEdits>;
+  /** Pays what is scheduled and what is not. An item without an actual gets the total as its actual. */
+  payItemInFull(itemId: string): Promise<UndoEdits>;
+  recordReturn(itemId: string, valueMinor: number, reason: string): Promise<UndoEdits>;
+  cancelJob(itemId: string): Promise<UndoEdits>;
+  raiseActual(itemId: string, actualMinor: number): Promise<UndoEdits>;
+}
+
+export function createPaymentActions(context: ActionContext): PaymentActions {
+  const getToday = (): string => toIsoDate(context.services.getTime());
+
+  function getItemWithPayments(itemId: string): { item: Item; payments: readonly Payment[] } {
+    const { tables } = context.store.getState();
+    const item = tables.item.getRecord(itemId);
+    if (!item) throw new Error(`No item has itemId ${itemId}`);
+    return { item, payments: tables.payment.listChildren(itemId) };
+  }
+
+  /** Returns no edit when `amountMinor` is 0. */
+  function buildPaidTodayEdits(itemId: string, input: Omit<PaymentInput, 'date' | 'status'>): EditDraft[] {
+    if (input.amountMinor === 0) return [];
+    return [buildPaymentCreateEdit(context, itemId, { ...input, date: getToday(), status: 'paid' })];
+  }
+
+  function buildMarkPaidEdit(paymentId: string): EditDraft {
+    return buildUpdateEdit('payment', paymentId, { status: 'paid', date: getToday() });
+  }
+
+  return {
+    async createPayment(itemId, input, options) {
+      const { item, payments } = getItemWithPayments(itemId);
+      // A first record ends the assumption that the material was paid for, so the purchase is recorded too.
+      const purchaseMinor =
+        input.kind === 'refund' && isImplicitlyPaid(item, payments) ? calculateExpectedCost(item) : 0;
+      const reducesSchedule = input.kind === 'payment' && input.status === 'paid' && !options?.keepsSchedule;
+      const overlapMinor = reducesSchedule ? calculateScheduledOverlap(item, payments, input.amountMinor) : 0;
+      return saveUndoableEdits(context, [
+        ...buildPaidTodayEdits(itemId, { kind: 'payment', amountMinor: purchaseMinor, note: 'Purchase' }),
+        ...buildOverlappingPaymentEdits(context, itemId, input, overlapMinor),
+      ]);
+    },
+
+    markPaymentPaid: (paymentId) => saveUndoableEdits(context, [buildMarkPaidEdit(paymentId)]),
+
+    async payItemInFull(itemId) {
+      const { item, payments } = getItemWithPayments(itemId);
+      const amountMinor = Math.min(calculateUnscheduledBalance(item, payments), MAX_AMOUNT_MINOR);
+      const actualMinor = Math.min(calculateItemForecast(item, payments).forecastMinor, MAX_AMOUNT_MINOR);
+      return saveUndoableEdits(context, [
+        ...listScheduledPayments(payments).map(({ id }) => buildMarkPaidEdit(id)),
+        ...buildPaidTodayEdits(itemId, { kind: 'payment', amountMinor, note: 'Balance' }),
+        ...(hasItemActual(item) ? [] : buildPriceEdits(context, item, actualMinor, '')),
+      ]);
+    },
+
+    async recordReturn(itemId, valueMinor, reason) {
+      const { item, payments } = getItemWithPayments(itemId);
+      const { actualMinor, refundMinor, scheduleReductionMinor } = calculateReturn(
+        item,
+        payments,
+        valueMinor,
+      );
+      const note = reason || 'Return';
+      return saveUndoableEdits(context, [
+        ...buildPriceEdits(context, item, actualMinor, note),
+        ...buildPaidTodayEdits(itemId, { kind: 'refund', amountMinor: refundMinor, note }),
+        ...buildScheduleReductionEdits(context, payments, scheduleReductionMinor),
+      ]);
+    },
+
+    async cancelJob(itemId) {
+      const { item, payments } = getItemWithPayments(itemId);
+      const deletedAt = context.getTimestamp();
+      return saveUndoableEdits(context, [
+        ...buildPriceEdits(context, item, calculateCancelledActual(item, payments), 'Cancelled'),
+        ...listScheduledPayments(payments).map(({ id }) => buildDeleteEdit('payment', id, deletedAt)),
+        buildUpdateEdit('item', itemId, { status: 'done' }),
+      ]);
+    },
+
+    async raiseActual(itemId, actualMinor) {
+      const { item } = getItemWithPayments(itemId);
+      return saveUndoableEdits(
+        context,
+        buildPriceEdits(context, item, actualMinor, 'Raised to match payments'),
+      );
+    },
+  };
+}
