@@ -59,6 +59,7 @@ const step = fc.oneof(
   { weight: 5, arbitrary: syncStep },
   { weight: 3, arbitrary: generateStep('writeFault', { isCrash: fc.boolean(), writeIndex: fc.nat(6) }) },
   { weight: 1, arbitrary: generateStep('restart', {}) },
+  { weight: 1, arbitrary: generateStep('upgradeApp', {}) },
   { weight: 1, arbitrary: generateStep('expireSession', {}) },
   { weight: 1, arbitrary: generateStep('corruptShard', { shardIndex: fc.nat(9) }) },
   {

@@ -74,6 +74,10 @@ export class Simulation {
       case 'restart':
         await device.restartApp();
         break;
+      case 'upgradeApp':
+        device.resetSchemaVersion();
+        await device.restartApp();
+        break;
       case 'expireSession':
         await this.server.revokeToken(await device.app.services.tokenStore.readToken());
         break;

@@ -1,4 +1,7 @@
-/** Part of every key. A change of layout raises it and migrates the keys of the earlier version. */
+/**
+ * Part of every key. A change of key layout raises it and migrates the keys of the earlier version.
+ * A new field or entity is an entry in `SCHEMA_CHANGES` instead.
+ */
 const STORAGE_VERSION = 1;
 
 const ROOT_PREFIX = `lintel/v${STORAGE_VERSION}/`;

@@ -1,4 +1,5 @@
 import type { RecordsByEntity } from '../storage/recordStorage';
+import { addMissingFields } from '../storage/schemaChanges';
 import type { QueuedEdit } from '../store/edits';
 import { ENTITIES, type AnyRecord, type Entity } from '../store/entities';
 import { EMPTY_TABLES, mapEntities, TableIndex, type Tables } from '../store/tables';
@@ -13,7 +14,9 @@ function applyQueuedEdits(
     if (edit.rejection && serverRecord) continue;
     if (!record && edit.operation === 'update') continue;
     const updatedAt = record && record.updatedAt > edit.updatedAt ? record.updatedAt : edit.updatedAt;
-    record = { ...record, ...edit.fields, id: edit.recordId, updatedAt } as AnyRecord;
+    // A `create` that an earlier version queued is sent as it is, and completed only for display.
+    const fields = record ? edit.fields : addMissingFields(edit.entity, edit.fields);
+    record = { ...record, ...fields, id: edit.recordId, updatedAt } as AnyRecord;
   }
   return record;
 }
