@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { ScrollView } from 'react-native';
+
+import { selectSupplierNames, suggestSuppliers } from '../../lib/store/supplierSuggestions';
+import { useAppStore } from '../app/runtimeContext';
+import { Chip, Row, Stack, TextField, type TextFieldProps } from '../ui';
+
+type FormSupplierFieldProps<Input extends FieldValues, Output> = Omit<TextFieldProps, 'label'> & {
+  control: Control<Input, unknown, Output>;
+  name: FieldPathByValue<Input, string>;
+};
+
+/** A supplier's name, with the matching names used before offered under it. */
+export function FormSupplierField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormSupplierFieldProps<Input, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const { ref: registerInput, value, onChange, onBlur } = field;
+  const suggestions = suggestSuppliers(useAppStore(selectSupplierNames), value);
+
+  return (
+    <Stack gap="xs">
+      <TextField
+        ref={registerInput}
+        label="Supplier"
+        placeholder="Contractor or store"
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={fieldState.error?.message}
+        {...fieldProps}
+      />
+      {suggestions.length > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+          <Row>
+            {suggestions.map((supplier) => (
+              <Chip
+                key={supplier}
+                label={supplier}
+                aria-label={`Use ${supplier}`}
+                onPress={() => onChange(supplier)}
+              />
+            ))}
+          </Row>
+        </ScrollView>
+      )}
+    </Stack>
+  );
+}

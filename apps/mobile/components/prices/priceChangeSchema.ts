@@ -1,0 +1,51 @@
+import { formatAmount, MAX_AMOUNT_MINOR, type MoneyFormat } from '@lintel/budget';
+import * as z from 'zod';
+
+import { MAX_PRICE_REASON_LENGTH } from '../../lib/api/fieldLimits';
+import { createRequiredAmountSchema, createTextSchema } from '../forms/fieldSchemas';
+
+export type PriceOperation = 'add' | 'subtract' | 'replace';
+
+export interface PriceChangeValues {
+  operation: PriceOperation;
+  amountMinor: string;
+  reason: string;
+}
+
+export interface PriceChangeInput {
+  actualMinor: number;
+  reason: string;
+}
+
+function applyOperation(currentMinor: number, operation: PriceOperation, amountMinor: number): number {
+  if (operation === 'replace') return amountMinor;
+  return operation === 'add' ? currentMinor + amountMinor : currentMinor - amountMinor;
+}
+
+export function createPriceChangeSchema(
+  currentMinor: number,
+  format: MoneyFormat,
+): z.ZodType<PriceChangeInput, PriceChangeValues> {
+  return z
+    .object({
+      operation: z.custom<PriceOperation>(),
+      amountMinor: createRequiredAmountSchema(format),
+      reason: createTextSchema(MAX_PRICE_REASON_LENGTH),
+    })
+    .transform(({ operation, amountMinor, reason }) => ({
+      actualMinor: applyOperation(currentMinor, operation, amountMinor),
+      reason,
+    }))
+    .refine(({ actualMinor }) => actualMinor !== currentMinor, {
+      path: ['amountMinor'],
+      error: 'That leaves the price as it is.',
+    })
+    .refine(({ actualMinor }) => actualMinor >= 0, {
+      path: ['amountMinor'],
+      error: `You can’t take off more than ${formatAmount(currentMinor, format)}.`,
+    })
+    .refine(({ actualMinor }) => actualMinor <= MAX_AMOUNT_MINOR, {
+      path: ['amountMinor'],
+      error: `The price can’t be more than ${formatAmount(MAX_AMOUNT_MINOR, format)}.`,
+    });
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Item } from '../../lib/api/generated/client';
+import { selectChildren } from '../../lib/store/recordSelectors';
+import { useAppStore } from '../app/runtimeContext';
+import { Row, SectionHeader, useIsLargeText } from '../ui';
+import { QuoteCard } from './QuoteCard';
+import { useQuoteSheet } from './useQuoteSheet';
+
+export function QuotesSection({ item }: { item: Item }): ReactElement | null {
+  const quotes = useAppStore((state) => selectChildren(state, 'quote', item.id));
+  const isLargeText = useIsLargeText();
+  const openQuoteSheet = useQuoteSheet();
+  if (quotes.length === 0) return null;
+
+  return (
+    <View>
+      <SectionHeader title="Quotes" actionLabel="Add quote" onAction={() => openQuoteSheet(item)} />
+      <Row wrap align="stretch">
+        {quotes.map((quote) => (
+          <QuoteCard
+            key={quote.id}
+            item={item}
+            quote={quote}
+            style={isLargeText ? styles.fullWidth : styles.halfWidth}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+  halfWidth: { flexBasis: '40%', flexGrow: 1 },
+});
