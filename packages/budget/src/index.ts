@@ -17,7 +17,7 @@ export type { DecimalSeparator, MoneyFormat } from './locale';
 export * from './moneySummary';
 export { parseDecimal } from './parseDecimal';
 export type { DecimalErrorCode, DecimalOptions, DecimalResult } from './parseDecimal';
-export type { DatedPayment, DueMonth } from './paymentSchedule';
+export type { RecordedPayment, DueMonth } from './paymentSchedule';
 export { calculateItemProgress, getStatusAfterTick, toProgressPercent } from './progress';
 export type { ChecklistEntryState, ItemStatus } from './progress';
 export { formatQuantity, MAX_QUANTITY, parseQuantity, QUANTITY_DECIMAL_PLACES } from './quantity';

@@ -4,7 +4,7 @@ import {
   isImplicitlyPaid,
   type ForecastTotals,
 } from './forecast';
-import { groupDuePayments, listRecentPayments, type DatedPayment, type DueMonth } from './paymentSchedule';
+import { groupDuePayments, listRecentPayments, type RecordedPayment, type DueMonth } from './paymentSchedule';
 import { calculateSupplierBalances, type SupplierBalance, type SupplierItem } from './suppliers';
 
 const RECENT_PAYMENT_COUNT = 20;
@@ -71,7 +71,7 @@ export function isForecastInformative(
 }
 
 /** Returns every figure of a money report on `items`, which are a home's or a project's. */
-export function calculateMoneySummary<Item extends SupplierItem, Payment extends DatedPayment>(
+export function calculateMoneySummary<Item extends SupplierItem, Payment extends RecordedPayment>(
   { spendingLimitMinor, contingencyPercent }: SpendingSettings,
   items: readonly Item[],
   getPayments: (item: Item) => readonly Payment[],

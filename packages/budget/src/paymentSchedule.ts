@@ -1,8 +1,7 @@
-import { getSignedAmount, type PaymentFields } from './forecast';
+import { getSignedAmount } from './forecast';
+import type { DatedPayment } from './payments';
 
-export interface DatedPayment extends PaymentFields {
-  /** YYYY-MM-DD. */
-  date: string;
+export interface RecordedPayment extends DatedPayment {
   /** ISO timestamp. */
   createdAt: string;
 }
@@ -16,14 +15,14 @@ export interface DueMonth<Payment> {
 }
 
 /** Orders payments from the earliest to the latest. */
-export function comparePaymentDates(first: DatedPayment, second: DatedPayment): number {
+function comparePaymentDates(first: RecordedPayment, second: RecordedPayment): number {
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
   return 0;
 }
 
 /** Groups the scheduled ones of `payments` by calendar month, earliest first. */
-export function groupDuePayments<Payment extends DatedPayment>(
+export function groupDuePayments<Payment extends RecordedPayment>(
   payments: readonly Payment[],
 ): DueMonth<Payment>[] {
   const dueMonths: DueMonth<Payment>[] = [];
@@ -41,7 +40,7 @@ export function groupDuePayments<Payment extends DatedPayment>(
 }
 
 /** Returns the latest `maxCount` paid ones of `payments`, latest first, without sorting them all. */
-export function listRecentPayments<Payment extends DatedPayment>(
+export function listRecentPayments<Payment extends RecordedPayment>(
   payments: readonly Payment[],
   maxCount: number,
 ): Payment[] {

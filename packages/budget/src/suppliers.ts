@@ -1,7 +1,7 @@
 import { allocateAmount } from './allocateAmount';
-import { calculateItemForecast } from './forecast';
+import { calculateItemForecast, type PaymentFields } from './forecast';
 import { hasItemActual } from './itemCost';
-import { comparePaymentDates, type DatedPayment } from './paymentSchedule';
+import { calculateScheduledOverlap } from './payments';
 import type { BudgetItem } from './totals';
 
 export interface SupplierItem extends BudgetItem {
@@ -25,18 +25,13 @@ export interface SupplierBalance<Item> {
   balances: ItemBalance<Item>[];
 }
 
-/** `amountMinor` equals the amounts of `settledPayments` plus `newPaymentMinor`. */
-export interface PaymentShare<Item, Payment> {
+export interface PaymentShare<Item> {
   item: Item;
   amountMinor: number;
+  /** The part of `amountMinor` that replaces scheduled payments. */
+  overlapMinor: number;
   /** What is owed on the item after this share. */
   remainingMinor: number;
-  /** Scheduled payments that the share covers in full. They become paid. */
-  settledPayments: Payment[];
-  /** A scheduled payment that the share covers in part, with the amount that stays scheduled. */
-  reducedPayment: { payment: Payment; amountMinor: number } | null;
-  /** The part of the share that needs a new payment record. */
-  newPaymentMinor: number;
 }
 
 /** Returns the same key for names that differ only in letter case, spacing or Unicode form. */
@@ -48,7 +43,7 @@ export function getSupplierKey(name: string): string {
 /** Groups the items that have an actual and a balance. The supplier who is owed most comes first. */
 export function calculateSupplierBalances<Item extends SupplierItem>(
   items: readonly Item[],
-  getPayments: (item: Item) => readonly DatedPayment[],
+  getPayments: (item: Item) => readonly PaymentFields[],
 ): SupplierBalance<Item>[] {
   const suppliersByKey = new Map<string, SupplierBalance<Item>>();
   for (const item of items.filter(hasItemActual)) {
@@ -67,48 +62,21 @@ export function calculateSupplierBalances<Item extends SupplierItem>(
   return Array.from(suppliersByKey.values()).sort((first, second) => second.owedMinor - first.owedMinor);
 }
 
-/** Applies `amountMinor` to scheduled payments first, earliest first, so that none can be paid a second time. */
-function buildShare<Item, Payment extends DatedPayment>(
-  { item, owedMinor }: ItemBalance<Item>,
-  amountMinor: number,
-  payments: readonly Payment[],
-): PaymentShare<Item, Payment> {
-  const share: PaymentShare<Item, Payment> = {
-    item,
-    amountMinor,
-    remainingMinor: owedMinor - amountMinor,
-    settledPayments: [],
-    reducedPayment: null,
-    newPaymentMinor: amountMinor,
-  };
-  const scheduledPayments = payments.filter(
-    ({ kind, status }) => kind === 'payment' && status === 'scheduled',
-  );
-  for (const payment of scheduledPayments.sort(comparePaymentDates)) {
-    if (share.newPaymentMinor === 0) break;
-    if (payment.amountMinor > share.newPaymentMinor) {
-      share.reducedPayment = { payment, amountMinor: payment.amountMinor - share.newPaymentMinor };
-      break;
-    }
-    share.settledPayments.push(payment);
-    share.newPaymentMinor -= payment.amountMinor;
-  }
-  return share;
-}
-
-/** Splits `amountMinor` over the supplier's items in proportion to their positive balances. */
-export function splitSupplierPayment<Item, Payment extends DatedPayment>(
+/** Splits `totalMinor` over the supplier's items in proportion to their positive balances. */
+export function splitSupplierPayment<Item extends BudgetItem>(
   supplier: SupplierBalance<Item>,
-  amountMinor: number,
-  getPayments: (item: Item) => readonly Payment[],
-): PaymentShare<Item, Payment>[] {
-  if (amountMinor > supplier.payableMinor) {
-    throw new RangeError(`amountMinor must not exceed ${supplier.payableMinor}, received ${amountMinor}`);
+  totalMinor: number,
+  getPayments: (item: Item) => readonly PaymentFields[],
+): PaymentShare<Item>[] {
+  if (totalMinor > supplier.payableMinor) {
+    throw new RangeError(`totalMinor must not exceed ${supplier.payableMinor}, received ${totalMinor}`);
   }
-  const balances = supplier.balances.filter(({ owedMinor }) => owedMinor > 0);
-  const weights = balances.map(({ owedMinor }) => owedMinor);
-  const shareAmounts = allocateAmount(amountMinor, weights);
-  return balances.map((balance, index) =>
-    buildShare(balance, shareAmounts[index] ?? 0, getPayments(balance.item)),
-  );
+  const weights = supplier.balances.map(({ owedMinor }) => Math.max(owedMinor, 0));
+  const shareAmounts = allocateAmount(totalMinor, weights);
+  return supplier.balances.flatMap(({ item, owedMinor }, index) => {
+    const amountMinor = shareAmounts[index];
+    if (!amountMinor) return [];
+    const overlapMinor = calculateScheduledOverlap(item, getPayments(item), amountMinor);
+    return { item, amountMinor, overlapMinor, remainingMinor: owedMinor - amountMinor };
+  });
 }

@@ -1,0 +1,29 @@
+import { splitSupplierPayment, type SupplierBalance } from '@lintel/budget';
+
+import type { Item } from '../api/generated/client';
+import type { ActionContext } from './actionContext';
+import { buildOverlappingPaymentEdits, type PaymentInput } from './paymentEdits';
+import { saveUndoableEdits, type UndoEdits } from './undoableEdits';
+
+export type SupplierPaymentInput = Pick<PaymentInput, 'amountMinor' | 'date'>;
+
+export interface SupplierPaymentActions {
+  /** Splits the amount over the supplier's items, and records each share as an ordinary payment. */
+  paySupplier(supplier: SupplierBalance<Item>, input: SupplierPaymentInput): Promise<UndoEdits>;
+}
+
+export function createSupplierPaymentActions(context: ActionContext): SupplierPaymentActions {
+  return {
+    async paySupplier(supplier, { amountMinor: totalMinor, date }) {
+      const { tables } = context.store.getState();
+      const shares = splitSupplierPayment(supplier, totalMinor, (item) =>
+        tables.payment.listChildren(item.id),
+      );
+      const edits = shares.flatMap(({ item, amountMinor, overlapMinor }) => {
+        const input: PaymentInput = { kind: 'payment', status: 'paid', amountMinor, date, note: '' };
+        return buildOverlappingPaymentEdits(context, item.id, input, overlapMinor);
+      });
+      return saveUndoableEdits(context, edits);
+    },
+  };
+}
