@@ -129,6 +129,7 @@ export class RecordStorage {
   /** The cursor goes first: a cursor without its records would skip them forever. */
   async eraseRecords(): Promise<void> {
     await this.storage.removeItem(this.keys.cursorKey);
+    await this.storage.removeItem(this.keys.tickedItemsKey);
     await this.removeShards(this.shardKeys);
     this.storedRecordCount = 0;
   }

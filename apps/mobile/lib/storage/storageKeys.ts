@@ -12,11 +12,18 @@ export interface UserKeys {
   cursorKey: string;
   recordPrefix: string;
   queuePrefix: string;
+  /** The ids of the materials marked as bought on this device and not yet on a receipt. */
+  tickedItemsKey: string;
 }
 
 export function getUserKeys(userId: string): UserKeys {
   const prefix = `${ROOT_PREFIX}${userId}/`;
-  return { cursorKey: `${prefix}cursor`, recordPrefix: `${prefix}records/`, queuePrefix: `${prefix}queue/` };
+  return {
+    cursorKey: `${prefix}cursor`,
+    recordPrefix: `${prefix}records/`,
+    queuePrefix: `${prefix}queue/`,
+    tickedItemsKey: `${prefix}tickedItems`,
+  };
 }
 
 /** Numbered keys under one prefix, whose text order is the order in which they were written. */
