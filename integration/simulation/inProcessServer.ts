@@ -6,17 +6,22 @@ import { createSession } from '../../server/src/auth/sessions';
 import { createDatabase } from '../../server/src/db/client';
 import { createLogger } from '../../server/src/logger';
 import { applyMigrations } from '../../server/src/migrations';
+import { restoreDump } from '../../server/test/databaseDump';
 import { createTestServer } from '../../server/test/server';
 
 export type InProcessServer = Awaited<ReturnType<typeof startInProcessServer>>;
 
-/** Runs the real server on a new database inside the test's process, where fake timers control its clock. */
-export async function startInProcessServer() {
+/**
+ * Runs the real server inside the test's process, where fake timers control its clock. Its database is new:
+ * empty, or restored from `dumpFile` and then migrated.
+ */
+export async function startInProcessServer(dumpFile?: URL) {
   const databaseName = `lintel_simulation_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), databaseName);
   await runMaintenanceQuery(databaseUrl, `create database ${databaseName}`);
   // PostgreSQL never crashes here, so waiting for the disk would only cost time.
   await runMaintenanceQuery(databaseUrl, `alter database ${databaseName} set synchronous_commit = off`);
+  if (dumpFile) await restoreDump(databaseUrl, dumpFile);
   await applyMigrations(databaseUrl);
   const database = createDatabase(databaseUrl, createLogger('warn'));
   const { sendRequest, signUp } = createTestServer(database);
@@ -34,6 +39,7 @@ export async function startInProcessServer() {
 
   return {
     adapter,
+    sendRequest,
     createPremiumUser: async () => (await signUp({ premium: true })).user,
     /** Skips the password hash, which would take most of a schedule's time. */
     createToken: (userId: string) => createSession(database, userId),

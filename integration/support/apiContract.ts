@@ -3,7 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import type { TestEdit } from './testAccount';
-import { buildHomeEdit, buildProjectEdit, buildUpdateEdit } from './testEdits';
+import {
+  buildHomeEdit,
+  buildItemEdit,
+  buildPaymentEdit,
+  buildPhotoEdit,
+  buildPriceChangeEdit,
+  buildProjectEdit,
+  buildQuoteEdit,
+  buildUpdateEdit,
+} from './testEdits';
 
 export interface ContractTarget {
   baseURL?: string;
@@ -154,6 +163,25 @@ export function defineApiContractTests(getTarget: () => ContractTarget): void {
 
     expect((await pullChanges()).records.home).toEqual([
       { ...home.fields, id: home.recordId, ownerId: user.id, updatedAt: home.updatedAt, deletedAt: null },
+    ]);
+  });
+
+  it.each([
+    ['payment', buildPaymentEdit],
+    ['quote', buildQuoteEdit],
+    ['priceChange', buildPriceChangeEdit],
+    ['photo', buildPhotoEdit],
+  ])('returns a pushed %s', async (entity, buildEdit) => {
+    const { pushEdits, pullChanges } = await signUp();
+    const home = buildHomeEdit();
+    const project = buildProjectEdit(home);
+    const item = buildItemEdit(project);
+    const edit = { ...buildEdit(item), updatedAt: '2020-01-01T00:00:00.000Z' };
+
+    await pushEdits(home, project, item, edit);
+
+    expect((await pullChanges()).records[entity]).toEqual([
+      { ...edit.fields, id: edit.recordId, updatedAt: edit.updatedAt, deletedAt: null },
     ]);
   });
 

@@ -3,6 +3,7 @@ import { createTestDatabase } from '../../test/database';
 import { createTestServer } from '../../test/server';
 import { buildCreate, buildUpdate, createSyncClient, createSyncFixture } from '../../test/sync';
 import { usageCounters } from '../db/accounts';
+import { ENTITY_NAMES } from './entities';
 
 const database = await createTestDatabase();
 const server = createTestServer(database);
@@ -14,7 +15,18 @@ it('returns an empty page for a new account', async () => {
     user: client.user,
     usage: { month: expect.stringMatching(/^\d{4}-\d{2}$/), aiMessages: 0 },
     limits: { homes: 1, projects: 3, aiMessages: 20 },
-    records: { home: [], project: [], item: [], checklistEntry: [], chatThread: [], chatMessage: [] },
+    records: {
+      home: [],
+      project: [],
+      item: [],
+      checklistEntry: [],
+      payment: [],
+      quote: [],
+      priceChange: [],
+      photo: [],
+      chatThread: [],
+      chatMessage: [],
+    },
     cursor: 0,
     hasMore: false,
     serverTime: expect.stringMatching(/Z$/),
@@ -73,8 +85,8 @@ it('splits records of several entities into pages of 2,000', async () => {
       .map((record) => record.id),
   );
   expect([firstIds.length, firstPage.hasMore]).toEqual([2_000, true]);
-  expect([secondIds.length, secondPage.hasMore]).toEqual([6, false]);
-  expect(new Set([...firstIds, ...secondIds]).size).toBe(2_006);
+  expect([secondIds.length, secondPage.hasMore]).toEqual([ENTITY_NAMES.length, false]);
+  expect(new Set([...firstIds, ...secondIds]).size).toBe(2_000 + ENTITY_NAMES.length);
 });
 
 it('misses no record while pushes run concurrently with pulls', async () => {

@@ -2,9 +2,17 @@ import { describe, expect, it } from 'vitest';
 import { createTestDatabase } from '../../test/database';
 import { createTestServer } from '../../test/server';
 import { buildCreate, buildUpdate, createSyncFixture, createTimestamp } from '../../test/sync';
+import { ENTITIES, ENTITY_NAMES } from './entities';
 
 const database = await createTestDatabase();
 const server = createTestServer(database);
+
+/** Found by name, so that a field missing from its entity's `moneyFields` fails a test. */
+const MONEY_FIELDS = ENTITY_NAMES.flatMap((entity) =>
+  Object.keys(ENTITIES[entity].fieldsSchema.shape)
+    .filter((field) => field.endsWith('Minor'))
+    .map((field) => [entity, field]),
+);
 
 function changeCurrency({ token }, currency) {
   return server.sendRequest('PATCH', '/account', { token, body: { currency } });
@@ -32,6 +40,15 @@ describe('a currency change', () => {
       actualMinor: 3,
       unitPriceMinor: 1,
     });
+  });
+
+  it.each(MONEY_FIELDS)('rescales %s.%s', async (entity, field) => {
+    const { client, [entity]: record } = await createSyncFixture(server);
+    await client.pushEdits(buildUpdate(record, { [field]: 150_000 }));
+
+    await changeCurrency(client, 'JPY');
+
+    expect(await client.pullRecord(record)).toMatchObject({ [field]: 1_500 });
   });
 
   it('rescales suggested tasks', async () => {
@@ -64,13 +81,15 @@ describe('a currency change', () => {
   });
 
   it('gives rescaled records new revisions and the same timestamps', async () => {
-    const { client, item } = await createSyncFixture(server);
+    const { client, item, payment, quote, priceChange } = await createSyncFixture(server);
     const { cursor } = await client.pullPage();
 
     await changeCurrency(client, 'JPY');
 
     const { records } = await client.pullPage(cursor);
-    expect(Object.values(records).flat()).toMatchObject([{ id: item.recordId, updatedAt: item.updatedAt }]);
+    expect(Object.values(records).flat()).toMatchObject(
+      [item, payment, quote, priceChange].map(({ recordId, updatedAt }) => ({ id: recordId, updatedAt })),
+    );
   });
 
   it.each([{ actualMinor: 100_000_000 }, { quantity: 100, unitPriceMinor: 1_000_000 }])(

@@ -28,6 +28,18 @@ describe('an invalid edit', () => {
     ['item', 'reminderOffsetMin', 5],
     ['item', 'sortIndex', '1'],
     ['item', 'revision', 1],
+    ['home', 'spendingLimitMinor', -1],
+    ['home', 'contingencyPercent', 101],
+    ['home', 'contingencyPercent', 12.5],
+    ['item', 'supplier', null],
+    ['payment', 'amountMinor', -1],
+    ['payment', 'kind', 'deposit'],
+    ['payment', 'date', '2027-02-30'],
+    ['payment', 'date', '0000-01-01'],
+    ['quote', 'supplier', ' '],
+    ['priceChange', 'previousMinor', null],
+    ['photo', 'width', 0],
+    ['photo', 'height', 2 ** 31],
     ['chatMessage', 'suggestedTasks', [{ title: '\0', kind: 'task', budgetMinor: 0 }]],
   ])('names the field when %s.%s is %j', async (entity, field, value) => {
     const fixture = await createSyncFixture(server);
@@ -61,6 +73,13 @@ describe('an invalid edit', () => {
     ['item', 'title', 120],
     ['item', 'notes', 4_000],
     ['checklistEntry', 'text', 200],
+    ['item', 'supplier', 60],
+    ['item', 'unit', 20],
+    ['payment', 'note', 200],
+    ['quote', 'supplier', 60],
+    ['quote', 'phone', 40],
+    ['quote', 'note', 500],
+    ['priceChange', 'reason', 200],
     ['chatMessage', 'text', 4_000],
   ])('is one whose %s.%s is longer than %i characters', async (entity, field, maxLength) => {
     const fixture = await createSyncFixture(server);
