@@ -11,6 +11,7 @@ import { createPriceActions, type PriceActions } from './priceActions';
 import { createQuoteActions, type QuoteActions } from './quoteActions';
 import { createRecordActions, type RecordActions } from './recordActions';
 import { createReminderActions, type ReminderActions } from './reminderActions';
+import { createSupplierPaymentActions, type SupplierPaymentActions } from './supplierPaymentActions';
 import { createSyncActions, type SyncActions } from './syncActions';
 
 export type Actions = AccountActions &
@@ -24,6 +25,7 @@ export type Actions = AccountActions &
   QuoteActions &
   RecordActions &
   ReminderActions &
+  SupplierPaymentActions &
   SyncActions;
 
 export function createActions(context: ActionContext, reminders: ReminderReconciler): Actions {
@@ -39,6 +41,7 @@ export function createActions(context: ActionContext, reminders: ReminderReconci
     ...createQuoteActions(context),
     ...createRecordActions(context),
     ...createReminderActions(context, reminders),
+    ...createSupplierPaymentActions(context),
     ...createSyncActions(context),
   };
 }

@@ -1,0 +1,145 @@
+import { createSignedOutApp, CREDENTIALS } from '../../test/appFixture';
+import { BALANCE, BOUGHT_TILE, createPaymentApp, DEPOSIT, REFUND, TODAY } from '../../test/paymentFixture';
+
+const PAID_BALANCE = { ...BALANCE, status: 'paid', date: TODAY, note: '' };
+
+describe('createPayment', () => {
+  it('replaces the scheduled payment that it covers', async () => {
+    const app = await createPaymentApp([DEPOSIT, BALANCE]);
+
+    await app.actions.createPayment(app.itemId, PAID_BALANCE);
+
+    expect(app.listPayments()).toMatchObject([DEPOSIT, { ...PAID_BALANCE, note: 'Balance' }]);
+  });
+
+  it('takes a part payment off the scheduled balance', async () => {
+    const app = await createPaymentApp([DEPOSIT, BALANCE]);
+
+    await app.actions.createPayment(app.itemId, { ...PAID_BALANCE, amountMinor: 100_000 });
+
+    expect(app.listPayments().map(({ amountMinor }) => amountMinor)).toEqual([150_000, 100_000, 135_000]);
+  });
+
+  it('counts the balance once when another device marks it paid too', async () => {
+    const app = await createPaymentApp([DEPOSIT, BALANCE]);
+    const secondApp = await createSignedOutApp(app.server);
+    await secondApp.actions.signIn(CREDENTIALS);
+    await secondApp.actions.requestSync();
+
+    await secondApp.actions.markPaymentPaid(app.listPayments()[1].id);
+    await app.actions.createPayment(app.itemId, PAID_BALANCE);
+    await secondApp.actions.requestSync();
+    await app.actions.requestSync();
+
+    expect(app.getForecast().paidMinor).toBe(385_000);
+  });
+
+  it('records the purchase with the first refund on a bought material', async () => {
+    const app = await createPaymentApp([], BOUGHT_TILE);
+
+    await app.actions.createPayment(app.itemId, REFUND);
+
+    expect(app.listPayments()).toMatchObject([{ note: 'Purchase', amountMinor: 10_200 }, REFUND]);
+  });
+});
+
+describe('payItemInFull', () => {
+  it('pays the scheduled and the unscheduled part', async () => {
+    const app = await createPaymentApp([BALANCE]);
+
+    await app.actions.payItemInFull(app.itemId);
+
+    expect(app.getForecast()).toMatchObject({ paidMinor: 385_000, outstandingMinor: 0 });
+  });
+
+  it('makes a paid estimate the actual', async () => {
+    const app = await createPaymentApp([DEPOSIT], { actualMinor: null });
+
+    await app.actions.payItemInFull(app.itemId);
+
+    expect(app.getItem(app.itemId).actualMinor).toBe(320_000);
+  });
+});
+
+describe('recordReturn', () => {
+  it.each([
+    ['no payment records', []],
+    ['a payment record', [{ ...DEPOSIT, amountMinor: 10_200 }]],
+  ])('lowers the actual and paid of a bought material with %s', async (_, payments) => {
+    const app = await createPaymentApp(payments, BOUGHT_TILE);
+
+    await app.actions.recordReturn(app.itemId, 2550, '');
+
+    expect(app.getForecast()).toMatchObject({
+      expectedCostMinor: 7650,
+      paidMinor: 7650,
+      outstandingMinor: 0,
+    });
+  });
+
+  it('restores quantity × unit price and removes the refund on Undo', async () => {
+    const app = await createPaymentApp([{ ...DEPOSIT, amountMinor: 10_200 }], BOUGHT_TILE);
+    const undoReturn = await app.actions.recordReturn(app.itemId, 2550, '');
+
+    await undoReturn();
+
+    expect(app.getItem(app.itemId).actualMinor).toBeNull();
+    expect(app.getForecast().paidMinor).toBe(10_200);
+  });
+});
+
+describe('cancelJob', () => {
+  it('costs nothing when nothing was paid', async () => {
+    const app = await createPaymentApp([], { actualMinor: null });
+
+    await app.actions.cancelJob(app.itemId);
+
+    expect(app.getForecast().forecastMinor).toBe(0);
+  });
+
+  it('restores the actual, the status and the schedule on Undo', async () => {
+    const app = await createPaymentApp([DEPOSIT, BALANCE], { status: 'in_progress' });
+    const undoCancellation = await app.actions.cancelJob(app.itemId);
+    await app.actions.requestSync();
+
+    await undoCancellation();
+    await app.actions.requestSync();
+
+    expect(app.getItem(app.itemId)).toMatchObject({ actualMinor: 385_000, status: 'in_progress' });
+    expect(app.listPayments()).toMatchObject([DEPOSIT, BALANCE]);
+  });
+});
+
+describe('the reminder of a scheduled payment', () => {
+  it('fires at 9:00 on its date', async () => {
+    const app = await createPaymentApp([DEPOSIT, BALANCE]);
+
+    await app.actions.reconcileReminders();
+
+    expect(app.device.notifier.scheduled).toMatchObject([
+      { title: 'Wiring', body: '$2,350.00 due today · Balance', fireAt: new Date(2027, 0, 22, 9).getTime() },
+    ]);
+  });
+
+  it('remains after the task is done', async () => {
+    const app = await createPaymentApp([BALANCE], { status: 'done' });
+
+    await app.actions.reconcileReminders();
+
+    expect(app.device.notifier.scheduled).toHaveLength(1);
+  });
+
+  it.each([
+    ['it is marked paid', (app) => app.actions.markPaymentPaid(app.listPayments()[0].id)],
+    ['its item is deleted', (app) => app.actions.deleteRecord('item', app.itemId)],
+    ['its home is deleted', (app) => app.actions.deleteRecord('home', app.homeId)],
+  ])('is cancelled when %s', async (_, runChange) => {
+    const app = await createPaymentApp([BALANCE]);
+    await app.actions.reconcileReminders();
+
+    await runChange(app);
+    await app.actions.reconcileReminders();
+
+    expect(app.device.notifier.scheduled).toEqual([]);
+  });
+});
