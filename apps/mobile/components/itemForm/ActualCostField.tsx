@@ -4,17 +4,19 @@ import { useWatch } from 'react-hook-form';
 
 import { useMoney, type Money } from '../common/useMoney';
 import { FormAmountField } from '../forms/FormAmountField';
+import { FULL_PRICE_HINT } from '../prices/priceLabels';
 import { parseLineTotal, type ItemFormMethods, type LineTotal } from './itemFormSchema';
 
 function describeDefaultCost(
   lineTotal: LineTotal | null,
   money: Money,
-): { placeholder: string; hint?: string } {
-  if (lineTotal === null || lineTotal.totalMinor > MAX_AMOUNT_MINOR) return { placeholder: 'Not known yet' };
+): { placeholder: string; hint: string } {
+  if (lineTotal === null || lineTotal.totalMinor > MAX_AMOUNT_MINOR)
+    return { placeholder: 'Not known yet', hint: FULL_PRICE_HINT };
   const { quantity, unitPriceMinor, totalMinor } = lineTotal;
   return {
     placeholder: money.formatAmount(totalMinor),
-    hint: `${formatQuantity(quantity, money)} × ${money.formatAmount(unitPriceMinor)}. Type an amount to use your own.`,
+    hint: `${formatQuantity(quantity, money)} × ${money.formatAmount(unitPriceMinor)}. Or type the full price, not what you’ve paid so far.`,
   };
 }
 

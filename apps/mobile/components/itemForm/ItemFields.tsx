@@ -2,33 +2,37 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View, type LayoutChangeEvent } from 'react-native';
 
+import type { ItemInput } from '../../lib/actions/itemActions';
 import { useMoney } from '../common/useMoney';
 import { FormAmountField } from '../forms/FormAmountField';
+import { FormSupplierField } from '../forms/FormSupplierField';
 import { FormTextField } from '../forms/FormTextField';
-import { FieldRow, type TextFieldProps } from '../ui';
+import { getNextKeyProps } from '../forms/nextKeyProps';
+import { FieldRow } from '../ui';
 import { ActualCostField } from './ActualCostField';
 import { DueDateFields } from './DueDateFields';
 import type { ItemFormMethods, TextFieldName } from './itemFormSchema';
 import { KindField } from './KindField';
+import { PriceReasonField } from './PriceReasonField';
 import { StatusField } from './StatusField';
 
 interface ItemFieldsProps {
   form: ItemFormMethods;
+  initialInput: ItemInput;
   shouldFocusTitle: boolean;
   /** Reports the layout of the row that holds the fields `names`. */
   onRowLayout(names: TextFieldName[], event: LayoutChangeEvent): void;
 }
 
-export function ItemFields({ form, shouldFocusTitle, onRowLayout }: ItemFieldsProps): ReactElement {
-  const { control, setFocus } = form;
+export function ItemFields({
+  form,
+  initialInput,
+  shouldFocusTitle,
+  onRowLayout,
+}: ItemFieldsProps): ReactElement {
+  const { control } = form;
   const isMaterial = useWatch({ control, name: 'kind' }) === 'material';
   const money = useMoney();
-
-  function getNextKeyProps(
-    nextName: TextFieldName,
-  ): Pick<TextFieldProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'> {
-    return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextName) };
-  }
 
   return (
     <>
@@ -40,7 +44,7 @@ export function ItemFields({ form, shouldFocusTitle, onRowLayout }: ItemFieldsPr
           label="Title"
           placeholder={isMaterial ? 'What do you need to buy?' : 'What needs doing?'}
           autoFocus={shouldFocusTitle}
-          {...getNextKeyProps('budgetMinor')}
+          {...getNextKeyProps(form, 'budgetMinor')}
         />
       </View>
       <View onLayout={(event) => onRowLayout(['budgetMinor'], event)}>
@@ -49,7 +53,7 @@ export function ItemFields({ form, shouldFocusTitle, onRowLayout }: ItemFieldsPr
           name="budgetMinor"
           label="Budget"
           placeholder={money.formatAmount(0)}
-          {...getNextKeyProps(isMaterial ? 'quantity' : 'actualMinor')}
+          {...getNextKeyProps(form, isMaterial ? 'quantity' : 'actualMinor')}
         />
       </View>
       {isMaterial && (
@@ -60,19 +64,27 @@ export function ItemFields({ form, shouldFocusTitle, onRowLayout }: ItemFieldsPr
               name="quantity"
               label="Quantity"
               isNumeric
-              {...getNextKeyProps('unitPriceMinor')}
+              {...getNextKeyProps(form, 'unitPriceMinor')}
             />
             <FormAmountField
               control={control}
               name="unitPriceMinor"
               label="Unit price"
-              {...getNextKeyProps('actualMinor')}
+              {...getNextKeyProps(form, 'actualMinor')}
             />
           </FieldRow>
         </View>
       )}
       <View onLayout={(event) => onRowLayout(['actualMinor'], event)}>
         <ActualCostField form={form} />
+      </View>
+      <PriceReasonField
+        form={form}
+        initialInput={initialInput}
+        onLayout={(event) => onRowLayout(['priceReason'], event)}
+      />
+      <View onLayout={(event) => onRowLayout(['supplier'], event)}>
+        <FormSupplierField control={control} name="supplier" returnKeyType="done" />
       </View>
       <DueDateFields form={form} />
       <StatusField form={form} />

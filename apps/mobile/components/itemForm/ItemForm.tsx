@@ -12,7 +12,12 @@ import { KIND_LABELS } from '../items/itemLabels';
 import { goBack } from '../navigation/routes';
 import { Banner, Button, FormScrollView, Row, useToast } from '../ui';
 import { ItemFields } from './ItemFields';
-import { TEXT_FIELD_NAMES, type ItemFormValues, type TextFieldName } from './itemFormSchema';
+import {
+  TEXT_FIELD_NAMES,
+  type ItemFormResult,
+  type ItemFormValues,
+  type TextFieldName,
+} from './itemFormSchema';
 import { buildFormValues } from './itemFormValues';
 import { useFieldScroll } from './useFieldScroll';
 import { useItemForm } from './useItemForm';
@@ -23,7 +28,7 @@ interface ItemFormProps {
   initialInput: ItemInput;
   warning: string | null;
   /** When it rejects, the error is shown and the form keeps its values. */
-  onSave(input: ItemInput): Promise<void>;
+  onSave(input: ItemInput, priceReason: string): Promise<void>;
 }
 
 export function ItemForm({ isNew, initialInput, warning, onSave }: ItemFormProps): ReactElement {
@@ -60,8 +65,8 @@ export function ItemForm({ isNew, initialInput, warning, onSave }: ItemFormProps
   }
 
   async function submitForm(onSaved: (input: ItemInput) => void): Promise<void> {
-    async function saveItem(input: ItemInput): Promise<void> {
-      if (!(await runAction(() => onSave(input)))) return;
+    async function saveItem({ input, priceReason }: ItemFormResult): Promise<void> {
+      if (!(await runAction(() => onSave(input, priceReason)))) return;
       showToast(isNew ? `${KIND_LABELS[input.kind]} added` : 'Changes saved');
       onSaved(input);
     }
@@ -97,7 +102,12 @@ export function ItemForm({ isNew, initialInput, warning, onSave }: ItemFormProps
     <AppScreen title={isNew ? 'New item' : 'Edit item'} onClose={goBack} footer={footer}>
       {warning !== null && <Banner tone="warning" message={warning} />}
       <FormScrollView ref={scrollViewRef}>
-        <ItemFields form={form} shouldFocusTitle={isNew} onRowLayout={recordRowLayout} />
+        <ItemFields
+          form={form}
+          initialInput={initialInput}
+          shouldFocusTitle={isNew}
+          onRowLayout={recordRowLayout}
+        />
       </FormScrollView>
     </AppScreen>
   );

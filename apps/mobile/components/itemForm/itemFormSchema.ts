@@ -10,8 +10,18 @@ import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 
 import type { ItemInput } from '../../lib/actions/itemActions';
-import { MAX_ITEM_NOTES_LENGTH, MAX_ITEM_TITLE_LENGTH } from '../../lib/api/fieldLimits';
-import { createAmountSchema, createQuantitySchema, createTextSchema } from '../forms/fieldSchemas';
+import {
+  MAX_ITEM_NOTES_LENGTH,
+  MAX_ITEM_TITLE_LENGTH,
+  MAX_PRICE_REASON_LENGTH,
+  MAX_SUPPLIER_LENGTH,
+} from '../../lib/api/fieldLimits';
+import {
+  createAmountSchema,
+  createQuantitySchema,
+  createTextSchema,
+  type FieldSchema,
+} from '../forms/fieldSchemas';
 
 /** The fields that are typed, in the order in which the form shows them. */
 export const TEXT_FIELD_NAMES = [
@@ -20,6 +30,8 @@ export const TEXT_FIELD_NAMES = [
   'quantity',
   'unitPriceMinor',
   'actualMinor',
+  'priceReason',
+  'supplier',
   'notes',
 ] as const;
 
@@ -28,7 +40,13 @@ export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
 /** An item as the form holds it: numbers are still the text that was typed. */
 export type ItemFormValues = Omit<ItemInput, TextFieldName> & Record<TextFieldName, string>;
 
-export type ItemFormMethods = UseFormReturn<ItemFormValues, unknown, ItemInput>;
+export interface ItemFormResult {
+  input: ItemInput;
+  /** Why an agreed price changed; may be empty. */
+  priceReason: string;
+}
+
+export type ItemFormMethods = UseFormReturn<ItemFormValues, unknown, ItemFormResult>;
 
 export interface LineTotal {
   quantity: number;
@@ -54,16 +72,27 @@ function clearHiddenFields(values: ItemFormValues): ItemFormValues {
   return values.kind === 'task' ? { ...values, quantity: '', unitPriceMinor: '' } : values;
 }
 
-export function createItemSchema(format: MoneyFormat): z.ZodType<ItemInput, ItemFormValues> {
-  const amountSchema = createAmountSchema(format);
-  const fieldsSchema = z
-    .object({
+type CostSchema = z.ZodObject<
+  Record<'quantity' | 'unitPriceMinor' | 'actualMinor', FieldSchema<number | null>>
+>;
+
+export function createCostSchema(format: MoneyFormat): CostSchema {
+  return z.object({
+    quantity: createQuantitySchema(format.locale),
+    unitPriceMinor: createAmountSchema(format),
+    actualMinor: createAmountSchema(format),
+  });
+}
+
+export function createItemSchema(format: MoneyFormat): z.ZodType<ItemFormResult, ItemFormValues> {
+  const fieldsSchema = createCostSchema(format)
+    .extend({
       kind: z.custom<ItemInput['kind']>(),
       title: createTextSchema(MAX_ITEM_TITLE_LENGTH, 'Enter a title.'),
-      budgetMinor: amountSchema.transform((amountMinor) => amountMinor ?? 0),
-      quantity: createQuantitySchema(format.locale),
-      unitPriceMinor: amountSchema,
-      actualMinor: amountSchema,
+      budgetMinor: createAmountSchema(format).transform((amountMinor) => amountMinor ?? 0),
+      unit: z.string(),
+      priceReason: createTextSchema(MAX_PRICE_REASON_LENGTH),
+      supplier: createTextSchema(MAX_SUPPLIER_LENGTH),
       dueAt: z.string().nullable(),
       reminderOffsetMin: z.custom<ItemInput['reminderOffsetMin']>(),
       status: z.custom<ItemInput['status']>(),
@@ -79,5 +108,8 @@ export function createItemSchema(format: MoneyFormat): z.ZodType<ItemInput, Item
     )
     .overwrite((input) => (input.dueAt === null ? { ...input, reminderOffsetMin: null } : input));
 
-  return z.transform(clearHiddenFields).pipe(fieldsSchema);
+  return z
+    .transform(clearHiddenFields)
+    .pipe(fieldsSchema)
+    .transform(({ priceReason, ...input }) => ({ input, priceReason }));
 }

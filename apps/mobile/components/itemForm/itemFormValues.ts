@@ -13,6 +13,7 @@ export function buildFormValues(input: ItemInput, format: MoneyFormat): ItemForm
     quantity: input.quantity === null ? '' : formatQuantity(input.quantity, format),
     unitPriceMinor: formatOptionalAmount(input.unitPriceMinor),
     actualMinor: formatOptionalAmount(input.actualMinor),
+    priceReason: '',
   };
 }
 

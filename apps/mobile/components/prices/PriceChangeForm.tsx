@@ -11,7 +11,12 @@ import { FormTextField } from '../forms/FormTextField';
 import { getNextKeyProps } from '../forms/nextKeyProps';
 import { SheetForm } from '../forms/SheetForm';
 import { SegmentedControl, type SegmentOption } from '../ui';
-import { createPriceChangeSchema, type PriceChangeInput, type PriceOperation } from './priceChangeSchema';
+import {
+  createPriceChangeSchema,
+  type PriceChangeInput,
+  type PriceChangeValues,
+  type PriceOperation,
+} from './priceChangeSchema';
 import { useUndoToast } from '../common/useUndoToast';
 
 const OPERATION_OPTIONS: SegmentOption<PriceOperation>[] = [
@@ -35,7 +40,7 @@ export function PriceChangeForm({ item, onDone }: { item: Item; onDone(): void }
   const money = useMoney();
   const showUndoToast = useUndoToast();
   const schema = createPriceChangeSchema(currentMinor, money);
-  const form = useForm({
+  const form = useForm<PriceChangeValues, unknown, PriceChangeInput>({
     resolver: zodResolver(schema),
     defaultValues: { operation: 'add', amountMinor: '', reason: '' },
   });

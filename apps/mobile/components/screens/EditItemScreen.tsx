@@ -30,10 +30,10 @@ export function EditItemScreen(): ReactElement {
       isNew={false}
       initialInput={initialItem}
       warning={warning}
-      onSave={(input) => {
+      onSave={(input, priceReason) => {
         const changes = pickItemChanges(initialItem, input);
         const isRestoreOnly = warning !== null && Object.keys(changes).length === 0;
-        return isRestoreOnly ? restoreRecord('item', itemId) : updateItem(itemId, changes);
+        return isRestoreOnly ? restoreRecord('item', itemId) : updateItem(itemId, changes, priceReason);
       }}
     />
   );

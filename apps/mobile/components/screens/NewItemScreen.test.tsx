@@ -102,7 +102,9 @@ describe('amounts', () => {
     await fillFields({ Quantity: '4.1', 'Unit price': '19.95' });
 
     expect(screen.getByLabelText('Actual cost')).toHaveProp('placeholder', '$81.80');
-    expect(screen.getByText('4.1 × $19.95. Type an amount to use your own.')).toBeVisible();
+    expect(
+      screen.getByText('4.1 × $19.95. Or type the full price, not what you’ve paid so far.'),
+    ).toBeVisible();
   });
 
   it('refuses quantity × unit price past the maximum', async () => {

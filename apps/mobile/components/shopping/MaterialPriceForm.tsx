@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import type { ItemInput } from '../../lib/actions/itemActions';
 import type { Item } from '../../lib/api/generated/client';
 import { useActions } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
 import { SheetForm } from '../forms/SheetForm';
 import { ActualCostField } from '../itemForm/ActualCostField';
-import { createItemSchema } from '../itemForm/itemFormSchema';
+import { createItemSchema, type ItemFormResult } from '../itemForm/itemFormSchema';
 import { buildFormValues, pickItemChanges } from '../itemForm/itemFormValues';
+import { PriceReasonField } from '../itemForm/PriceReasonField';
 import { openItem } from '../navigation/routes';
 import { Button, Stack, useConfirmDiscard } from '../ui';
 import { applyDefaultQuantity } from './defaultQuantity';
@@ -25,9 +25,10 @@ export function MaterialPriceForm({ item, onDone }: { item: Item; onDone(): void
   });
   const { isDirty } = useFormState({ control: form.control });
 
-  function savePrice(input: ItemInput): Promise<void> {
+  function savePrice({ input, priceReason }: ItemFormResult): Promise<void> {
     const { quantity, unitPriceMinor, actualMinor } = applyDefaultQuantity(input);
-    return updateItem(item.id, pickItemChanges(item, { ...item, quantity, unitPriceMinor, actualMinor }));
+    const changes = pickItemChanges(item, { ...item, quantity, unitPriceMinor, actualMinor });
+    return updateItem(item.id, changes, priceReason);
   }
 
   async function openDetails(): Promise<void> {
@@ -43,6 +44,7 @@ export function MaterialPriceForm({ item, onDone }: { item: Item; onDone(): void
           <>
             <QuantityFields form={form} onSubmit={submit} />
             <ActualCostField form={form} />
+            <PriceReasonField form={form} initialInput={item} />
           </>
         )}
       </SheetForm>

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ITEM_DEFAULTS, type ItemInput } from '../../lib/actions/itemActions';
+import { ITEM_DEFAULTS } from '../../lib/actions/itemActions';
 import type { Project } from '../../lib/api/generated/client';
 import { useActions } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
 import { FormTextField } from '../forms/FormTextField';
 import { SheetForm } from '../forms/SheetForm';
-import { createItemSchema } from '../itemForm/itemFormSchema';
+import { createItemSchema, type ItemFormResult } from '../itemForm/itemFormSchema';
 import { buildFormValues } from '../itemForm/itemFormValues';
 import { useToast } from '../ui';
 import { applyDefaultQuantity } from './defaultQuantity';
@@ -37,7 +37,7 @@ export function NewMaterialForm({
     defaultValues: buildFormValues({ ...ITEM_DEFAULTS, kind: 'material', title: '' }, money),
   });
 
-  async function createMaterial(input: ItemInput): Promise<void> {
+  async function createMaterial({ input }: ItemFormResult): Promise<void> {
     await createItem(projectId, applyDefaultQuantity(input));
     onCreated(projectId);
     showToast('Material added');

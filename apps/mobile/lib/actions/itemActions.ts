@@ -2,6 +2,7 @@ import type { AppState } from '../store/appStore';
 import { buildCreateEdit, buildUpdateEdit, type EditDraft } from '../store/edits';
 import type { FieldsOf } from '../store/entities';
 import type { ActionContext } from './actionContext';
+import { buildPriceHistoryEdits } from './priceEdits';
 import { getNextSortIndex } from './sortIndexes';
 
 /** The fields of an item that the user enters. */
@@ -48,8 +49,11 @@ export function buildItemUpdateEdit(state: AppState, itemId: string, changes: Pa
 
 export interface ItemActions {
   createItem(projectId: string, input: NewItemInput): Promise<void>;
-  /** `changes` holds only what the user changed, so that another device's edits to other fields stand. */
-  updateItem(itemId: string, changes: Partial<ItemInput>): Promise<void>;
+  /**
+   * `changes` holds only what the user changed, so that another device's edits to other fields stand.
+   * A change of an agreed price goes into the price history with `priceReason`.
+   */
+  updateItem(itemId: string, changes: Partial<ItemInput>, priceReason?: string): Promise<void>;
   /** Without `sortIndex`, the item goes after the project's items. */
   moveItemToProject(itemId: string, projectId: string, sortIndex?: number): Promise<void>;
 }
@@ -58,9 +62,12 @@ export function createItemActions(context: ActionContext): ItemActions {
   const { store, saveEdits } = context;
   return {
     createItem: (projectId, input) => saveEdits(buildItemCreateEdits(context, projectId, [input])),
-    async updateItem(itemId, changes) {
-      if (Object.keys(changes).length > 0)
-        await saveEdits([buildItemUpdateEdit(store.getState(), itemId, changes)]);
+    async updateItem(itemId, changes, priceReason = '') {
+      if (Object.keys(changes).length === 0) return;
+      const state = store.getState();
+      const item = state.tables.item.getRecord(itemId);
+      const historyEdits = item ? buildPriceHistoryEdits(context, item, changes, priceReason) : [];
+      await saveEdits([buildItemUpdateEdit(state, itemId, changes), ...historyEdits]);
     },
     moveItemToProject(itemId, projectId, sortIndex = getNextSortIndex(store.getState(), 'item', projectId)) {
       return saveEdits([buildUpdateEdit('item', itemId, { projectId, sortIndex })]);
