@@ -15,9 +15,11 @@ import { useRunAction } from '../common/useRunAction';
 import { useAddProject } from '../homes/useAddProject';
 import { EmptyState, FLOATING_BUTTON_LIST_PADDING, FloatingAddButton, IconButton, useSheet } from '../ui';
 import { NewMaterialForm } from './NewMaterialForm';
+import { ReceiptOffer } from './ReceiptOffer';
 import { ShoppingListHeader } from './ShoppingListHeader';
 import { ShoppingRow } from './ShoppingRow';
 import { formatShoppingList } from './shoppingText';
+import { useJustBought } from './useJustBought';
 
 export function HomeShoppingList({ home }: { home: Home }): ReactElement {
   const list = useFocusedAppStore((state) => selectShoppingList(state, home.id));
@@ -27,10 +29,15 @@ export function HomeShoppingList({ home }: { home: Home }): ReactElement {
   const addProject = useAddProject(home.id);
   const money = useMoney();
   const now = useNow();
+  const { items: boughtItems, addTicks, removeTicks } = useJustBought(now);
   const runAction = useRunAction();
   const showSheet = useSheet();
   const defaultProject = projects.find(({ id }) => id === lastUsedProjectId) ?? projects[0];
   const hasMaterials = list.sections.length > 0;
+
+  function recordTick(itemId: string): void {
+    void runAction(() => addTicks([itemId]));
+  }
 
   function shareList(): void {
     void runAction(() => shareText(formatShoppingList(home.name, list, money)));
@@ -74,10 +81,13 @@ export function HomeShoppingList({ home }: { home: Home }): ReactElement {
       title="Shopping"
       actions={hasMaterials && <IconButton icon="share-outline" label="Share list" onPress={shareList} />}
     >
+      {boughtItems.length > 0 && (
+        <ReceiptOffer items={boughtItems} addTicks={addTicks} removeTicks={removeTicks} />
+      )}
       <GroupedList<Item, ShoppingSection>
         sections={list.sections}
         getSectionTitle={({ project }) => project.name}
-        renderItem={({ item }) => <ShoppingRow item={item} now={now} />}
+        renderItem={({ item }) => <ShoppingRow item={item} now={now} onTick={recordTick} />}
         contentContainerStyle={hasMaterials && styles.aboveAddButton}
         ListHeaderComponent={<ShoppingListHeader homeId={home.id} list={list} />}
         ListEmptyComponent={<FirstDownloadGate>{emptyState}</FirstDownloadGate>}

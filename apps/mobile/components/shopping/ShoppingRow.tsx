@@ -17,24 +17,24 @@ const MAX_SHEET_TITLE_LENGTH = 40;
 interface ShoppingRowProps {
   item: Item;
   now: number;
+  onTick(itemId: string): void;
 }
 
-export const ShoppingRow = memo(function ShoppingRow({ item, now }: ShoppingRowProps): ReactElement {
+export const ShoppingRow = memo(function ShoppingRow({ item, now, onTick }: ShoppingRowProps): ReactElement {
   const money = useMoney();
   const formatDate = useFormatDate();
   const setItemDone = useSetItemDone();
   const showSheet = useSheet();
   const details = [describeQuantity(item, money), truncateText(item.notes, MAX_NOTES_PREVIEW_LENGTH)];
 
+  function markBought(): void {
+    onTick(item.id);
+    void setItemDone(item, true);
+  }
+
   return (
     <ListRow
-      leading={
-        <Checkbox
-          label={`Mark ${item.title} as bought`}
-          isChecked={false}
-          onChange={() => setItemDone(item, true)}
-        />
-      }
+      leading={<Checkbox label={`Mark ${item.title} as bought`} isChecked={false} onChange={markBought} />}
       title={item.title}
       captions={[details.filter(Boolean).join(' · '), describeDueDate(item, now, formatDate)]}
       value={describeExpectedCost(item, money) ?? undefined}

@@ -1,4 +1,12 @@
-import { calculateExpectedCost, formatAmount, hasItemActual, type MoneyFormat } from '@lintel/budget';
+import {
+  calculateExpectedCost,
+  calculateItemActual,
+  formatAmount,
+  hasItemActual,
+  type MoneyFormat,
+  type ReceiptLine,
+} from '@lintel/budget';
+import sumBy from 'lodash/sumBy';
 
 import type { Item } from '../../lib/api/generated/client';
 import { truncateText } from '../../lib/format/truncateText';
@@ -33,4 +41,17 @@ export function formatShoppingList(homeName: string, list: ShoppingList, format:
     ),
     `Expected cost: ${formatAmount(list.expectedCostMinor, format)}`,
   ].join('\n\n');
+}
+
+/** Says how a receipt's total is spread. `lines` is empty until there is a total. */
+export function describeReceipt(lines: readonly ReceiptLine<Item>[], format: MoneyFormat): string {
+  if (lines.length === 0) return 'What you paid, after tax and discounts.';
+  if (!lines.every(({ item }) => hasItemActual(item)))
+    return 'Items without a price get theirs from this total.';
+  const differenceMinor = sumBy(lines, ({ item, amountMinor }) => amountMinor - calculateItemActual(item));
+  if (differenceMinor === 0) return 'That matches the prices below.';
+  const differenceText = formatAmount(Math.abs(differenceMinor), format);
+  return differenceMinor > 0
+    ? `${differenceText} of tax or fees, shared out by price.`
+    : `${differenceText} off, shared out by price.`;
 }

@@ -3,6 +3,7 @@ import { weakMapMemoize } from 'reselect';
 
 import type { Item, Project } from '../api/generated/client';
 import type { AppState } from './appStore';
+import { selectVisibleRecord } from './recordSelectors';
 import type { Tables } from './tables';
 
 export interface ShoppingSection {
@@ -35,4 +36,11 @@ const buildShoppingList = weakMapMemoize(
 
 export function selectShoppingList({ tables }: AppState, homeId: string): ShoppingList {
   return buildShoppingList(tables.project.listChildren(homeId), tables.item);
+}
+
+/** Returns those of `itemIds` that are visible materials and still bought. */
+export function selectBoughtMaterials(state: AppState, itemIds: readonly string[]): Item[] {
+  return itemIds
+    .flatMap((id) => selectVisibleRecord(state, 'item', id) ?? [])
+    .filter((item) => item.kind === 'material' && item.status === 'done');
 }

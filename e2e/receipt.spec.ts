@@ -1,0 +1,41 @@
+import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
+import { goOffline, goOnline } from './support/device';
+import { expect, test } from './support/fixtures';
+
+const MATERIAL_TITLES = ['Tile', 'Grout', 'Sealant'];
+
+test('a receipt entered offline after a restart reaches a second device to the cent', async ({
+  account,
+  openDevice,
+}) => {
+  const home = buildHomeEdit({ name: 'Main house' });
+  const project = buildProjectEdit(home, { name: 'Kitchen' });
+  const materials = MATERIAL_TITLES.map((title, sortIndex) =>
+    buildItemEdit(project, { kind: 'material', title, quantity: 2, unitPriceMinor: 1_000, sortIndex }),
+  );
+  await account.pushEdits([home, project, ...materials]);
+  const page = await openDevice(account);
+  await page.getByLabel('Shopping', { exact: true }).click();
+  await expect(page.getByLabel('To buy: 3 items')).toBeVisible();
+  const receiptButton = page.getByRole('button', { name: 'Enter receipt (3 items)' });
+
+  await goOffline(page);
+  for (const title of MATERIAL_TITLES) {
+    await page.getByRole('checkbox', { name: `Mark ${title} as bought` }).click();
+  }
+  await expect(receiptButton).toBeVisible();
+  await page.reload();
+  await receiptButton.click();
+  await page.getByLabel('Receipt total').fill('65');
+  await expect(page.getByText(/^\$21\.6\d$/)).toHaveText(['$21.67', '$21.67', '$21.66']);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Receipt saved for 3 items')).toBeVisible();
+  const pushResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/sync') && response.request().method() === 'POST',
+  );
+  await goOnline(page);
+  await pushResponse;
+
+  const secondPage = await openDevice(account);
+  await expect(secondPage.getByLabel('Actual: $65.00', { exact: true })).toBeVisible();
+});
