@@ -12,6 +12,7 @@ const APP_LAYERS = [
   ['lib/runtime.ts'],
   ['lib/actions'],
   ['lib/sync', 'lib/reminders'],
+  ['lib/photos'],
   ['lib/store', 'lib/storage', 'lib/api'],
 ].map((layer) => layer.map((modulePath) => `${APP_DIRECTORY}/${modulePath}`));
 

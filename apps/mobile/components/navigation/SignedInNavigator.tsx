@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
+import { usePhotoRecovery } from '../photos/usePhotoRecovery';
 import { PurchaseSheetHost } from '../premium/PurchaseSheetHost';
 import { useReminderTaps } from '../reminders/useReminderTaps';
 import { useDismissOverlays } from '../ui';
@@ -10,6 +11,7 @@ export function SignedInNavigator(): ReactElement {
   // A sheet with the user's figures must not stay open over Sign in.
   useEffect(() => dismissOverlays, [dismissOverlays]);
   useReminderTaps();
+  usePhotoRecovery();
 
   return (
     <>

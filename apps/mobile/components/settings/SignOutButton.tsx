@@ -1,13 +1,21 @@
 import { useState, type ReactElement } from 'react';
 
 import { formatCount } from '../../lib/format/counts';
+import type { AppState } from '../../lib/store/appStore';
+import { isPhotoCreateEdit, selectUnsentPhotoCount } from '../../lib/store/photoSelectors';
 import { useRuntime } from '../app/runtimeContext';
 import { useRunAction } from '../common/useRunAction';
 import { useSingleFlight } from '../forms/useSingleFlight';
 import { Button, useConfirm, type ConfirmOptions } from '../ui';
 
-function createConfirmOptions(unsentCount: number): ConfirmOptions {
-  if (unsentCount === 0) {
+function createConfirmOptions(state: AppState): ConfirmOptions {
+  const changeCount = state.queue.filter((edit) => !isPhotoCreateEdit(edit)).length;
+  const photoCount = selectUnsentPhotoCount(state);
+  const losses = [
+    changeCount > 0 && formatCount(changeCount, 'change'),
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+  ].filter(Boolean);
+  if (losses.length === 0) {
     return {
       title: 'Sign out?',
       message:
@@ -16,7 +24,7 @@ function createConfirmOptions(unsentCount: number): ConfirmOptions {
     };
   }
   return {
-    title: `Sign out and lose ${formatCount(unsentCount, 'change')}?`,
+    title: `Sign out and lose ${losses.join(' and ')}?`,
     message: 'Changes that haven’t synced are only on this phone, and signing out erases them for good.',
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
@@ -35,9 +43,9 @@ export function SignOutButton(): ReactElement {
     setIsFlushing(true);
     await runAction(actions.flushQueue);
     setIsFlushing(false);
-    const { account, queue } = store.getState();
+    const state = store.getState();
     // The flush can find that the session has expired, which has already signed the user out.
-    if (account && (await confirm(createConfirmOptions(queue.length)))) await runAction(actions.signOut);
+    if (state.account && (await confirm(createConfirmOptions(state)))) await runAction(actions.signOut);
   }
 
   return (

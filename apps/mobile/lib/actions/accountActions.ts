@@ -1,6 +1,7 @@
 import { createApiClient } from '../api/apiClient';
 import { ApiError, ConnectionError } from '../api/apiErrors';
 import type { LogInRequest, PasswordResetConfirmation, SignUpRequest } from '../api/generated/client';
+import { selectUnsentPhotoCount } from '../store/photoSelectors';
 import type { ActionContext } from './actionContext';
 
 export const FLUSH_TIMEOUT_MS = 4_000;
@@ -11,7 +12,7 @@ export interface AccountActions {
   requestPasswordReset(email: string): Promise<void>;
   /** Sets the new password and signs in with it. */
   resetPassword(request: PasswordResetConfirmation): Promise<void>;
-  /** Tries to send the queue, for at most `FLUSH_TIMEOUT_MS`. What it could not send stays queued. */
+  /** Tries to send the edits and photos, for at most `FLUSH_TIMEOUT_MS`. The rest stays queued. */
   flushQueue(): Promise<void>;
   /** Erases the local copy, unsent edits included. It needs no connection. */
   signOut(): Promise<void>;
@@ -53,13 +54,14 @@ export function createAccountActions({ services, store, sessions }: ActionContex
       }
     },
     async flushQueue() {
-      const { isOnline, queue } = store.getState();
-      if (!isOnline || queue.length === 0) return;
+      const state = store.getState();
+      if (!state.isOnline || state.queue.length + selectUnsentPhotoCount(state) === 0) return;
+      const { photos, scheduler } = sessions.getSession();
       let timer: ReturnType<typeof setTimeout> | undefined;
       const timeout = new Promise<void>((resolve) => {
         timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
       });
-      await Promise.race([sessions.getSession().scheduler.requestSync(), timeout]);
+      await Promise.race([scheduler.requestSync().then(() => photos.uploader.waitUntilIdle()), timeout]);
       clearTimeout(timer);
     },
     async signOut() {

@@ -6,6 +6,7 @@ import { createChecklistActions, type ChecklistActions } from './checklistAction
 import { createHomeActions, type HomeActions } from './homeActions';
 import { createItemActions, type ItemActions } from './itemActions';
 import { createPaymentActions, type PaymentActions } from './paymentActions';
+import { createPhotoActions, type PhotoActions } from './photoActions';
 import { createPremiumActions, type PremiumActions } from './premiumActions';
 import { createPriceActions, type PriceActions } from './priceActions';
 import { createQuoteActions, type QuoteActions } from './quoteActions';
@@ -20,6 +21,7 @@ export type Actions = AccountActions &
   HomeActions &
   ItemActions &
   PaymentActions &
+  PhotoActions &
   PremiumActions &
   PriceActions &
   QuoteActions &
@@ -36,6 +38,7 @@ export function createActions(context: ActionContext, reminders: ReminderReconci
     ...createHomeActions(context),
     ...createItemActions(context),
     ...createPaymentActions(context),
+    ...createPhotoActions(context),
     ...createPremiumActions(context),
     ...createPriceActions(context),
     ...createQuoteActions(context),

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createApiClient, type ApiClient } from '../api/apiClient';
 import { ConnectionError } from '../api/apiErrors';
 import type { User } from '../api/generated/client';
+import { openSessionPhotos, type SessionPhotos } from '../photos/sessionPhotos';
 import type { Services } from '../services/services';
 import { readJson, StorageWriteError } from '../storage/keyValueStorage';
 import { ACCOUNT_KEY } from '../storage/storageKeys';
@@ -15,6 +16,7 @@ export interface Session {
   /** Bound to this session's token, so a late request can never reach another user's account. */
   api: ApiClient;
   localCopy: LocalCopy;
+  photos: SessionPhotos;
   scheduler: SyncScheduler;
 }
 
@@ -46,7 +48,7 @@ export class SessionManager {
         readJson<Account>(storage, ACCOUNT_KEY),
         tokenStore.readToken(),
       ]);
-      if (account && token) await this.openSession(token, await this.createLocalCopy(account));
+      if (account && token) await this.openSession(token, account.user, await this.createLocalCopy(account));
       // The iOS keychain outlives an uninstall, so a token without an account is an earlier installation's.
       else if (token) await tokenStore.deleteToken();
     });
@@ -65,7 +67,7 @@ export class SessionManager {
       await tokenStore.writeToken(token);
       await storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
       this.store.setState({ storageFailure: null });
-      await this.openSession(token, localCopy);
+      await this.openSession(token, user, localCopy);
     });
   }
 
@@ -80,7 +82,10 @@ export class SessionManager {
         await this.services.storage.removeItem(ACCOUNT_KEY);
         await session.localCopy.eraseRecords();
       }
-      if (reason === 'signOut') await session.localCopy.eraseQueue();
+      if (reason === 'signOut') {
+        await session.localCopy.eraseQueue();
+        await session.photos.files.eraseFiles();
+      }
     });
   }
 
@@ -93,16 +98,18 @@ export class SessionManager {
     return new LocalCopy(this.services, this.store, account, await this.services.storage.getAllKeys());
   }
 
-  private async openSession(token: string, localCopy: LocalCopy): Promise<void> {
+  private async openSession(token: string, user: User, localCopy: LocalCopy): Promise<void> {
     await localCopy.loadFromStorage();
     const acceptedIds = new Set<string>();
+    const api = createApiClient(this.services, {
+      getToken: () => token,
+      onUnauthorized: () => this.endSession(session, 'expired'),
+    });
     const session: Session = {
+      api,
       localCopy,
+      photos: await openSessionPhotos(this.services, this.store, api, user.id),
       scheduler: new SyncScheduler(() => this.attemptSync(session, acceptedIds)),
-      api: createApiClient(this.services, {
-        getToken: () => token,
-        onUnauthorized: () => this.endSession(session, 'expired'),
-      }),
     };
     this.session = session;
     localCopy.publishState();
@@ -113,6 +120,7 @@ export class SessionManager {
     const { session } = this;
     this.session = null;
     session?.scheduler.stop();
+    session?.photos.uploader.stop();
     await session?.localCopy.close();
   }
 
@@ -127,6 +135,7 @@ export class SessionManager {
       return false;
     }
     if (session === this.session) store.setState({ isSyncing: false, syncFailure: null });
+    session.photos.uploader.requestUploads();
     return true;
   }
 }
