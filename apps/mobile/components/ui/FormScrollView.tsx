@@ -2,8 +2,8 @@ import { use, type ComponentProps, type ReactElement } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { contentStyles, FooterHeightContext } from './screenLayout';
 
-/** Space below the caret for the rest of the field and its error message. */
-const CARET_MARGIN = 48;
+/** Space below the caret for the rest of the field and its error message, hint or row of suggestions. */
+const CARET_MARGIN = 80;
 
 /** Scrolls the focused field clear of the keyboard and of the enclosing `Screen`'s footer. */
 export function FormScrollView({

@@ -15,6 +15,8 @@ const DATE_STYLES = {
   dateTime: { ...DATE, ...TIME },
   /** Fri, Jan 15, 9:00 AM */
   weekdayDateTime: { ...DATE, ...TIME, weekday: 'short' },
+  /** January */
+  month: { month: 'long' },
   /** 9:00 AM */
   time: { ...TIME, year: undefined },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
