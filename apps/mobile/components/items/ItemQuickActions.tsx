@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { createStyles } from '../../constants/theme';
 import type { Item } from '../../lib/api/generated/client';
 import { hasAgreedPrice } from '../../lib/store/priceHistory';
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { useAppStore } from '../app/runtimeContext';
 import { usePaymentSheet } from '../payments/usePaymentSheet';
+import { useAddPhoto } from '../photos/useAddPhoto';
 import { usePriceSheet } from '../prices/usePriceSheet';
 import { useQuoteSheet } from '../quotes/useQuoteSheet';
-import { Chip, Row, type IconName } from '../ui';
+import { Icon, Row, Text, Touchable, useIsLargeText, type IconName } from '../ui';
 
 interface QuickActionProps {
   label: string;
@@ -16,19 +17,35 @@ interface QuickActionProps {
   onPress(): void;
 }
 
-function QuickAction(props: QuickActionProps): ReactElement {
-  return <Chip {...props} style={styles.action} />;
+function QuickAction({ label, icon, onPress }: QuickActionProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <Touchable
+      aria-label={label}
+      haptic="light"
+      onPress={onPress}
+      style={[styles.action, isLargeText && styles.halfRow]}
+    >
+      <Icon name={icon} color="accent" />
+      <Text variant="caption" color="accent" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
 /** The ways to start each optional section. A section that has records has its own button instead. */
 export function ItemQuickActions({ item }: { item: Item }): ReactElement {
   const hasPayments = useAppStore((state) => selectChildren(state, 'payment', item.id).length > 0);
   const hasQuotes = useAppStore((state) => selectChildren(state, 'quote', item.id).length > 0);
+  const hasPhotos = useAppStore((state) => selectChildren(state, 'photo', item.id).length > 0);
   const { addPayment } = usePaymentSheet();
+  const addPhoto = useAddPhoto();
   const openPriceSheet = usePriceSheet();
   const openQuoteSheet = useQuoteSheet();
   return (
-    <Row wrap align="stretch">
+    <Row wrap gap="xs" align="stretch">
       <QuickAction
         label={hasAgreedPrice(item) ? 'Change price' : 'Record cost'}
         icon="pricetag-outline"
@@ -40,8 +57,18 @@ export function ItemQuickActions({ item }: { item: Item }): ReactElement {
       {!hasQuotes && (
         <QuickAction label="Add quote" icon="document-text-outline" onPress={() => openQuoteSheet(item)} />
       )}
+      {!hasPhotos && <QuickAction label="Add photo" icon="camera-outline" onPress={() => addPhoto(item)} />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '40%' } });
+const useStyles = createStyles(({ spacing }) => ({
+  action: {
+    flexGrow: 1,
+    flexBasis: '20%',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
+  halfRow: { flexBasis: '40%' },
+}));

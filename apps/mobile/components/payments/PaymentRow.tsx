@@ -29,6 +29,7 @@ function MarkPaidButton({ payment, title, amountText }: MarkPaidButtonProps): Re
   return (
     <Touchable
       aria-label={`Mark ${statusText}: ${title}, ${amountText}`}
+      haptic="light"
       onPress={() => runUndoableAction(message, () => markPaymentPaid(payment.id))}
       style={styles.markPaidButton}
     >
@@ -69,6 +70,7 @@ export function PaymentRow({ payment, hasDivider = false, onEdit }: PaymentRowPr
       aria-label={[title, amountText, dateCaption.text, contextText].filter(Boolean).join(', ')}
       icon={onEdit ? undefined : 'cash-outline'}
       title={title}
+      titleLines={onEdit ? undefined : 3}
       captions={[dateCaption, contextText]}
       value={isScheduled ? undefined : amountText}
       trailingAction={

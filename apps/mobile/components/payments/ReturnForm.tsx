@@ -8,12 +8,12 @@ import { MAX_PAYMENT_NOTE_LENGTH, MAX_PRICE_REASON_LENGTH } from '../../lib/api/
 import type { Item } from '../../lib/api/generated/client';
 import { useActions } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
+import { useUndoToast } from '../common/useUndoToast';
 import { createTextSchema } from '../forms/fieldSchemas';
 import { FormAmountField } from '../forms/FormAmountField';
 import { FormTextField } from '../forms/FormTextField';
 import { SheetForm } from '../forms/SheetForm';
 import { createPositiveAmountSchema } from './paymentFormSchema';
-import { useUndoToast } from './useUndoableAction';
 
 /** The note is saved on both the price change and the refund. */
 const MAX_NOTE_LENGTH = Math.min(MAX_PAYMENT_NOTE_LENGTH, MAX_PRICE_REASON_LENGTH);

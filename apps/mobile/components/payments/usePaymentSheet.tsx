@@ -8,10 +8,10 @@ import { useRuntime } from '../app/runtimeContext';
 import { useDeleteRecord } from '../common/useDeleteRecord';
 import { useMoney } from '../common/useMoney';
 import { useRunAction } from '../common/useRunAction';
+import { useUndoToast } from '../common/useUndoToast';
 import { Stack, TextButton, useSheet, useToast } from '../ui';
 import { PaymentForm } from './PaymentForm';
 import { EXCESS_REFUND_MESSAGE, PAYMENT_KIND_LABELS } from './paymentLabels';
-import { useUndoToast } from './useUndoableAction';
 
 interface PaymentSheet {
   addPayment(item: Item): Promise<void>;

@@ -13,6 +13,7 @@ import { ItemSummaryCard } from '../items/ItemSummaryCard';
 import { useSetItemDone } from '../items/useSetItemDone';
 import { goBack } from '../navigation/routes';
 import { PaymentsSection } from '../payments/PaymentsSection';
+import { PhotosSection } from '../photos/PhotosSection';
 import { PriceHistorySection } from '../prices/PriceHistorySection';
 import { QuotesSection } from '../quotes/QuotesSection';
 import { Button, IconButton, Stack } from '../ui';
@@ -55,6 +56,7 @@ export function ItemDetailScreen(): ReactElement {
           <>
             <PaymentsSection item={item} />
             <ItemNotes notes={item.notes} />
+            <PhotosSection item={item} />
             <QuotesSection item={item} />
             <PriceHistorySection item={item} />
           </>

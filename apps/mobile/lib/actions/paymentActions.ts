@@ -22,22 +22,18 @@ import {
   type PaymentInput,
 } from './paymentEdits';
 import { buildPriceEdits } from './priceEdits';
-import { saveUndoableEdits, type UndoEdits } from './undoableEdits';
+import { saveReversibleEdits, type Undo } from './reversibleEdits';
 
 export interface PaymentActions {
   /** Unless `keepsSchedule` is set, a paid payment replaces the scheduled amounts that it covers. */
-  createPayment(
-    itemId: string,
-    input: PaymentInput,
-    options?: { keepsSchedule: boolean },
-  ): Promise<UndoEdits>;
+  createPayment(itemId: string, input: PaymentInput, options?: { keepsSchedule: boolean }): Promise<Undo>;
   /** Also moves the payment's date to today. */
-  markPaymentPaid(paymentId: string): Promise<UndoEdits>;
+  markPaymentPaid(paymentId: string): Promise<Undo>;
   /** Pays what is scheduled and what is not. An item without an actual gets the total as its actual. */
-  payItemInFull(itemId: string): Promise<UndoEdits>;
-  recordReturn(itemId: string, valueMinor: number, reason: string): Promise<UndoEdits>;
-  cancelJob(itemId: string): Promise<UndoEdits>;
-  raiseActual(itemId: string, actualMinor: number): Promise<UndoEdits>;
+  payItemInFull(itemId: string): Promise<Undo>;
+  recordReturn(itemId: string, valueMinor: number, reason: string): Promise<Undo>;
+  cancelJob(itemId: string): Promise<Undo>;
+  raiseActual(itemId: string, actualMinor: number): Promise<Undo>;
 }
 
 export function createPaymentActions(context: ActionContext): PaymentActions {
@@ -68,19 +64,19 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
         input.kind === 'refund' && isImplicitlyPaid(item, payments) ? calculateExpectedCost(item) : 0;
       const reducesSchedule = input.kind === 'payment' && input.status === 'paid' && !options?.keepsSchedule;
       const overlapMinor = reducesSchedule ? calculateScheduledOverlap(item, payments, input.amountMinor) : 0;
-      return saveUndoableEdits(context, [
+      return saveReversibleEdits(context, [
         ...buildPaidTodayEdits(itemId, { kind: 'payment', amountMinor: purchaseMinor, note: 'Purchase' }),
         ...buildOverlappingPaymentEdits(context, itemId, input, overlapMinor),
       ]);
     },
 
-    markPaymentPaid: (paymentId) => saveUndoableEdits(context, [buildMarkPaidEdit(paymentId)]),
+    markPaymentPaid: (paymentId) => saveReversibleEdits(context, [buildMarkPaidEdit(paymentId)]),
 
     async payItemInFull(itemId) {
       const { item, payments } = getItemWithPayments(itemId);
       const amountMinor = Math.min(calculateUnscheduledBalance(item, payments), MAX_AMOUNT_MINOR);
       const actualMinor = Math.min(calculateItemForecast(item, payments).forecastMinor, MAX_AMOUNT_MINOR);
-      return saveUndoableEdits(context, [
+      return saveReversibleEdits(context, [
         ...listScheduledPayments(payments).map(({ id }) => buildMarkPaidEdit(id)),
         ...buildPaidTodayEdits(itemId, { kind: 'payment', amountMinor, note: 'Balance' }),
         ...(hasItemActual(item) ? [] : buildPriceEdits(context, item, actualMinor, '')),
@@ -95,7 +91,7 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
         valueMinor,
       );
       const note = reason || 'Return';
-      return saveUndoableEdits(context, [
+      return saveReversibleEdits(context, [
         ...buildPriceEdits(context, item, actualMinor, note),
         ...buildPaidTodayEdits(itemId, { kind: 'refund', amountMinor: refundMinor, note }),
         ...buildScheduleReductionEdits(context, payments, scheduleReductionMinor),
@@ -105,7 +101,7 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
     async cancelJob(itemId) {
       const { item, payments } = getItemWithPayments(itemId);
       const deletedAt = context.getTimestamp();
-      return saveUndoableEdits(context, [
+      return saveReversibleEdits(context, [
         ...buildPriceEdits(context, item, calculateCancelledActual(item, payments), 'Cancelled'),
         ...listScheduledPayments(payments).map(({ id }) => buildDeleteEdit('payment', id, deletedAt)),
         buildUpdateEdit('item', itemId, { status: 'done' }),
@@ -114,7 +110,7 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
 
     async raiseActual(itemId, actualMinor) {
       const { item } = getItemWithPayments(itemId);
-      return saveUndoableEdits(
+      return saveReversibleEdits(
         context,
         buildPriceEdits(context, item, actualMinor, 'Raised to match payments'),
       );

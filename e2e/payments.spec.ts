@@ -1,0 +1,105 @@
+import type { Locator, Page } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
+import { goOffline, goOnline } from './support/device';
+import { expect, test } from './support/fixtures';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function saveSheet(page: Page, textsByLabel: Record<string, string>) {
+  for (const [name, text] of Object.entries(textsByLabel))
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeHidden();
+}
+
+/** Screens under the current one stay mounted, and show the same figures. */
+function expectOnScreen(locator: Locator) {
+  return expect(locator.filter({ visible: true }).first()).toBeVisible();
+}
+
+async function expectFigures(page: Page, ...names: string[]) {
+  for (const name of names) await expect(page.getByRole('group', { name, exact: true })).toBeVisible();
+}
+
+async function expectEveryScreenToAgree(page: Page) {
+  const forecastBanner = page.getByRole('button', {
+    name: /^Heading for \$3,850\.00\s*\$650\.00 over budget · \$2,350\.00 to pay/,
+  });
+
+  await test.step('Homes', async () => {
+    await page.goto('/');
+    await expectFigures(page, 'Budget: $3,200.00', 'Actual: $3,850.00');
+    await expectOnScreen(page.getByText('+$650.00'));
+  });
+  await test.step('Home detail', async () => {
+    await pressButton(page, /^Main house/);
+    await expectFigures(page, 'Variance: +$650.00', 'Actual: $3,850.00');
+    await expect(forecastBanner).toBeVisible();
+  });
+  await test.step('Project detail', async () => {
+    await pressButton(page, /^Kitchen/);
+    await expectOnScreen(
+      page.getByRole('button', { name: /^Rewiring.*\$3,850\.00 of \$3,200\.00, \$650\.00 over/ }),
+    );
+    await expectFigures(page, 'Actual: $3,850.00');
+    await expect(forecastBanner).toBeVisible();
+  });
+  await test.step('Money', async () => {
+    await forecastBanner.click();
+    await expectFigures(page, 'Heading for: $3,850.00', 'Paid: $1,500.00', 'Owed: $2,350.00');
+  });
+  await test.step('Upcoming', async () => {
+    await page.goto('/upcoming');
+    await pressButton(page, /^Rewiring, \$2,350\.00, Due .*Balance · Bright Electric/);
+  });
+  await test.step('Item detail', async () => {
+    await expectFigures(page, 'Actual: $3,850.00', 'Paid: $1,500.00', 'Owed: $2,350.00');
+    await expectOnScreen(page.getByText('+$650.00'));
+    await expectOnScreen(page.getByText('Extra circuit'));
+  });
+}
+
+test('a quote, a deposit, an extra and a scheduled balance agree offline and on a second device', async ({
+  account,
+  openDevice,
+}) => {
+  const home = buildHomeEdit({ name: 'Main house' });
+  const project = buildProjectEdit(home, { name: 'Kitchen' });
+  const item = buildItemEdit(project, { kind: 'task', title: 'Rewiring', budgetMinor: 320_000 });
+  await account.pushEdits([home, project, item]);
+  const page = await openDevice(account);
+  const secondPage = await openDevice(account);
+  await page.goto(`/items/${item.recordId}`);
+  await expectFigures(page, 'Budget: $3,200.00');
+  await goOffline(page);
+
+  await pressButton(page, 'Add quote');
+  await saveSheet(page, { Supplier: 'Bright Electric', Amount: '3,600' });
+  await pressButton(page, 'Add quote');
+  await saveSheet(page, { Supplier: 'City Wiring', Amount: '4,100' });
+  await pressButton(page, 'Accept quote from Bright Electric');
+  await pressButton(page, 'Add payment');
+  await saveSheet(page, { Amount: '1,500', Note: 'Deposit' });
+  await pressButton(page, 'Change price');
+  await saveSheet(page, { 'Amount to add': '250', Reason: 'Extra circuit' });
+  await pressButton(page, 'Add payment');
+  await pressButton(page, /^Date:/);
+  await page.getByLabel('Date picker').fill(lightFormat(addDays(Date.now(), 14), 'yyyy-MM-dd'));
+  await pressButton(page, 'Set date');
+  await saveSheet(page, { Note: 'Balance' });
+
+  await test.step('offline', () => expectEveryScreenToAgree(page));
+
+  await goOnline(page);
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/queue/'))))
+    .toEqual([]);
+
+  await test.step('synced', () => expectEveryScreenToAgree(page));
+  await test.step('second device', () => expectEveryScreenToAgree(secondPage));
+});
