@@ -1,0 +1,38 @@
+import type { RecordedPayment, SpendingSettings, SupplierItem } from '@lintel/budget';
+
+export type ReminderOffsetMin = 0 | 60 | 1440 | 10080;
+
+export interface ExportItem extends SupplierItem {
+  id: string;
+  title: string;
+  notes: string;
+  unit: string;
+  /** ISO timestamp. */
+  dueAt: string | null;
+  reminderOffsetMin: ReminderOffsetMin | null;
+}
+
+export interface ExportPayment extends RecordedPayment {
+  note: string;
+}
+
+export interface ExportChecklistEntry {
+  text: string;
+  done: boolean;
+}
+
+export interface ExportProject {
+  name: string;
+  /** ISO date. */
+  startDate: string | null;
+  items: readonly ExportItem[];
+}
+
+/** A whole home, or the one project in `projects`. */
+export interface ExportSource {
+  scope: 'home' | 'project';
+  home: SpendingSettings & { name: string };
+  projects: readonly ExportProject[];
+  getPayments: (item: ExportItem) => readonly ExportPayment[];
+  getEntries: (item: ExportItem) => readonly ExportChecklistEntry[];
+}
