@@ -1,3 +1,4 @@
+import { except } from 'hono/combine';
 import { compress } from 'hono/compress';
 import { createAccountRoutes } from './account/routes';
 import { createAuthRoutes } from './auth/routes';
@@ -10,6 +11,7 @@ import { logRequests } from './http/requestLogging';
 import { createRouter, type Router } from './http/router';
 import { disableCaching, setSecurityHeaders } from './http/securityHeaders';
 import { createPageRoutes } from './pages/routes';
+import { createPhotoRoutes } from './photos/routes';
 import type { Services } from './services';
 import { createSyncRoutes } from './sync/routes';
 
@@ -22,13 +24,15 @@ export function createApp(services: Services): Router {
 
   app.use(logRequests(services.logger), setSecurityHeaders, disableCaching, discardUnreadBody);
   app.on('POST', ['/auth/*', '/delete-account'], limitBodySize(MAX_CREDENTIALS_BODY_BYTES));
-  app.use(limitBodySize(MAX_BODY_BYTES));
+  // The upload route sets its own, higher limit.
+  app.use(except('/photos/*', limitBodySize(MAX_BODY_BYTES)));
   // Responses to the other methods are too small to gain from compression.
   app.get('*', compress());
 
   app.route('/', createAuthRoutes(services));
   app.route('/', createAccountRoutes(services));
   app.route('/', createSyncRoutes(services));
+  app.route('/', createPhotoRoutes(services));
   app.route('/', createChatRoutes(services));
   app.route('/', createBillingRoutes(services));
   app.route('/', createHealthRoutes(services));

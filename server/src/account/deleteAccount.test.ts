@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { buildChatRequest } from '../../test/chat';
 import { createTestDatabase } from '../../test/database';
+import { createPhotoFixture } from '../../test/photos';
 import { createTestServer, TEST_PASSWORD } from '../../test/server';
-import { createSyncFixture } from '../../test/sync';
 import { applyRefundEvent } from '../billing/entitlements';
 
 const database = await createTestDatabase();
@@ -26,7 +26,8 @@ async function readAllTables() {
 }
 
 async function createPopulatedAccount() {
-  const { client } = await createSyncFixture(server);
+  const { client, photoId, uploadPhoto } = await createPhotoFixture(server);
+  await uploadPhoto(photoId);
   await server.sendRequest('POST', '/auth/reset-request', { body: { email: client.user.email } });
   await server.services.backgroundTasks.waitUntilIdle();
   await server.sendRequest('POST', '/chat', { token: client.token, body: buildChatRequest() });

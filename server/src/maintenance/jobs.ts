@@ -6,6 +6,7 @@ import type { PlayStore } from '../billing/types';
 import { deleteExpiredChatRequests } from '../chat/reservations';
 import { rateLimitCounters, resetCodes, sessions } from '../db/accounts';
 import type { Database } from '../db/client';
+import { eraseDeletedPhotoFiles } from '../photos/retention';
 
 async function deleteExpiredSessions(database: Database): Promise<number> {
   const cutoff = new Date(Date.now() - IDLE_TIMEOUT_MS);
@@ -46,6 +47,7 @@ export async function runMaintenanceJobs(
     deleteExpiredResetCodes,
     deleteExpiredRateLimitCounters,
     deleteExpiredChatRequests,
+    eraseDeletedPhotoFiles,
   };
 
   const failedJobNames: string[] = [];

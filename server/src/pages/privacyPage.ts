@@ -11,8 +11,13 @@ export function renderPrivacyPage(supportEmail: string): Html {
       <ul>
         <li>Your e-mail address, your currency and a one-way hash of your password.</li>
         <li>
-          What you enter: homes, projects, items, costs, checklists and conversations with the assistant. A
-          copy stays on your phone so that the app works offline.
+          What you enter: homes, projects, items, costs, payments, quotes, suppliers' names and phone numbers,
+          checklists and conversations with the assistant. A copy stays on your phone so that the app works
+          offline.
+        </li>
+        <li>
+          The photos that you add. Your phone resizes them and removes their location before uploading them,
+          and only your account can download them. Lintel sees no other photo in your library.
         </li>
         <li>
           How many assistant messages you sent each month, and a second copy of each reply for about a week,
@@ -47,7 +52,7 @@ export function renderPrivacyPage(supportEmail: string): Html {
       <h2>Deleting your data</h2>
       <p>
         Things that you delete in the app stay in your account, hidden, so that your other devices learn of
-        the change.
+        the change. A photo is erased 30 days after you delete it, or the item, project or home that holds it.
       </p>
       <p>
         Deleting your account, in Settings or <a href="delete-account">on this site</a>, erases the account
