@@ -5,16 +5,27 @@ import { users } from '../src/db/accounts';
 import type { Database } from '../src/db/client';
 import { pushEdits } from '../src/sync/push';
 import type { Edit } from '../src/sync/schemas';
-import { DEMO_HOMES, type DemoHome, type DemoItem, type DemoProject } from './demoHomes';
+import { DEMO_HOMES, type DemoHome, type DemoItem, type DemoPayment, type DemoProject } from './demoHomes';
 
 export const DEMO_CREDENTIALS = { email: 'demo@example.com', password: 'lintel-demo' };
 const DEMO_CURRENCY = 'USD';
 const DUE_HOUR = 9;
 
-function formatOffsetDate(dayOffset: number | undefined): string | null {
+function formatDueTimestamp(dayOffset: number | undefined): string | null {
   if (dayOffset === undefined) return null;
   const today = new Date();
   return new Date(today.getFullYear(), today.getMonth(), today.getDate() + dayOffset, DUE_HOUR).toISOString();
+}
+
+function formatOffsetDate(dayOffset: number): string {
+  const today = new Date();
+  const date = new Date(Date.UTC(today.getFullYear(), today.getMonth(), today.getDate() + dayOffset));
+  return date.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** Payments and quotes are sorted by `createdAt`, so it increases with `index`. */
+function formatCreationTimestamp(index: number): string {
+  return new Date(Date.now() + index).toISOString();
 }
 
 function buildCreateEdit(entity: Edit['entity'], fields: Edit['fields']): Edit {
@@ -29,8 +40,19 @@ function buildCreateEdit(entity: Edit['entity'], fields: Edit['fields']): Edit {
   };
 }
 
+function buildPaymentEdit({ dayOffset, ...fields }: DemoPayment, index: number, itemId: string): Edit {
+  return buildCreateEdit('payment', {
+    ...fields,
+    itemId,
+    kind: 'payment',
+    date: formatOffsetDate(dayOffset),
+    status: dayOffset > 0 ? 'scheduled' : 'paid',
+    createdAt: formatCreationTimestamp(index),
+  });
+}
+
 function buildItemEdits(item: DemoItem, sortIndex: number, projectId: string): Edit[] {
-  const { checklist = [], dueDayOffset, ...fields } = item;
+  const { checklist = [], payments = [], quotes = [], dueDayOffset, ...fields } = item;
   const itemEdit = buildCreateEdit('item', {
     projectId,
     sortIndex,
@@ -39,14 +61,23 @@ function buildItemEdits(item: DemoItem, sortIndex: number, projectId: string): E
     quantity: null,
     unitPriceMinor: null,
     status: 'todo',
-    dueAt: formatOffsetDate(dueDayOffset),
+    dueAt: formatDueTimestamp(dueDayOffset),
     reminderOffsetMin: null,
     ...fields,
   });
   const entryEdits = checklist.map((entry, index) =>
     buildCreateEdit('checklistEntry', { ...entry, itemId: itemEdit.recordId, sortIndex: index }),
   );
-  return [itemEdit, ...entryEdits];
+  const paymentEdits = payments.map((payment, index) => buildPaymentEdit(payment, index, itemEdit.recordId));
+  const quoteEdits = quotes.map((quote, index) =>
+    buildCreateEdit('quote', {
+      ...quote,
+      itemId: itemEdit.recordId,
+      acceptedAt: null,
+      createdAt: formatCreationTimestamp(index),
+    }),
+  );
+  return [itemEdit, ...entryEdits, ...paymentEdits, ...quoteEdits];
 }
 
 function buildProjectEdits(project: DemoProject, sortIndex: number, homeId: string): Edit[] {
@@ -54,7 +85,7 @@ function buildProjectEdits(project: DemoProject, sortIndex: number, homeId: stri
     homeId,
     sortIndex,
     name: project.name,
-    startDate: formatOffsetDate(project.startDayOffset)?.slice(0, 'YYYY-MM-DD'.length) ?? null,
+    startDate: project.startDayOffset === undefined ? null : formatOffsetDate(project.startDayOffset),
     createdAt: new Date().toISOString(),
   });
   const itemEdits = project.items.flatMap((item, index) => buildItemEdits(item, index, projectEdit.recordId));

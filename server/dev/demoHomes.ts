@@ -1,3 +1,10 @@
+export interface DemoPayment {
+  note: string;
+  amountMinor: number;
+  /** Days from the day of seeding. A payment in the future is scheduled, and any other is paid. */
+  dayOffset: number;
+}
+
 export interface DemoItem {
   kind: 'task' | 'material';
   title: string;
@@ -7,10 +14,13 @@ export interface DemoItem {
   unitPriceMinor?: number;
   status?: 'in_progress' | 'done';
   notes?: string;
+  supplier?: string;
   /** Days from the day of seeding, so that the demo always has overdue and upcoming items. */
   dueDayOffset?: number;
   reminderOffsetMin?: number;
   checklist?: { text: string; done: boolean }[];
+  payments?: DemoPayment[];
+  quotes?: { supplier: string; amountMinor: number; phone: string; note: string }[];
 }
 
 export interface DemoProject {
@@ -27,7 +37,14 @@ export interface DemoHome {
 const kitchen: DemoProject = {
   name: 'Kitchen',
   items: [
-    { kind: 'task', title: 'Demolition', budgetMinor: 250_000, actualMinor: 230_000, status: 'done' },
+    {
+      kind: 'task',
+      title: 'Demolition',
+      budgetMinor: 250_000,
+      actualMinor: 230_000,
+      status: 'done',
+      payments: [{ note: 'Paid in full', amountMinor: 230_000, dayOffset: -12 }],
+    },
     {
       kind: 'task',
       title: 'Electrical rough-in',
@@ -42,6 +59,11 @@ const kitchen: DemoProject = {
         { text: 'Wire under-cabinet lights', done: false },
         { text: 'Book the inspection', done: false },
       ],
+      supplier: 'Bright Electric',
+      payments: [
+        { note: 'Deposit', amountMinor: 150_000, dayOffset: -4 },
+        { note: 'Balance', amountMinor: 235_000, dayOffset: 14 },
+      ],
     },
     {
       kind: 'material',
@@ -49,6 +71,8 @@ const kitchen: DemoProject = {
       budgetMinor: 1_100_000,
       actualMinor: 1_164_000,
       dueDayOffset: -2,
+      supplier: 'Oakline Cabinets',
+      payments: [{ note: 'Deposit', amountMinor: 582_000, dayOffset: -30 }],
     },
     { kind: 'material', title: 'Backsplash tile', budgetMinor: 15_000, quantity: 4, unitPriceMinor: 2_550 },
     {
@@ -57,6 +81,20 @@ const kitchen: DemoProject = {
       budgetMinor: 480_000,
       dueDayOffset: 32,
       notes: 'The fitter measures once the cabinets are in.',
+      quotes: [
+        {
+          supplier: 'Northside Stone',
+          amountMinor: 465_000,
+          phone: '(202) 555-0142',
+          note: 'Quartz. Sink cut-out is extra.',
+        },
+        {
+          supplier: 'Granite Works',
+          amountMinor: 510_000,
+          phone: '(202) 555-0177',
+          note: 'Quartz, with the sink cut-out.',
+        },
+      ],
     },
   ],
 };
@@ -64,9 +102,29 @@ const kitchen: DemoProject = {
 const bathroom: DemoProject = {
   name: 'Bathroom',
   items: [
-    { kind: 'task', title: 'Plumbing', budgetMinor: 450_000, actualMinor: 490_000, status: 'done' },
-    { kind: 'task', title: 'Tile the shower', budgetMinor: 350_000, actualMinor: 358_000, status: 'done' },
-    { kind: 'material', title: 'Vanity', budgetMinor: 140_000, actualMinor: 150_000 },
+    {
+      kind: 'task',
+      title: 'Plumbing',
+      budgetMinor: 450_000,
+      actualMinor: 490_000,
+      status: 'done',
+      payments: [{ note: 'Paid in full', amountMinor: 490_000, dayOffset: -45 }],
+    },
+    {
+      kind: 'task',
+      title: 'Tile the shower',
+      budgetMinor: 350_000,
+      actualMinor: 358_000,
+      status: 'done',
+      payments: [{ note: 'Paid in full', amountMinor: 358_000, dayOffset: -24 }],
+    },
+    {
+      kind: 'material',
+      title: 'Vanity',
+      budgetMinor: 140_000,
+      actualMinor: 150_000,
+      supplier: 'Oakline Cabinets',
+    },
   ],
 };
 
