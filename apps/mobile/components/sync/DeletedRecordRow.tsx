@@ -4,9 +4,10 @@ import { truncateText } from '../../lib/format/truncateText';
 import type { DeletedRecord, EntityRecord } from '../../lib/store/deletedSelectors';
 import { useActions } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
+import { useMoney } from '../common/useMoney';
 import { useRunAction } from '../common/useRunAction';
 import { ListRow, TextButton, useConfirm, useToast } from '../ui';
-import { capitalizeText, ENTITY_LABELS, getRecordName } from './recordLabels';
+import { capitalizeText, ENTITY_LABELS, getRecordName, getRecordNoun } from './recordLabels';
 
 const MAX_PARENT_NAME_LENGTH = 40;
 
@@ -19,9 +20,11 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
   const { restoreRecords } = useActions();
   const confirm = useConfirm();
   const formatDate = useFormatDate();
+  const { formatAmount } = useMoney();
   const runAction = useRunAction();
   const showToast = useToast();
-  const { noun, icon } = ENTITY_LABELS[entity];
+  const noun = getRecordNoun(entity, record);
+  const amount = 'amountMinor' in record ? ` of ${formatAmount(record.amountMinor)}` : '';
   const name = getRecordName(entity, record);
   const [parent] = ancestors;
   const location = parent
@@ -45,9 +48,12 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
 
   return (
     <ListRow
-      icon={icon}
+      icon={ENTITY_LABELS[entity].icon}
       title={name}
-      captions={[`${capitalizeText(noun)}${location}`, `Deleted ${formatDate(deletedAt, 'dateTime')}`]}
+      captions={[
+        `${capitalizeText(noun)}${amount}${location}`,
+        `Deleted ${formatDate(deletedAt, 'dateTime')}`,
+      ]}
       trailingAction={
         <TextButton label="Restore" aria-label={`Restore ${name}`} onPress={() => void handleRestore()} />
       }

@@ -26,8 +26,16 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Returns the name in a record or in an edit's fields, or the entity's noun when there is none. */
+/** Returns the entity's noun, except that a payment record of kind `refund` is a refund. */
+export function getRecordNoun(entity: Entity, fields: object): string {
+  return 'kind' in fields && fields.kind === 'refund' ? 'refund' : ENTITY_LABELS[entity].noun;
+}
+
+/** Returns the name in a record or in an edit's fields, or the record's noun when there is none. */
 export function getRecordName(entity: Entity, fields: object): string {
-  const { noun, nameField } = ENTITY_LABELS[entity];
-  return (nameField && (fields as Record<string, string>)[nameField]) || capitalizeText(noun);
+  const { nameField } = ENTITY_LABELS[entity];
+  return (
+    (nameField && (fields as Record<string, string>)[nameField]) ||
+    capitalizeText(getRecordNoun(entity, fields))
+  );
 }

@@ -2,7 +2,7 @@ import { formatCount } from '../../lib/format/counts';
 import type { QueuedEdit } from '../../lib/store/edits';
 import { ENTITIES } from '../../lib/store/entities';
 import type { RejectedChange } from '../../lib/store/queueSelectors';
-import { capitalizeText, ENTITY_LABELS } from './recordLabels';
+import { capitalizeText, ENTITY_LABELS, getRecordNoun } from './recordLabels';
 
 const FIELD_LABELS: Record<string, string> = {
   name: 'name',
@@ -35,7 +35,7 @@ const FIELD_LABELS: Record<string, string> = {
 
 /** Returns what the user did: "New project" or "Item edited: budget, notes". */
 export function describeEdit({ entity, operation, fields }: QueuedEdit): string {
-  const { noun } = ENTITY_LABELS[entity];
+  const noun = getRecordNoun(entity, fields);
   if (operation === 'create') return `New ${noun}`;
   const { deletedAt, ...changes } = fields;
   const labels = new Set(Object.keys(changes).map((field) => FIELD_LABELS[field] ?? 'details'));

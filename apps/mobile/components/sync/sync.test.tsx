@@ -7,6 +7,19 @@ import { fillField, pressButton, renderApp } from '../../test/renderApp';
 import { createSyncedApp, failWrites, rejectEdits } from '../../test/syncFixture';
 
 const DAY_MS = 86_400_000;
+const PAYMENT_FIELDS = { amountMinor: 150_000, date: '2027-01-04', status: 'paid' };
+
+/** Returns an app that has pulled a deleted child of its item. */
+async function createAppWithDeletedRecord(entity, fields) {
+  const app = await createSyncedApp();
+  const id = crypto.randomUUID();
+  const now = new Date().toISOString();
+  const record = { ...fields, id, itemId: app.itemId, createdAt: now, updatedAt: now, deletedAt: now };
+  app.account.revision += 1;
+  app.account.rows.set(id, { entity, revision: app.account.revision, record });
+  await app.actions.requestSync();
+  return { ...app, recordId: id };
+}
 
 async function createAppWithRejectedProject() {
   const app = await createSyncedApp();
@@ -155,6 +168,32 @@ describe('Recently deleted', () => {
 
     expect(await screen.findByText('Nothing deleted recently')).toBeOnTheScreen();
     expect(selectVisibleRecord(app.getState(), 'item', app.itemId)).toBeDefined();
+  });
+
+  it.each([
+    ['payment', { ...PAYMENT_FIELDS, kind: 'payment', note: 'Deposit' }, 'Deposit'],
+    [
+      'quote',
+      { supplier: 'Tile & Co', amountMinor: 100, phone: '', note: '', acceptedAt: null },
+      'Tile & Co',
+    ],
+    ['photo', { kind: 'receipt', width: 3, height: 4 }, 'Photo'],
+  ])('restores a %s', async (entity, fields, expectedName) => {
+    const app = await createAppWithDeletedRecord(entity, fields);
+    await renderApp(app, '/recently-deleted');
+
+    await pressButton(`Restore ${expectedName}`);
+
+    expect(await screen.findByText('Nothing deleted recently')).toBeOnTheScreen();
+    expect(selectVisibleRecord(app.getState(), entity, app.recordId)).toBeDefined();
+  });
+
+  it('identifies a refund by its amount and item', async () => {
+    const app = await createAppWithDeletedRecord('payment', { ...PAYMENT_FIELDS, kind: 'refund', note: '' });
+
+    await renderApp(app, '/recently-deleted');
+
+    expect(screen.getByText('Refund of $1,500.00 in “Tiles”')).toBeOnTheScreen();
   });
 
   it('restores the deleted project of an item too, after confirmation', async () => {
