@@ -8,6 +8,7 @@ import { useAppStore } from '../app/runtimeContext';
 import { useFocusedAppStore } from '../common/useFocusedAppStore';
 import { useMoney } from '../common/useMoney';
 import { VarianceBadge } from '../common/VarianceBadge';
+import { useHomeForecastNotice } from '../money/useForecastNotice';
 import { openHome } from '../navigation/routes';
 import { Card, ProgressBar, Row, StatGrid, StatTile, Text, useMenu } from '../ui';
 import { useHomeMenuOptions } from './useHomeMenuOptions';
@@ -15,6 +16,7 @@ import { useHomeMenuOptions } from './useHomeMenuOptions';
 export function HomeCard({ home }: { home: Home }): ReactElement {
   const totals = useFocusedAppStore((state) => selectHomeTotals(state, home.id));
   const projectCount = useAppStore((state) => selectChildren(state, 'project', home.id).length);
+  const notice = useHomeForecastNotice(home);
   const money = useMoney();
   const showMenu = useMenu();
   const options = useHomeMenuOptions(home);
@@ -34,6 +36,11 @@ export function HomeCard({ home }: { home: Home }): ReactElement {
           ? 'No projects yet'
           : `${formatCount(projectCount, 'project')} · ${totals.percentDone}% done`}
       </Text>
+      {notice && (
+        <Text variant="captionStrong" color={notice.status.tone}>
+          {`${notice.title} · ${notice.status.text}`}
+        </Text>
+      )}
     </Card>
   );
 }

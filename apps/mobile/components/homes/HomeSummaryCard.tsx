@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 
+import type { Home } from '../../lib/api/generated/client';
 import { selectHomeTotals } from '../../lib/store/totalsSelectors';
 import { useFocusedAppStore } from '../common/useFocusedAppStore';
 import { useMoney } from '../common/useMoney';
 import { getVarianceTone } from '../common/VarianceBadge';
+import { ForecastBanner } from '../money/ForecastBanner';
+import { useHomeForecastNotice } from '../money/useForecastNotice';
 import { Card, StatGrid, StatTile } from '../ui';
 
-export function HomeSummaryCard({ homeId }: { homeId: string }): ReactElement {
-  const totals = useFocusedAppStore((state) => selectHomeTotals(state, homeId));
+export function HomeSummaryCard({ home }: { home: Home }): ReactElement {
+  const totals = useFocusedAppStore((state) => selectHomeTotals(state, home.id));
+  const notice = useHomeForecastNotice(home);
   const money = useMoney();
   return (
     <Card>
@@ -21,6 +25,7 @@ export function HomeSummaryCard({ homeId }: { homeId: string }): ReactElement {
         />
         <StatTile label="Done" value={`${totals.percentDone}%`} />
       </StatGrid>
+      {notice && <ForecastBanner homeId={home.id} notice={notice} />}
     </Card>
   );
 }

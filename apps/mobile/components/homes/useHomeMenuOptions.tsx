@@ -4,6 +4,7 @@ import { formatCount } from '../../lib/format/counts';
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useDeleteRecord } from '../common/useDeleteRecord';
+import { openMoney } from '../money/moneyRoutes';
 import { useSheet, type MenuOption } from '../ui';
 import { HomeForm } from './HomeForm';
 
@@ -34,6 +35,7 @@ export function useHomeMenuOptions(home: Home, { onDeleted }: { onDeleted?: () =
   }
 
   return [
+    { label: 'Money', icon: 'wallet-outline', onPress: () => openMoney(home.id) },
     { label: 'Rename home', icon: 'create-outline', onPress: openForm },
     { label: 'Delete home', icon: 'trash-outline', isDestructive: true, onPress: deleteHome },
   ];

@@ -68,7 +68,7 @@ function HomeDetail({ home }: { home: Home }): ReactElement {
         ListHeaderComponent={
           hasProjects ? (
             <Stack>
-              <HomeSummaryCard homeId={home.id} />
+              <HomeSummaryCard home={home} />
               <BudgetChartCard homeId={home.id} />
               <SectionHeader title="Projects" />
             </Stack>
