@@ -1,5 +1,7 @@
 import type { Services } from '../lib/services/services';
 import { browserDatePicker } from './browserDatePicker';
+import { createBrowserFileStore } from './browserFileStore';
+import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserTokenStore } from './browserTokenStore';
 import { createFakeNotifier } from './fakeNotifier';
 
@@ -16,6 +18,9 @@ export function createBrowserStandIns(): BrowserStandIns {
     sharedTexts,
     systemSettings,
     tokenStore: browserTokenStore,
+    documentFiles: createBrowserFileStore('lintel-documents'),
+    cacheFiles: createBrowserFileStore('lintel-cache'),
+    photoPicker: browserPhotoPicker,
     datePicker: browserDatePicker,
     notifier: createFakeNotifier(),
     async shareText(text) {

@@ -3,6 +3,8 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 import { createFakeNotifier } from '../dev/fakeNotifier';
 import type { Services } from '../lib/services/services';
 import { createFakeBilling } from './fakeBilling';
+import { createFakePhotoPicker } from './fakePhotoPicker';
+import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage, createMemoryTokenStore } from './memoryStorage';
 
 /** `hang` never answers, `portal` answers 200 with HTML, and `lostResponse` fails after the server has acted. */
@@ -41,6 +43,9 @@ export function createTestDevice(serverAdapter: AxiosAdapter, apiUrl = 'http://l
 
   const device = {
     storage: createMemoryStorage(),
+    documentFiles: createMemoryFileStore('documents'),
+    cacheFiles: createMemoryFileStore('cache'),
+    photoPicker: createFakePhotoPicker(),
     notifier: createFakeNotifier(),
     billing: createFakeBilling(() => crypto.randomUUID()),
     networkFault: null as NetworkFault | null,
@@ -65,6 +70,9 @@ export function createTestDevice(serverAdapter: AxiosAdapter, apiUrl = 'http://l
     defaultCurrency: 'USD',
     storage: device.storage,
     tokenStore: createMemoryTokenStore(),
+    documentFiles: device.documentFiles,
+    cacheFiles: device.cacheFiles,
+    photoPicker: device.photoPicker,
     datePicker: { presentation: 'dialog', openDialog: async () => device.pickedDate },
     notifier: device.notifier,
     billing: device.billing,

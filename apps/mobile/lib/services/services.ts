@@ -2,7 +2,9 @@ import type { AxiosAdapter } from 'axios';
 
 import type { Billing } from './billing';
 import type { DatePicker } from './datePicker';
+import type { FileStore } from './fileStore';
 import type { Notifier } from './notifier';
+import type { PhotoPicker } from './photoPicker';
 
 export type Unsubscribe = () => void;
 
@@ -34,6 +36,11 @@ export interface Services {
   defaultCurrency: string;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  /** Kept until the app deletes them. */
+  documentFiles: FileStore;
+  /** The system deletes these when storage runs low. */
+  cacheFiles: FileStore;
+  photoPicker: PhotoPicker;
   datePicker: DatePicker;
   notifier: Notifier;
   billing: Billing;

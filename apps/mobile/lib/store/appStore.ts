@@ -15,6 +15,9 @@ export interface Account {
 
 export type ChatRequestStatus = 'pending' | 'noResponse' | 'timeout' | 'unavailable' | 'limitReached';
 
+/** Every status but `waiting` is a refusal by the server. */
+export type PhotoUploadStatus = 'waiting' | 'quotaExceeded' | 'tooLarge' | 'corrupt';
+
 export interface SessionState {
   /** Null while nobody is signed in. */
   account: Account | null;
@@ -28,6 +31,8 @@ export interface SessionState {
   storageFailure: 'write' | 'unreadableEdits' | null;
   /** Running and failed requests for a reply, by the id of the user's message. Not persisted. */
   chatRequests: Readonly<Record<string, ChatRequestStatus | undefined>>;
+  /** The photos whose file this device has yet to upload, by photo id. */
+  photoUploads: Readonly<Record<string, PhotoUploadStatus | undefined>>;
 }
 
 export interface AppState extends SessionState {
@@ -53,6 +58,7 @@ export const SIGNED_OUT_STATE: SessionState = {
   syncFailure: null,
   storageFailure: null,
   chatRequests: {},
+  photoUploads: {},
 };
 
 export function createAppStore(): AppStore {

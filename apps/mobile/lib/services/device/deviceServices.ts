@@ -10,7 +10,9 @@ import type { Services } from '../services';
 import { addConnectivityListener } from './connectivity';
 import { DeviceBilling } from './deviceBilling';
 import { deviceDatePicker } from './deviceDatePicker';
+import { createDeviceFileStore } from './deviceFileStore';
 import { createDeviceNotifier } from './deviceNotifier';
+import { createDevicePhotoPicker } from './devicePhotoPicker';
 import { secureTokenStore } from './secureTokenStore';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -22,6 +24,9 @@ export function createDeviceServices(apiUrl: string): Services {
     defaultCurrency: currencyCode && isCurrencyCode(currencyCode) ? currencyCode : 'USD',
     storage: AsyncStorage,
     tokenStore: secureTokenStore,
+    documentFiles: createDeviceFileStore('document'),
+    cacheFiles: createDeviceFileStore('cache'),
+    photoPicker: createDevicePhotoPicker(),
     datePicker: deviceDatePicker,
     notifier: createDeviceNotifier(),
     billing: new DeviceBilling(),
