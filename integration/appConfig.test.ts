@@ -85,6 +85,7 @@ describe('the generated native projects', () => {
   it('request only the Android permissions that the app uses', async () => {
     expect(await listAndroidPermissions()).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.CAMERA',
       'android.permission.INTERNET',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -97,7 +98,10 @@ describe('the generated native projects', () => {
   it('describe only the iOS permissions that the app uses', async () => {
     const infoPlist = await readProjectFile('ios/Lintel/Info.plist');
 
-    expect(infoPlist.match(/\w+UsageDescription/g) ?? []).toEqual([]);
+    expect(infoPlist.match(/\w+UsageDescription/g)).toEqual([
+      'NSCameraUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
   it('have no iOS entitlement', async () => {

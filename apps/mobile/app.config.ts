@@ -52,6 +52,14 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-iap',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Lintel uses the camera to photograph receipts and progress for your renovation.',
+        photosPermission: 'Lintel adds the receipt and progress photos you choose to your renovation.',
+        microphonePermission: false,
+      },
+    ],
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',

@@ -3,7 +3,7 @@ export const ANDROID_PERMISSIONS = ['android.permission.SCHEDULE_EXACT_ALARM'];
 
 /** Unused permissions that the native template or a library's manifest would merge in. */
 export const BLOCKED_ANDROID_PERMISSIONS = [
-  // Expo's template and config plugins, and expo-file-system.
+  // Expo's template and config plugins, expo-file-system and expo-image-picker.
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',

@@ -7,6 +7,7 @@ const COLLECTED_DATA_TYPES = [
   'NSPrivacyCollectedDataTypeEmailAddress',
   'NSPrivacyCollectedDataTypeUserID',
   'NSPrivacyCollectedDataTypeOtherUserContent',
+  'NSPrivacyCollectedDataTypePhotosorVideos',
   'NSPrivacyCollectedDataTypeOtherFinancialInfo',
   'NSPrivacyCollectedDataTypePurchaseHistory',
   'NSPrivacyCollectedDataTypeProductInteraction',
