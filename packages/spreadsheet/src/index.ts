@@ -1,0 +1,14 @@
+export * from './export';
+export * from './preview/types';
+export {
+  ImportError,
+  MAX_COLUMN_COUNT,
+  MAX_FILE_BYTES,
+  MAX_ROW_COUNT,
+  MAX_UNPACKED_BYTES,
+} from './read/importError';
+export type { ImportErrorCode } from './read/importError';
+export { readPastedText, readWorkbook } from './read/readWorkbook';
+export { countNonEmptyRows } from './sheet';
+export type { Cell, Row, Sheet } from './sheet';
+export type { SliceOptions } from './slices';

@@ -1,0 +1,74 @@
+import Papa from 'papaparse';
+
+import { countNonEmptyRows, type Row } from '../sheet';
+import type { Checkpoint } from '../slices';
+import { assertRowCount, ImportError, MAX_COLUMN_COUNT } from './importError';
+
+/** In order of preference. The comma is last because it also occurs in numbers and prose. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const DELIMITER_SAMPLE_ROW_COUNT = 200;
+const ROWS_PER_BATCH = 250;
+
+/** Excel reads this first line as the delimiter and does not show it as a row. */
+const DELIMITER_DECLARATION = /^"?sep=(.)"?\n/i;
+
+function parseRows(text: string, delimiter: string, rowCount: number): Papa.ParseResult<string[]> {
+  // Fast mode would split the whole remaining text for every batch.
+  return Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rowCount, fastMode: false });
+}
+
+/** Papa Parse's own guess expects rows of equal width, which title rows and decimal commas defeat. */
+function guessDelimiter(text: string): string {
+  const scores = DELIMITERS.map((delimiter) => {
+    const { data } = parseRows(text.trimStart(), delimiter, DELIMITER_SAMPLE_ROW_COUNT);
+    return data.filter((row) => row.length > 1).length;
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+/** In hand-typed `Tiles, "1,200"` the space would stop the quote from opening a quoted cell. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(' "')) return text;
+  const quotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *(?=[${delimiter}]|$)`, 'gm');
+  return text.replace(quotedCell, '$1$2');
+}
+
+/** Returns the leading well-formed rows and their length in `text`, or null if the first row is malformed. */
+function readBatch(text: string, delimiter: string): { rows: string[][]; length: number } | null {
+  const result = parseRows(text, delimiter, ROWS_PER_BATCH);
+  const malformedRowIndex = result.errors[0]?.row;
+  if (malformedRowIndex !== 0) {
+    const { data, meta } = malformedRowIndex ? parseRows(text, delimiter, malformedRowIndex) : result;
+    return { rows: data, length: meta.cursor };
+  }
+  if (delimiter !== '\t') return null;
+
+  // Spreadsheet programs copy a cell such as `"Oslo" tap` to the clipboard without escaping its quotes.
+  const [line = ''] = text.split('\n', 1);
+  return { rows: [line.split(delimiter)], length: line.length + 1 };
+}
+
+export async function readDelimitedText(sourceText: string, checkpoint: Checkpoint): Promise<Row[]> {
+  const normalizedText = sourceText.replace(/\ufeff/g, '').replace(/\r+\n|\r/g, '\n');
+  const [declaration = '', declaredDelimiter = ''] = DELIMITER_DECLARATION.exec(normalizedText) ?? [];
+  const body = normalizedText.slice(declaration.length);
+  const delimiter = DELIMITERS.includes(declaredDelimiter) ? declaredDelimiter : guessDelimiter(body);
+  const text = removeSpacesBeforeQuotes(body, delimiter);
+
+  const rows: Row[] = [];
+  let nonEmptyRowCount = 0;
+  let offset = 0;
+  while (offset < text.length) {
+    await checkpoint(offset / text.length);
+    const batch = readBatch(text.slice(offset), delimiter);
+    if (!batch) throw new ImportError('malformed_quotes', { rowNumber: rows.length + 1 });
+    if (countNonEmptyRows(batch.rows.map((row) => row.slice(MAX_COLUMN_COUNT))) > 0) {
+      throw new ImportError('too_many_columns');
+    }
+    nonEmptyRowCount += countNonEmptyRows(batch.rows);
+    assertRowCount(nonEmptyRowCount);
+    rows.push(...batch.rows);
+    offset += batch.length;
+  }
+  return rows;
+}

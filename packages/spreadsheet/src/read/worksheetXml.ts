@@ -1,0 +1,72 @@
+import { ImportError, MAX_ROW_COUNT } from './importError';
+
+const XML_LENGTH_PER_BATCH = 128 * 1024;
+
+/** read-excel-file allocates every cell above and to the left of the last value, empty or not. */
+const MAX_ROW_NUMBER = 5 * MAX_ROW_COUNT;
+
+// Some writers put a namespace prefix on every element.
+const VALUE_START_TAG = /<(?:\w+:)?(?:v|is|f)[\s>]/;
+const EMPTY_CELL = /<(?:\w+:)?c\s[^<>]*\/>/g;
+const THREE_LETTER_COLUMN_CELL = /<(?:\w+:)?c\s[^<>]*\br="[A-Z]{3}/;
+const SHARED_STRING_VALUE = / t="s"([^<>]*>)\s*<(?:\w+:)?v>(\d+)<\/(?:\w+:)?v>/g;
+const ERROR_TYPE_ATTRIBUTE = / t="e"(?=[^<>]*>)/g;
+const UNCALCULATED_FORMULA_CELL =
+  /<c (r="\w+")(?![^<>]*t="str")[^<>]*><f>([^<]*)<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+
+export interface XmlElement {
+  xml: string;
+  content: string;
+  endOffset: number;
+}
+
+/** Iterates over the elements named `tagName`, which must not nest. */
+export function* iterateElements(xml: string, tagName: string): Generator<XmlElement> {
+  const startTag = new RegExp(`<((?:\\w+:)?${tagName})(?=[\\s/>])[^<>]*>`, 'g');
+  for (let match = startTag.exec(xml); match; match = startTag.exec(xml)) {
+    const endTag = match[0].endsWith('/>') ? '' : `</${match[1]}>`;
+    const contentEndOffset = xml.indexOf(endTag, startTag.lastIndex);
+    if (contentEndOffset === -1) throw new ImportError('unreadable_workbook');
+    const content = xml.slice(startTag.lastIndex, contentEndOffset);
+    const endOffset = contentEndOffset + endTag.length;
+    startTag.lastIndex = endOffset;
+    yield { xml: xml.slice(match.index, endOffset), content, endOffset };
+  }
+}
+
+/** Iterates over the XML of the rows that have a value, in batches. */
+export function* iterateRowBatches(worksheetXml: string): Generator<{ rowsXml: string; endOffset: number }> {
+  let rowsXml = '';
+  let batchOffset = 0;
+  for (const { xml, content, endOffset } of iterateElements(worksheetXml, 'row')) {
+    if (VALUE_START_TAG.test(content)) {
+      const rowNumber = Number(/ r="[A-Z]*(\d+)"/.exec(xml)?.[1]);
+      if (rowNumber > MAX_ROW_NUMBER) throw new ImportError('too_many_rows');
+      const rowXml = xml.replace(EMPTY_CELL, '');
+      if (THREE_LETTER_COLUMN_CELL.test(rowXml)) throw new ImportError('too_many_columns');
+      rowsXml += rowXml;
+    }
+    if (endOffset - batchOffset >= XML_LENGTH_PER_BATCH) {
+      yield { rowsXml, endOffset };
+      rowsXml = '';
+      batchOffset = endOffset;
+    }
+  }
+  yield { rowsXml, endOffset: worksheetXml.length };
+}
+
+/**
+ * Returns a worksheet that needs no shared string table. Errors such as `#REF!` and formulas without a
+ * saved result become text, because read-excel-file would return them as empty cells.
+ */
+export function buildWorksheetXml(rowsXml: string, sharedStrings: readonly string[]): string {
+  const inlinedXml = rowsXml
+    .replace(SHARED_STRING_VALUE, (_match, tagEnd: string, index: string) => {
+      const content = sharedStrings[Number(index)];
+      if (content === undefined) throw new ImportError('unreadable_workbook');
+      return ` t="inlineStr"${tagEnd}<is>${content}</is>`;
+    })
+    .replace(ERROR_TYPE_ATTRIBUTE, ' t="str"')
+    .replace(UNCALCULATED_FORMULA_CELL, '<c $1 t="str"><v>=$2</v></c>');
+  return `<worksheet><sheetData>${inlinedXml}</sheetData></worksheet>`;
+}
