@@ -1,0 +1,117 @@
+import type { ProjectTemplate } from './projectTemplate';
+
+export const ROOM_REFRESH_TEMPLATE: ProjectTemplate = {
+  name: 'Room refresh',
+  items: [
+    {
+      kind: 'task',
+      title: 'Measure and try samples',
+      category: 'design',
+      sharePermille: 15,
+      checklist: ['Measure the walls and the floor', 'Look at samples by day and by lamplight'],
+    },
+    {
+      kind: 'task',
+      title: 'Permits and building approval',
+      category: 'design',
+      sharePermille: 10,
+      checklist: [
+        'In an apartment, ask about flooring and noise rules',
+        'Ask whether deliveries need a parking permit',
+      ],
+    },
+    {
+      kind: 'material',
+      title: 'Primer and paint',
+      category: 'walls',
+      sharePermille: 100,
+      checklist: ['Allow for two coats', 'Include the ceiling and the trim'],
+    },
+    {
+      kind: 'material',
+      title: 'Filler, tape and rollers',
+      category: 'walls',
+      sharePermille: 30,
+      checklist: [],
+    },
+    {
+      kind: 'material',
+      title: 'Flooring',
+      category: 'floor',
+      sharePermille: 300,
+      checklist: ['Order about 10% extra, from one batch', 'Let it adjust to the room as its maker says'],
+    },
+    {
+      kind: 'material',
+      title: 'Underlay and thresholds',
+      category: 'floor',
+      sharePermille: 50,
+      checklist: [],
+    },
+    { kind: 'material', title: 'Baseboards and caulk', category: 'trim', sharePermille: 45, checklist: [] },
+    {
+      kind: 'task',
+      title: 'Delivery charges',
+      category: 'other',
+      sharePermille: 20,
+      checklist: ['Ask whether delivery is to the curb or the room', 'Store the boxes flat and dry'],
+    },
+    {
+      kind: 'task',
+      title: 'Clear room and lift old floor',
+      category: 'floor',
+      sharePermille: 40,
+      checklist: [
+        'In an older home, test for asbestos and lead first',
+        'Move or store the furniture',
+        'Pull out staples and tack strips',
+      ],
+    },
+    {
+      kind: 'task',
+      title: 'Disposal',
+      category: 'other',
+      sharePermille: 25,
+      checklist: ['Book a pickup for the old floor', 'Take old paint to a drop-off point'],
+    },
+    {
+      kind: 'task',
+      title: 'Patch and sand walls',
+      category: 'walls',
+      sharePermille: 50,
+      checklist: ['Wash the walls', 'Fill holes and cracks', 'Sand and prime the patches'],
+    },
+    {
+      kind: 'task',
+      title: 'Paint ceiling and walls',
+      category: 'walls',
+      sharePermille: 130,
+      checklist: ['Paint the ceiling first', 'Let each coat dry fully', 'Label and keep the leftover paint'],
+    },
+    {
+      kind: 'task',
+      title: 'Lay the floor',
+      category: 'floor',
+      sharePermille: 140,
+      checklist: [
+        'Check that the subfloor is flat and dry',
+        'Leave an expansion gap at every edge',
+        'Trim any door that catches',
+      ],
+    },
+    {
+      kind: 'task',
+      title: 'Fit and paint trim',
+      category: 'trim',
+      sharePermille: 35,
+      checklist: ['Fix baseboards to the wall, not the floor', 'Fill nail holes and caulk the top edge'],
+    },
+    {
+      kind: 'task',
+      title: 'Touch up and clean',
+      category: 'other',
+      sharePermille: 10,
+      checklist: ['Check the walls in daylight', 'Put felt pads under the furniture'],
+    },
+  ],
+};
