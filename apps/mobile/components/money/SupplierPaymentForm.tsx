@@ -10,11 +10,11 @@ import { toIsoDate } from '../../lib/format/dates';
 import { selectSupplierBalance } from '../../lib/store/forecastSelectors';
 import { useActions, useAppStore, useServices } from '../app/runtimeContext';
 import { useMoney, type Money } from '../common/useMoney';
+import { useUndoToast } from '../common/useUndoToast';
 import { createRequiredAmountSchema, type FieldSchema } from '../forms/fieldSchemas';
 import { FormAmountField } from '../forms/FormAmountField';
 import { FormDateField } from '../forms/FormDateField';
 import { SheetForm } from '../forms/SheetForm';
-import { useUndoToast } from '../payments/useUndoableAction';
 import { FieldRow } from '../ui';
 import { SplitPreview } from './SplitPreview';
 

@@ -3,13 +3,13 @@ import { splitSupplierPayment, type SupplierBalance } from '@lintel/budget';
 import type { Item } from '../api/generated/client';
 import type { ActionContext } from './actionContext';
 import { buildOverlappingPaymentEdits, type PaymentInput } from './paymentEdits';
-import { saveUndoableEdits, type UndoEdits } from './undoableEdits';
+import { saveReversibleEdits, type Undo } from './reversibleEdits';
 
 export type SupplierPaymentInput = Pick<PaymentInput, 'amountMinor' | 'date'>;
 
 export interface SupplierPaymentActions {
   /** Splits the amount over the supplier's items, and records each share as an ordinary payment. */
-  paySupplier(supplier: SupplierBalance<Item>, input: SupplierPaymentInput): Promise<UndoEdits>;
+  paySupplier(supplier: SupplierBalance<Item>, input: SupplierPaymentInput): Promise<Undo>;
 }
 
 export function createSupplierPaymentActions(context: ActionContext): SupplierPaymentActions {
@@ -23,7 +23,7 @@ export function createSupplierPaymentActions(context: ActionContext): SupplierPa
         const input: PaymentInput = { kind: 'payment', status: 'paid', amountMinor, date, note: '' };
         return buildOverlappingPaymentEdits(context, item.id, input, overlapMinor);
       });
-      return saveUndoableEdits(context, edits);
+      return saveReversibleEdits(context, edits);
     },
   };
 }
