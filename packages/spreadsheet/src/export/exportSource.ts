@@ -1,4 +1,6 @@
-import type { RecordedPayment, SpendingSettings, SupplierItem } from '@lintel/budget';
+import type { MoneyFormat, RecordedPayment, SpendingSettings, SupplierItem } from '@lintel/budget';
+
+import type { SliceOptions } from '../slices';
 
 export type ReminderOffsetMin = 0 | 60 | 1440 | 10080;
 
@@ -35,4 +37,10 @@ export interface ExportSource {
   projects: readonly ExportProject[];
   getPayments: (item: ExportItem) => readonly ExportPayment[];
   getEntries: (item: ExportItem) => readonly ExportChecklistEntry[];
+}
+
+export type ExportOptions = MoneyFormat & SliceOptions;
+
+export function getExportTitle({ scope, home, projects: [project] }: ExportSource): string {
+  return scope === 'project' && project ? project.name : home.name;
 }

@@ -1,0 +1,24 @@
+import chunk from 'lodash/chunk';
+
+import type { Checkpoint } from '../slices';
+
+/** Small enough that a batch of long rows takes only a few frames on Hermes. */
+const BATCH_SIZE = 50;
+
+export async function forEachBatch<Value>(
+  values: readonly Value[],
+  processBatch: (batch: Value[], startIndex: number) => unknown,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  let processedCount = 0;
+  for (const batch of chunk(values, BATCH_SIZE)) {
+    await processBatch(batch, processedCount);
+    processedCount += batch.length;
+    await checkpoint(processedCount / values.length);
+  }
+}
+
+/** Returns the checkpoint for a phase that spans the fractions from `start` to `end` of the whole export. */
+export function scaleCheckpoint(checkpoint: Checkpoint, start: number, end: number): Checkpoint {
+  return (fraction) => checkpoint(start + fraction * (end - start));
+}

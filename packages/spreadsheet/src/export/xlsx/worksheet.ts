@@ -1,0 +1,84 @@
+import { EXPORT_COLUMNS, type ExportColumn, type ExportRow } from '../columns';
+import type { SharedStringTable } from './sharedStrings';
+import { STYLE_INDEXES } from './styles';
+import { getColumnLetter, LAST_COLUMN_LETTER, MAIN_NAMESPACE, XML_DECLARATION } from './workbookParts';
+
+/** Excel reports a workbook with a longer cell as damaged. Only a checklist can reach this. */
+const MAX_CELL_LENGTH = 32_767;
+
+const UNIX_EPOCH_SERIAL = 25_569;
+const MINUTES_PER_DAY = 1440;
+const MS_PER_MINUTE = 60_000;
+
+export class CellTooLongError extends Error {
+  constructor(readonly itemTitle: string) {
+    super(`A cell of the item "${itemTitle}" exceeds ${MAX_CELL_LENGTH} characters`);
+  }
+}
+
+export interface SheetContext {
+  sharedStrings: SharedStringTable;
+  currencyExponent: number;
+}
+
+/** A serial counts days and has no time zone, so it holds the wall-clock time at `timezoneOffsetMin`. */
+function toDateSerial(date: Date, timezoneOffsetMin: number): number {
+  const minutes = Math.floor(date.getTime() / MS_PER_MINUTE) - timezoneOffsetMin;
+  return UNIX_EPOCH_SERIAL + minutes / MINUTES_PER_DAY;
+}
+
+/** Returns the number that the cell stores, or null for an empty cell. */
+function getStoredValue(column: ExportColumn, row: ExportRow, context: SheetContext): number | null {
+  const value = column.getValue(row);
+  if (value === null || value === '') return null;
+  if (typeof value === 'number')
+    return column.type === 'amount' ? value / 10 ** context.currencyExponent : value;
+  if (column.type === 'text') {
+    if (value.length > MAX_CELL_LENGTH) throw new CellTooLongError(row.item.title);
+    return context.sharedStrings.addText(value);
+  }
+  // An ISO date without a time parses as midnight UTC.
+  const date = new Date(value);
+  return toDateSerial(date, column.type === 'date' ? 0 : date.getTimezoneOffset());
+}
+
+export function buildRowXml(row: ExportRow, rowNumber: number, context: SheetContext): string {
+  const cells = EXPORT_COLUMNS.map((column, columnIndex) => {
+    const value = getStoredValue(column, row, context);
+    if (value === null) return '';
+    const typeAttribute = column.type === 'text' ? ' t="s"' : '';
+    return `<c r="${getColumnLetter(columnIndex)}${rowNumber}" s="${STYLE_INDEXES[column.type]}"${typeAttribute}><v>${value}</v></c>`;
+  });
+  return `<row r="${rowNumber}">${cells.join('')}</row>`;
+}
+
+/** Returns the XML before the first item's row. `rowCount` includes the header. */
+export function buildSheetPrefix(rowCount: number, { sharedStrings }: SheetContext): string {
+  const columns = EXPORT_COLUMNS.map(
+    ({ widthCharacters }, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${widthCharacters}" customWidth="1"/>`,
+  );
+  const headerCells = EXPORT_COLUMNS.map(
+    ({ header }, index) =>
+      `<c r="${getColumnLetter(index)}1" s="${STYLE_INDEXES.header}" t="s"><v>${sharedStrings.addText(header)}</v></c>`,
+  );
+  return `${XML_DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">
+    <sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
+    <dimension ref="A1:${LAST_COLUMN_LETTER}${rowCount}"/>
+    <sheetViews>
+      <sheetView tabSelected="1" workbookViewId="0">
+        <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
+      </sheetView>
+    </sheetViews>
+    <cols>${columns.join('')}</cols>
+    <sheetData><row r="1" ht="22" customHeight="1">${headerCells.join('')}</row>`;
+}
+
+export function buildSheetSuffix(rowCount: number): string {
+  return `</sheetData>
+    <autoFilter ref="A1:${LAST_COLUMN_LETTER}${rowCount}"/>
+    <printOptions gridLines="1"/>
+    <pageMargins left="0.4" right="0.4" top="0.5" bottom="0.5" header="0.3" footer="0.3"/>
+    <pageSetup orientation="landscape" fitToWidth="2" fitToHeight="0" pageOrder="overThenDown"/>
+  </worksheet>`;
+}
