@@ -23,7 +23,9 @@ function RaiseActualOffer({ item, actualMinor }: { item: Item; actualMinor: numb
   const actualText = money.formatAmount(actualMinor);
   const excessText = money.formatAmount(actualMinor - calculateExpectedCost(item));
   const hasActual = hasItemActual(item);
-  const comparison = hasActual ? `${excessText} more than the actual cost` : 'and there’s no actual cost yet';
+  const comparison = hasActual
+    ? `which is ${excessText} more than the actual cost`
+    : 'and there’s no actual cost yet';
   return (
     <Banner
       isInline

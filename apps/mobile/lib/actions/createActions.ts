@@ -14,6 +14,7 @@ import { createRecordActions, type RecordActions } from './recordActions';
 import { createReminderActions, type ReminderActions } from './reminderActions';
 import { createSupplierPaymentActions, type SupplierPaymentActions } from './supplierPaymentActions';
 import { createSyncActions, type SyncActions } from './syncActions';
+import { createTemplateActions, type TemplateActions } from './templateActions';
 
 export type Actions = AccountActions &
   ChatActions &
@@ -28,7 +29,8 @@ export type Actions = AccountActions &
   RecordActions &
   ReminderActions &
   SupplierPaymentActions &
-  SyncActions;
+  SyncActions &
+  TemplateActions;
 
 export function createActions(context: ActionContext, reminders: ReminderReconciler): Actions {
   return {
@@ -46,5 +48,6 @@ export function createActions(context: ActionContext, reminders: ReminderReconci
     ...createReminderActions(context, reminders),
     ...createSupplierPaymentActions(context),
     ...createSyncActions(context),
+    ...createTemplateActions(context),
   };
 }
