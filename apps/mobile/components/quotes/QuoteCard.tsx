@@ -54,7 +54,7 @@ export function QuoteCard({ item, quote, style }: QuoteCardProps): ReactElement 
 
   return (
     <Card tone={isAccepted ? 'info' : undefined} style={[styles.card, style]}>
-      <Stack gap="xxs" align="flex-start" style={styles.details}>
+      <Stack gap="xxs" style={styles.details}>
         <Text variant="rowTitle">{quote.supplier}</Text>
         <Text variant="amount">{money.formatAmount(quote.amountMinor)}</Text>
         {item.budgetMinor > 0 && (
@@ -67,8 +67,12 @@ export function QuoteCard({ item, quote, style }: QuoteCardProps): ReactElement 
             {quote.note}
           </Text>
         )}
-        {quote.phone !== '' && <QuotePhone quote={quote} />}
       </Stack>
+      {quote.phone !== '' && (
+        <Row>
+          <QuotePhone quote={quote} />
+        </Row>
+      )}
       <Row gap="xxs" justify="space-between">
         {isAccepted ? (
           <Badge label="Accepted" tone="success" aria-label={`Quote from ${quote.supplier} accepted`} />
