@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { formatCount } from '../../lib/format/counts';
+import { selectUnsentPhotoCount } from '../../lib/store/photoSelectors';
 import { selectRejectedChangeCount, selectWaitingEditCount } from '../../lib/store/queueSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
@@ -28,12 +30,13 @@ export function SyncStatusRows(): ReactElement {
   const problem = useAppStore(selectSyncProblem);
   const waitingCount = useAppStore(selectWaitingEditCount);
   const rejectedCount = useAppStore(selectRejectedChangeCount);
+  const unsentPhotoCount = useAppStore(selectUnsentPhotoCount);
   const lastSyncedAt = useAppStore((state) => state.lastSyncedAt);
 
   function getTitle(): string {
     if (problem) return SYNC_PROBLEM_LABELS[problem];
     if (waitingCount > 0 || !lastSyncedAt) return 'Syncing';
-    return rejectedCount > 0 ? 'Partly synced' : 'Up to date';
+    return rejectedCount + unsentPhotoCount > 0 ? 'Partly synced' : 'Up to date';
   }
 
   return (
@@ -43,6 +46,7 @@ export function SyncStatusRows(): ReactElement {
         title={getTitle()}
         captions={[
           waitingCount > 0 && describeWaitingEdits(waitingCount),
+          unsentPhotoCount > 0 && `${formatCount(unsentPhotoCount, 'photo')} not uploaded yet`,
           lastSyncedAt ? `Last synced ${formatDate(lastSyncedAt, 'dateTime')}` : 'Not synced yet',
         ]}
         trailingAction={<SyncNowButton />}
