@@ -1,4 +1,5 @@
 export * from './export';
+export { previewImport, previewImportInSlices } from './preview/previewImport';
 export * from './preview/types';
 export {
   ImportError,

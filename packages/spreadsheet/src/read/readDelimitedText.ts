@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { unescapeCsvText } from '../export/columns';
 import { countNonEmptyRows, type Row } from '../sheet';
 import type { Checkpoint } from '../slices';
 import { assertRowCount, ImportError, MAX_COLUMN_COUNT } from './importError';
@@ -67,7 +68,7 @@ export async function readDelimitedText(sourceText: string, checkpoint: Checkpoi
     }
     nonEmptyRowCount += countNonEmptyRows(batch.rows);
     assertRowCount(nonEmptyRowCount);
-    rows.push(...batch.rows);
+    rows.push(...batch.rows.map((row) => row.map(unescapeCsvText)));
     offset += batch.length;
   }
   return rows;

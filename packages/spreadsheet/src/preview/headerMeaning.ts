@@ -1,0 +1,64 @@
+import { HEADER_PATTERNS, type HeaderConcept } from '../vocabulary/headerPhrases';
+import { normalizePhrase } from '../vocabulary/phrases';
+import type { ColumnRole } from './types';
+
+/** Beyond the roles, these are headers whose role depends on the other columns, or that have none. */
+export type HeaderMeaning =
+  ColumnRole | 'description' | 'section' | 'total' | 'price' | 'cost' | 'date' | 'derived' | 'ancillary';
+
+const MAX_HEADER_LENGTH = 60;
+
+/** The first rule whose concepts all occur in the header wins. */
+const MEANING_RULES: readonly [HeaderMeaning, ...HeaderConcept[]][] = [
+  ['ancillary', 'ancillary'],
+  ['derived', 'derived'],
+  ['notes', 'notes'],
+  ['dueDate', 'due', 'date'],
+  ['dueDate', 'due', 'paid'],
+  ['paidDate', 'paid', 'date'],
+  ['unitBudget', 'budget', 'perUnit'],
+  ['unitPrice', 'unitPrice'],
+  ['unitPrice', 'price', 'perUnit'],
+  ['unitPrice', 'cost', 'perUnit'],
+  ['quantity', 'quantity'],
+  ['date', 'date'],
+  ['supplier', 'supplier', 'paid'],
+  ['paid', 'paid'],
+  ['kind', 'kind'],
+  ['budget', 'budget'],
+  ['actual', 'actual'],
+  ['total', 'total'],
+  ['price', 'price'],
+  ['cost', 'cost'],
+  ['total', 'withTax'],
+  ['dueDate', 'due'],
+  ['supplier', 'supplier'],
+  ['status', 'status'],
+  ['unit', 'unit'],
+  ['reminder', 'reminder'],
+  ['checklist', 'checklist'],
+  ['home', 'home'],
+  ['section', 'section'],
+  ['title', 'title'],
+  ['project', 'project'],
+  ['description', 'description'],
+];
+
+export function hasConcept(header: string, concept: HeaderConcept): boolean {
+  return HEADER_PATTERNS[concept].test(normalizePhrase(header));
+}
+
+/** Returns the possible meanings of `header`, likeliest first. */
+export function listHeaderMeanings(header: string): HeaderMeaning[] {
+  if (header === '' || header.length > MAX_HEADER_LENGTH) return [];
+  // "% of budget" is no amount, but "Total incl. 20% VAT" is.
+  if (header.includes('%') && !/\d ?%/.test(header)) return ['ancillary'];
+  // "Paid to date" is an amount.
+  const phrase = normalizePhrase(header.replace(/([a-z]{2})([A-Z][a-z]{2})/g, '$1 $2')).replace(
+    ' to date',
+    '',
+  );
+  return MEANING_RULES.filter(([, ...concepts]) =>
+    concepts.every((concept) => HEADER_PATTERNS[concept].test(phrase)),
+  ).map(([meaning]) => meaning);
+}

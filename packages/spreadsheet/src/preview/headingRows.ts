@@ -1,0 +1,106 @@
+import { mapInSteps, type Steps } from '../slices';
+import { ROOM_PATTERN, TOTAL_PATTERN } from '../vocabulary/cellPhrases';
+import { normalizePhrase } from '../vocabulary/phrases';
+import { isBlankValue } from './numberCell';
+import type { ParsedRow } from './parseRow';
+import { RowSum } from './runningSums';
+
+/** What a formula that was filled down shows on a row without amounts. */
+const ZERO_AMOUNT = /^\D{0,3}0(?:[.,]0+)?\D{0,3}$/;
+const OUTLINE_NUMBER = /^(?:\d{1,2}(?:\.0+)?|[A-Z])\.?$/i;
+
+/** Returns whether the row holds nothing but its label. It is then a heading or an item without amounts. */
+export function isLabelOnly({ source, label }: ParsedRow): boolean {
+  const labelIndex = label === '' ? -1 : source.cells.indexOf(label);
+  return (
+    labelIndex !== -1 &&
+    source.cells.every(
+      (cell, index) =>
+        index === labelIndex ||
+        isBlankValue(cell) ||
+        (index < labelIndex ? OUTLINE_NUMBER : ZERO_AMOUNT).test(String(cell)),
+    )
+  );
+}
+
+function isUpperCase(text: string): boolean {
+  return text === text.toUpperCase() && text !== text.toLowerCase();
+}
+
+function hasHeadingStyle({ label, hasTitle }: ParsedRow, nextRow: ParsedRow): boolean {
+  return !hasTitle || label.endsWith(':') || (isUpperCase(label) && !isUpperCase(nextRow.label));
+}
+
+export function isRoomName({ label }: ParsedRow): boolean {
+  return ROOM_PATTERN.test(normalizePhrase(label).replace(/^[\d ]+|[\d ]+$/g, ''));
+}
+
+/** Returns the headings that carry the sum of the rows below them. The first row must be one of them. */
+export function* findSummingHeadings(
+  rows: readonly ParsedRow[],
+  progressRange: readonly [number, number],
+): Steps<Set<ParsedRow>> {
+  const headings: ParsedRow[] = [];
+  let styledHeadingCount = 0;
+  let sum = new RowSum();
+  const reversedRows = [...rows].reverse();
+  yield* mapInSteps(reversedRows, progressRange, (row, index) => {
+    const nextRow = reversedRows[index - 1];
+    const isSum = nextRow !== undefined && row.label !== '' && !row.hasItemDetails && sum.matchesRow(row);
+    const isStyled = isSum && (hasHeadingStyle(row, nextRow) || isRoomName(row));
+    if (TOTAL_PATTERN.test(normalizePhrase(row.label))) {
+      sum = new RowSum();
+    } else if (isStyled || (isSum && sum.rowCount >= 2)) {
+      headings.push(row);
+      if (isStyled) styledHeadingCount += 1;
+      sum = new RowSum();
+    } else {
+      sum.addRow(row);
+    }
+  });
+  return new Set(sum.rowCount === 0 && (headings.length > 1 || styledHeadingCount > 0) ? headings : []);
+}
+
+/** Tells headings from items without amounts. `isTotal` has an entry for each row. */
+export function* findPlainHeadings(
+  rows: readonly ParsedRow[],
+  isTotal: readonly boolean[],
+  hasProjectColumn: boolean,
+  progressRange: readonly [number, number],
+): Steps<Set<ParsedRow>> {
+  let hasGapBetweenItems = false;
+  const results = yield* mapInSteps(rows, progressRange, (row, index) => {
+    const previousRow = rows[index - 1];
+    const nextRow = rows[index + 1];
+    const followsGap = previousRow !== undefined && row.source.rowIndex - previousRow.source.rowIndex > 1;
+    if (isTotal[index]) return [];
+    if (!isLabelOnly(row)) {
+      hasGapBetweenItems ||= followsGap && !isTotal[index - 1];
+      return [];
+    }
+    if (!nextRow || (hasProjectColumn && row.hasTitle)) return [];
+    const isStyled = hasHeadingStyle(row, nextRow);
+    const isRoom = isRoomName(row);
+    const precedesAmounts = !isLabelOnly(nextRow) && !isTotal[index + 1];
+    if (!isRoom && !precedesAmounts && (!isStyled || isTotal[index + 1])) return [];
+    return [
+      { row, isStyled, isRoom, followsGap, isFirst: index === 0, followsTotal: isTotal[index - 1] === true },
+    ];
+  });
+
+  const candidates = results.flat();
+  const marked = candidates.filter(
+    ({ isStyled, isRoom, followsTotal, followsGap }) =>
+      isStyled || isRoom || followsTotal || (followsGap && !hasGapBetweenItems),
+  );
+  const [first] = candidates;
+  if (first?.isFirst && (candidates.length > 1 || marked.length > 0)) {
+    // Where nothing marks any of them, every lone label above a row of amounts is a heading.
+    return new Set((marked.length > 0 ? [first, ...marked] : candidates).map(({ row }) => row));
+  }
+  // In a list that starts without a heading, one upper-case label such as "HVAC" is more likely an item.
+  const hasSections =
+    marked.length > 1 ||
+    marked.some(({ row, isRoom, followsTotal }) => isRoom || followsTotal || !row.hasTitle);
+  return new Set(hasSections ? marked.map(({ row }) => row) : []);
+}

@@ -1,0 +1,101 @@
+import {
+  calculateExpectedCost,
+  calculateLineTotal,
+  MAX_AMOUNT_MINOR,
+  QUANTITY_DECIMAL_PLACES,
+  type BudgetItem,
+  type ItemKind,
+  type ItemStatus,
+} from '@lintel/budget';
+
+import { NO_PATTERN, YES_PATTERN } from '../vocabulary/cellPhrases';
+import { normalizePhrase } from '../vocabulary/phrases';
+import type { RowReader, SheetLayout } from './rowReader';
+import type { ImportedPayment, TotalRole } from './types';
+
+/** A row's own cells in signed, unrounded minor units, which is what the sheet's formulas sum. 0 if blank. */
+export type StatedAmounts = Record<TotalRole, number>;
+
+interface ItemAmounts {
+  costs: BudgetItem;
+  payments: ImportedPayment[];
+  paidDate: string | null;
+  statedAmounts: StatedAmounts;
+}
+
+/** Reads a paid column that holds ticks or yes and no instead of amounts. */
+function readPaidFlag(reader: RowReader): boolean | null {
+  const text = String(reader.getCell('paid'));
+  if (text === '' || /\d/.test(text)) return null;
+  if (YES_PATTERN.test(normalizePhrase(text))) return true;
+  return NO_PATTERN.test(normalizePhrase(text)) ? false : null;
+}
+
+function buildPayments(item: BudgetItem, paidMinor: number | null, date: string | null): ImportedPayment[] {
+  if (paidMinor === null) return [];
+  const costMinor = calculateExpectedCost(item);
+  // A bought material without payment records counts as paid in full.
+  if (item.kind === 'material' && item.status === 'done') {
+    if (paidMinor === costMinor && date === null) return [];
+    if (paidMinor === 0 && costMinor > 0)
+      return [{ kind: 'payment', status: 'scheduled', amountMinor: costMinor, date }];
+  }
+  return paidMinor > 0 ? [{ kind: 'payment', status: 'paid', amountMinor: paidMinor, date }] : [];
+}
+
+export function readItemAmounts(
+  reader: RowReader,
+  { statedKind, status }: { statedKind: ItemKind | null; status: ItemStatus },
+  { isExport, columnIndexes }: SheetLayout,
+): ItemAmounts {
+  const paidFlag = readPaidFlag(reader);
+  const exact = {
+    quantity: reader.readSignedNumber('quantity'),
+    unitPrice: reader.readExactAmount('unitPrice'),
+    unitBudget: reader.readExactAmount('unitBudget'),
+    budget: reader.readExactAmount('budget'),
+    actual: reader.readExactAmount('actual'),
+    paid: paidFlag === null ? reader.readExactAmount('paid') : null,
+  };
+
+  const quantity = reader.roundValue('quantity', exact.quantity, QUANTITY_DECIMAL_PLACES);
+  let unitPriceMinor = reader.roundValue('unitPrice', exact.unitPrice);
+  if (calculateLineTotal(quantity ?? 0, unitPriceMinor ?? 0) > MAX_AMOUNT_MINOR) {
+    unitPriceMinor = reader.reportIssue('unitPrice', 'too_large');
+  }
+  const kind = statedKind ?? (quantity === null && unitPriceMinor === null ? 'task' : 'material');
+  const budgetMinor =
+    reader.roundValue('budget', exact.budget) ??
+    reader.roundValue('unitBudget', exact.unitBudget?.times(exact.quantity ?? 1) ?? null) ??
+    0;
+
+  let actualMinor = reader.roundValue('actual', exact.actual);
+  if (actualMinor === 0 && status !== 'done' && !isExport) actualMinor = null;
+  if (unitPriceMinor === 0 && exact.unitPrice?.eq(0) && status !== 'done' && !isExport) unitPriceMinor = null;
+  if (exact.quantity && exact.unitPrice && quantity !== null && unitPriceMinor !== null) {
+    const derivedMinor = kind === 'material' ? calculateLineTotal(quantity, unitPriceMinor) : null;
+    if (isExport) {
+      if (actualMinor === derivedMinor) actualMinor = null;
+    } else if (actualMinor === null) {
+      // The app derives no cost for a task, and a different one from a rounded unit price.
+      const productMinor = reader.roundValue('unitPrice', exact.unitPrice.times(exact.quantity));
+      if (productMinor !== derivedMinor) actualMinor = productMinor;
+    }
+  }
+
+  const costs = { kind, status, budgetMinor, actualMinor, quantity, unitPriceMinor };
+  const paidDate = reader.readDate('paidDate');
+  const isPaidInFull = paidFlag ?? (paidDate !== null && columnIndexes.paid === undefined ? true : null);
+  let paidMinor = reader.roundValue('paid', exact.paid);
+  if (isPaidInFull !== null) paidMinor = isPaidInFull ? calculateExpectedCost(costs) : 0;
+  return {
+    costs,
+    payments: buildPayments(costs, paidMinor, paidDate),
+    paidDate,
+    statedAmounts: {
+      budget: exact.budget?.toNumber() ?? 0,
+      actual: exact.actual?.toNumber() ?? 0,
+      paid: exact.paid?.toNumber() ?? 0,
+    },
+  };
+}
