@@ -3,6 +3,7 @@ import { createAccountActions, type AccountActions } from './accountActions';
 import type { ActionContext } from './actionContext';
 import { createChatActions, type ChatActions } from './chatActions';
 import { createChecklistActions, type ChecklistActions } from './checklistActions';
+import { createExportActions, type ExportActions } from './exportActions';
 import { createHomeActions, type HomeActions } from './homeActions';
 import { createItemActions, type ItemActions } from './itemActions';
 import { createPaymentActions, type PaymentActions } from './paymentActions';
@@ -19,6 +20,7 @@ import { createTemplateActions, type TemplateActions } from './templateActions';
 export type Actions = AccountActions &
   ChatActions &
   ChecklistActions &
+  ExportActions &
   HomeActions &
   ItemActions &
   PaymentActions &
@@ -37,6 +39,7 @@ export function createActions(context: ActionContext, reminders: ReminderReconci
     ...createAccountActions(context),
     ...createChatActions(context),
     ...createChecklistActions(context),
+    ...createExportActions(context),
     ...createHomeActions(context),
     ...createItemActions(context),
     ...createPaymentActions(context),

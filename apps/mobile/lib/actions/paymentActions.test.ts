@@ -1,5 +1,6 @@
 import { createSignedOutApp, CREDENTIALS } from '../../test/appFixture';
 import { BALANCE, BOUGHT_TILE, createPaymentApp, DEPOSIT, REFUND, TODAY } from '../../test/paymentFixture';
+import { selectRestoresExcessRefund } from '../store/paymentSelectors';
 
 const PAID_BALANCE = { ...BALANCE, status: 'paid', date: TODAY, note: '' };
 
@@ -41,6 +42,16 @@ describe('createPayment', () => {
 
     expect(app.listPayments()).toMatchObject([{ note: 'Purchase', amountMinor: 10_200 }, REFUND]);
   });
+});
+
+it('detects a deleted refund that has no payment left to refund', async () => {
+  const app = await createPaymentApp([DEPOSIT, REFUND]);
+  const [deposit, refund] = app.listPayments();
+
+  await app.actions.deleteRecord('payment', refund.id);
+  await app.actions.deleteRecord('payment', deposit.id);
+
+  expect(selectRestoresExcessRefund(app.getState(), refund.id)).toBe(true);
 });
 
 describe('payItemInFull', () => {

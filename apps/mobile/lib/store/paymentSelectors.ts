@@ -1,3 +1,4 @@
+import { causesExcessRefund } from '@lintel/budget';
 import { weakMapMemoize } from 'reselect';
 
 import type { Payment, Project } from '../api/generated/client';
@@ -36,6 +37,14 @@ const filterVisiblePayments = weakMapMemoize(
 export function selectScheduledPayments(state: AppState): readonly Payment[] {
   const { payment, item } = state.tables;
   return filterVisiblePayments(listScheduledRecords(payment), item, selectVisibleProjects(state));
+}
+
+/** Returns whether restoring the deleted record `paymentId` would take refunds past what was paid. */
+export function selectRestoresExcessRefund(state: AppState, paymentId: string): boolean {
+  const payment = state.tables.payment.getRecord(paymentId);
+  if (!payment) return false;
+  const payments = selectItemPayments(state, payment.itemId);
+  return causesExcessRefund(payments, [...payments, payment]);
 }
 
 export function selectHasRecordedPayments(state: AppState): boolean {
