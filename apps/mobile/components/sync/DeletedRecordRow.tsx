@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { truncateText } from '../../lib/format/truncateText';
 import type { DeletedRecord, EntityRecord } from '../../lib/store/deletedSelectors';
-import { useActions } from '../app/runtimeContext';
+import { selectRestoresExcessRefund } from '../../lib/store/paymentSelectors';
+import { useActions, useAppStore } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
 import { useMoney } from '../common/useMoney';
 import { useRunAction } from '../common/useRunAction';
@@ -18,6 +19,9 @@ function describeAncestor({ entity, record }: EntityRecord): string {
 export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedRecord }): ReactElement {
   const { entity, record, deletedAt, ancestors } = deletedRecord;
   const { restoreRecords } = useActions();
+  const isExcessRefund = useAppStore(
+    (state) => entity === 'payment' && selectRestoresExcessRefund(state, record.id),
+  );
   const confirm = useConfirm();
   const formatDate = useFormatDate();
   const { formatAmount } = useMoney();
@@ -32,6 +36,10 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
     : '';
 
   async function handleRestore(): Promise<void> {
+    if (isExcessRefund) {
+      showToast('This refund is more than you’ve paid. Restore or add its payment first.');
+      return;
+    }
     // A record under a deleted ancestor stays invisible unless that ancestor is restored too.
     const deletedAncestors = ancestors.filter((ancestor) => ancestor.record.deletedAt !== null);
     if (deletedAncestors.length > 0) {
