@@ -92,7 +92,7 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   badge: { fontSize: 11, lineHeight: 16, fontWeight: '700', fontVariant: ['tabular-nums'] },
-  tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+  tabLabel: { fontSize: 10, lineHeight: 14, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
 const opacity = { pressed: 0.65, disabled: 0.45 } as const;
