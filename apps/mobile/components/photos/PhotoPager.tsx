@@ -22,6 +22,7 @@ export function PhotoPager({
 }: PhotoPagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(0);
+  const [initialIndex] = useState(index);
   const listRef = useRef<FlatList<RecordOf<'photo'>>>(null);
   const scrolledIndex = useRef(index);
 
@@ -47,7 +48,7 @@ export function PhotoPager({
       scrollEnabled={!isZoomed}
       showsHorizontalScrollIndicator={false}
       data={photos}
-      initialScrollIndex={index}
+      initialScrollIndex={Math.min(initialIndex, photos.length - 1)}
       initialNumToRender={1}
       windowSize={3}
       getItemLayout={(_photos, pageIndex) => ({ index: pageIndex, length: width, offset: width * pageIndex })}

@@ -44,7 +44,10 @@ export function ZoomableImage({
     if (isZoomed !== isScaled) zoom.set(withTiming({ ...NO_ZOOM, scale: isZoomed ? DEFAULT_SCALE : 1 }));
   }, [isZoomed, zoom]);
 
+  // Leaves horizontal swipes to the pager while the photo is not zoomed.
+  const touchAction = isZoomed ? 'none' : 'pan-x';
   const pinch = usePinchGesture({
+    touchAction,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const scaledZoom = scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, viewport);
@@ -65,6 +68,7 @@ export function ZoomableImage({
     },
   });
   const doubleTap = useTapGesture({
+    touchAction,
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: (point) => {
@@ -85,7 +89,7 @@ export function ZoomableImage({
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-x'}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[styles.viewport, viewport]}>
         <Animated.View style={zoomStyle}>
           {/* Without `scale`, Android decodes a local file at the view's size, which blurs when zoomed. */}

@@ -146,6 +146,18 @@ describe('viewer', () => {
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 
+  it('says that a linked photo was deleted', async () => {
+    const app = await createPhotoApp();
+    const photoId = await app.addPhoto();
+    await app.addPhoto();
+    await app.actions.deleteRecord('photo', photoId);
+    await syncPhotos(app);
+
+    await renderApp(app, `/items/${app.itemId}/photos?photoId=${photoId}`);
+
+    expect(await screen.findByText('This photo was deleted')).toBeOnTheScreen();
+  });
+
   it('pages with the buttons', async () => {
     await openViewer();
 
