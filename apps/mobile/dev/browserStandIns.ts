@@ -1,5 +1,6 @@
 import type { Services } from '../lib/services/services';
 import { browserDatePicker } from './browserDatePicker';
+import { browserDocuments } from './browserDocuments';
 import { createBrowserFileStore } from './browserFileStore';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserTokenStore } from './browserTokenStore';
@@ -20,6 +21,7 @@ export function createBrowserStandIns(): BrowserStandIns {
     tokenStore: browserTokenStore,
     documentFiles: createBrowserFileStore('lintel-documents'),
     cacheFiles: createBrowserFileStore('lintel-cache'),
+    documents: browserDocuments,
     photoPicker: browserPhotoPicker,
     datePicker: browserDatePicker,
     notifier: createFakeNotifier(),

@@ -43,7 +43,10 @@ export function createAppRuntime(entryServices: Services): AppRuntime {
 
   function handleStateChange(state: AppState, previousState: AppState): void {
     // The user changes at a launch with a stored session as well as at sign-in.
-    if (state.account?.user.id !== previousState.account?.user.id) void actions.recoverPurchases();
+    if (state.account?.user.id === previousState.account?.user.id) return;
+    void actions.recoverPurchases();
+    // A failed deletion is repeated at the next launch.
+    services.documents.deleteTemporaryFiles().catch(() => {});
   }
 
   function removeSubscriptions(): void {

@@ -3,6 +3,7 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 import { createFakeNotifier } from '../dev/fakeNotifier';
 import type { Services } from '../lib/services/services';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeDocuments } from './fakeDocuments';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage, createMemoryTokenStore } from './memoryStorage';
@@ -45,6 +46,7 @@ export function createTestDevice(serverAdapter: AxiosAdapter, apiUrl = 'http://l
     storage: createMemoryStorage(),
     documentFiles: createMemoryFileStore('documents'),
     cacheFiles: createMemoryFileStore('cache'),
+    documents: createFakeDocuments(),
     photoPicker: createFakePhotoPicker(),
     notifier: createFakeNotifier(),
     billing: createFakeBilling(() => crypto.randomUUID()),
@@ -72,6 +74,7 @@ export function createTestDevice(serverAdapter: AxiosAdapter, apiUrl = 'http://l
     tokenStore: createMemoryTokenStore(),
     documentFiles: device.documentFiles,
     cacheFiles: device.cacheFiles,
+    documents: device.documents,
     photoPicker: device.photoPicker,
     datePicker: { presentation: 'dialog', openDialog: async () => device.pickedDate },
     notifier: device.notifier,

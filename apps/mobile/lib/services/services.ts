@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { Billing } from './billing';
 import type { DatePicker } from './datePicker';
+import type { Documents } from './documents';
 import type { FileStore } from './fileStore';
 import type { Notifier } from './notifier';
 import type { PhotoPicker } from './photoPicker';
@@ -40,6 +41,7 @@ export interface Services {
   documentFiles: FileStore;
   /** The system deletes these when storage runs low. */
   cacheFiles: FileStore;
+  documents: Documents;
   photoPicker: PhotoPicker;
   datePicker: DatePicker;
   notifier: Notifier;

@@ -10,6 +10,7 @@ import type { Services } from '../services';
 import { addConnectivityListener } from './connectivity';
 import { DeviceBilling } from './deviceBilling';
 import { deviceDatePicker } from './deviceDatePicker';
+import { deviceDocuments } from './deviceDocuments';
 import { createDeviceFileStore } from './deviceFileStore';
 import { createDeviceNotifier } from './deviceNotifier';
 import { createDevicePhotoPicker } from './devicePhotoPicker';
@@ -26,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStore: secureTokenStore,
     documentFiles: createDeviceFileStore('document'),
     cacheFiles: createDeviceFileStore('cache'),
+    documents: deviceDocuments,
     photoPicker: createDevicePhotoPicker(),
     datePicker: deviceDatePicker,
     notifier: createDeviceNotifier(),
