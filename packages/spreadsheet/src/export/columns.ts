@@ -104,21 +104,21 @@ function findReminderLabel({ item }: ExportRow): string | null {
 /** An exported sheet is this header row, then one row an item. It has no title, section or total rows. */
 // prettier-ignore
 export const EXPORT_COLUMNS = [
-  { key: 'home', header: 'Home', widthCharacters: 16, type: 'text', getValue: (row) => row.homeName },
-  { key: 'project', header: 'Project', widthCharacters: 18, type: 'text', getValue: (row) => row.projectName },
+  { key: 'home', header: 'Home', widthCharacters: 20, type: 'text', getValue: (row) => row.homeName },
+  { key: 'project', header: 'Project', widthCharacters: 20, type: 'text', getValue: (row) => row.projectName },
   { key: 'title', header: 'Item', widthCharacters: 34, type: 'text', getValue: (row) => row.item.title },
-  { key: 'kind', header: 'Type', widthCharacters: 10, type: 'text', getValue: (row) => KIND_CELL_LABELS[row.item.kind] },
-  { key: 'status', header: 'Status', widthCharacters: 12, type: 'text', getValue: (row) => STATUS_CELL_LABELS[row.item.status] },
+  { key: 'kind', header: 'Type', widthCharacters: 11, type: 'text', getValue: (row) => KIND_CELL_LABELS[row.item.kind] },
+  { key: 'status', header: 'Status', widthCharacters: 14, type: 'text', getValue: (row) => STATUS_CELL_LABELS[row.item.status] },
   { key: 'quantity', header: 'Quantity', widthCharacters: 14, type: 'quantity', getValue: (row) => row.item.quantity },
-  { key: 'unit', header: 'Unit', widthCharacters: 10, type: 'text', getValue: (row) => row.item.unit },
+  { key: 'unit', header: 'Unit', widthCharacters: 11, type: 'text', getValue: (row) => row.item.unit },
   { key: 'unitPrice', header: 'Unit price', widthCharacters: 17, type: 'amount', getValue: (row) => row.item.unitPriceMinor },
   { key: 'budget', header: 'Budget', widthCharacters: 17, type: 'amount', getValue: (row) => row.item.budgetMinor },
   { key: 'actual', header: 'Actual', widthCharacters: 17, type: 'amount', getValue: findActual },
   { key: 'paid', header: 'Paid', widthCharacters: 17, type: 'amount', getValue: findPaidAmount },
-  { key: 'paidDate', header: 'Date paid', widthCharacters: 13, type: 'date', getValue: findLastPaidDate },
+  { key: 'paidDate', header: 'Date paid', widthCharacters: 14, type: 'date', getValue: findLastPaidDate },
   { key: 'supplier', header: 'Supplier', widthCharacters: 22, type: 'text', getValue: (row) => row.item.supplier },
   { key: 'dueDate', header: 'Due date', widthCharacters: 20, type: 'dateTime', getValue: (row) => row.item.dueAt },
-  { key: 'reminder', header: 'Reminder', widthCharacters: 15, type: 'text', getValue: findReminderLabel },
+  { key: 'reminder', header: 'Reminder', widthCharacters: 16, type: 'text', getValue: findReminderLabel },
   { key: 'checklist', header: 'Checklist', widthCharacters: 36, type: 'text', getValue: (row) => formatChecklistCell(row.entries) },
   { key: 'notes', header: 'Notes', widthCharacters: 48, type: 'text', getValue: (row) => row.item.notes },
 ] as const satisfies readonly ExportColumn[];

@@ -2,10 +2,10 @@ import { html, type SafeHtml } from './html';
 
 // These describe REPORT_STYLES on the smallest printable area: A4's width and US Letter's height, on iOS.
 const TABLE_WIDTH_PX = 640;
-const MAX_ROWS_HEIGHT_PX = 780;
+const MAX_ROWS_HEIGHT_PX = 790;
 const LINE_HEIGHT_PX = 14;
 const ROW_PADDING_PX = 9;
-const CHARACTER_WIDTH_PX = 5;
+const CHARACTER_WIDTH_PX = 5.5;
 
 export interface ReportColumn {
   header: string;
@@ -37,7 +37,7 @@ export interface RenderedRow {
 }
 
 export function defineAmountColumn(header: string): ReportColumn {
-  return { header, widthPx: 94, isNumeric: true };
+  return { header, widthPx: 80, isNumeric: true };
 }
 
 function estimateRowHeight(row: ReportRow, columns: readonly ReportColumn[]): number {

@@ -7,7 +7,20 @@ import { MAIN_NAMESPACE, XML_DECLARATION } from './workbookParts';
 const NUMBER_FORMAT_IDS = { general: 0, date: 14, dateTime: 22, text: 49, currency: 164 };
 
 /** Indexes into `cellXfs`, in the order in which `buildStylesXml` writes them. */
-export const STYLE_INDEXES = { header: 1, text: 2, quantity: 3, amount: 4, date: 5, dateTime: 6 };
+export const STYLE_INDEXES = {
+  textHeader: 1,
+  numberHeader: 2,
+  text: 3,
+  quantity: 4,
+  amount: 5,
+  date: 6,
+  dateTime: 7,
+};
+
+const TEXT_ALIGNMENT = '<alignment horizontal="left" vertical="top" wrapText="1" indent="1"/>';
+const NUMBER_ALIGNMENT = '<alignment vertical="top"/>';
+/** The indent keeps a header clear of its filter button. */
+const NUMBER_HEADER_ALIGNMENT = '<alignment horizontal="right" vertical="top" indent="2"/>';
 
 /** Puts the currency's label on the side where the locale writes it. The spreadsheet supplies the separators. */
 function buildCurrencyFormatCode(format: MoneyFormat): string {
@@ -18,8 +31,12 @@ function buildCurrencyFormatCode(format: MoneyFormat): string {
   return `${prefix && `"${prefix}"`}${numberCode}${suffix && `"${suffix}"`}`;
 }
 
-function buildCellStyle(numberFormatId: number, alignment = ''): string {
-  return `<xf numFmtId="${numberFormatId}" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top" ${alignment}/></xf>`;
+function buildHeaderStyle(alignment: string): string {
+  return `<xf numFmtId="0" fontId="1" fillId="2" borderId="0" xfId="0" applyFont="1" applyFill="1" applyAlignment="1">${alignment}</xf>`;
+}
+
+function buildCellStyle(numberFormatId: number, alignment = NUMBER_ALIGNMENT): string {
+  return `<xf numFmtId="${numberFormatId}" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1">${alignment}</xf>`;
 }
 
 export function buildStylesXml(format: MoneyFormat): string {
@@ -38,10 +55,11 @@ export function buildStylesXml(format: MoneyFormat): string {
     </fills>
     <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
     <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-    <cellXfs count="7">
+    <cellXfs count="8">
       <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
-      <xf numFmtId="0" fontId="1" fillId="2" borderId="0" xfId="0" applyFont="1" applyFill="1" applyAlignment="1"><alignment vertical="center"/></xf>
-      ${buildCellStyle(NUMBER_FORMAT_IDS.text, 'wrapText="1"')}
+      ${buildHeaderStyle(TEXT_ALIGNMENT)}
+      ${buildHeaderStyle(NUMBER_HEADER_ALIGNMENT)}
+      ${buildCellStyle(NUMBER_FORMAT_IDS.text, TEXT_ALIGNMENT)}
       ${buildCellStyle(NUMBER_FORMAT_IDS.general)}
       ${buildCellStyle(NUMBER_FORMAT_IDS.currency)}
       ${buildCellStyle(NUMBER_FORMAT_IDS.date)}

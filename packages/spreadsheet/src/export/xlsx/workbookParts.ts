@@ -37,7 +37,7 @@ export function buildWorkbookParts(rowCount: number): Record<string, string> {
       <sheets><sheet name="Items" sheetId="1" r:id="rId1"/></sheets>
       <definedNames>
         <definedName name="_xlnm._FilterDatabase" localSheetId="0" hidden="1">Items!$A$1:$${LAST_COLUMN_LETTER}$${rowCount}</definedName>
-        <definedName name="_xlnm.Print_Titles" localSheetId="0">Items!$1:$1</definedName>
+        <definedName name="_xlnm.Print_Titles" localSheetId="0">Items!$C:$C,Items!$1:$1</definedName>
       </definedNames>
     </workbook>`,
     'xl/_rels/workbook.xml.rels': `${XML_DECLARATION}<Relationships xmlns="${PACKAGE_NAMESPACE}/relationships">

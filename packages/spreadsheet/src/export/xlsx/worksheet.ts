@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { EXPORT_COLUMNS, type ExportColumn, type ExportRow } from '../columns';
 import type { SharedStringTable } from './sharedStrings';
 import { STYLE_INDEXES } from './styles';
@@ -5,6 +7,10 @@ import { getColumnLetter, LAST_COLUMN_LETTER, MAIN_NAMESPACE, XML_DECLARATION } 
 
 /** Excel reports a workbook with a longer cell as damaged. Only a checklist can reach this. */
 const MAX_CELL_LENGTH = 32_767;
+
+const LINE_HEIGHT_PT = 15;
+const MAX_ROW_HEIGHT_PT = 409;
+const INDENT_CHARACTERS = 2;
 
 const UNIX_EPOCH_SERIAL = 25_569;
 const MINUTES_PER_DAY = 1440;
@@ -42,6 +48,19 @@ function getStoredValue(column: ExportColumn, row: ExportRow, context: SheetCont
   return toDateSerial(date, column.type === 'date' ? 0 : date.getTimezoneOffset());
 }
 
+/** LibreOffice does not fit a row to its wrapped text when it opens a workbook. */
+function estimateRowHeight(row: ExportRow): number {
+  const lineCounts = EXPORT_COLUMNS.map((column) => {
+    if (column.type !== 'text') return 1;
+    const paragraphs = column.getValue(row)?.split('\n');
+    return sumBy(
+      paragraphs,
+      ({ length }) => Math.ceil(length / (column.widthCharacters - INDENT_CHARACTERS)) || 1,
+    );
+  });
+  return Math.min(Math.max(...lineCounts) * LINE_HEIGHT_PT, MAX_ROW_HEIGHT_PT);
+}
+
 export function buildRowXml(row: ExportRow, rowNumber: number, context: SheetContext): string {
   const cells = EXPORT_COLUMNS.map((column, columnIndex) => {
     const value = getStoredValue(column, row, context);
@@ -49,7 +68,7 @@ export function buildRowXml(row: ExportRow, rowNumber: number, context: SheetCon
     const typeAttribute = column.type === 'text' ? ' t="s"' : '';
     return `<c r="${getColumnLetter(columnIndex)}${rowNumber}" s="${STYLE_INDEXES[column.type]}"${typeAttribute}><v>${value}</v></c>`;
   });
-  return `<row r="${rowNumber}">${cells.join('')}</row>`;
+  return `<row r="${rowNumber}" ht="${estimateRowHeight(row)}">${cells.join('')}</row>`;
 }
 
 /** Returns the XML before the first item's row. `rowCount` includes the header. */
@@ -58,10 +77,10 @@ export function buildSheetPrefix(rowCount: number, { sharedStrings }: SheetConte
     ({ widthCharacters }, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${widthCharacters}" customWidth="1"/>`,
   );
-  const headerCells = EXPORT_COLUMNS.map(
-    ({ header }, index) =>
-      `<c r="${getColumnLetter(index)}1" s="${STYLE_INDEXES.header}" t="s"><v>${sharedStrings.addText(header)}</v></c>`,
-  );
+  const headerCells = EXPORT_COLUMNS.map(({ header, type }, index) => {
+    const styleIndex = type === 'text' ? STYLE_INDEXES.textHeader : STYLE_INDEXES.numberHeader;
+    return `<c r="${getColumnLetter(index)}1" s="${styleIndex}" t="s"><v>${sharedStrings.addText(header)}</v></c>`;
+  });
   return `${XML_DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">
     <sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
     <dimension ref="A1:${LAST_COLUMN_LETTER}${rowCount}"/>
@@ -70,14 +89,14 @@ export function buildSheetPrefix(rowCount: number, { sharedStrings }: SheetConte
         <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
       </sheetView>
     </sheetViews>
+    <sheetFormatPr defaultRowHeight="${LINE_HEIGHT_PT}"/>
     <cols>${columns.join('')}</cols>
-    <sheetData><row r="1" ht="22" customHeight="1">${headerCells.join('')}</row>`;
+    <sheetData><row r="1">${headerCells.join('')}</row>`;
 }
 
 export function buildSheetSuffix(rowCount: number): string {
   return `</sheetData>
     <autoFilter ref="A1:${LAST_COLUMN_LETTER}${rowCount}"/>
-    <printOptions gridLines="1"/>
     <pageMargins left="0.4" right="0.4" top="0.5" bottom="0.5" header="0.3" footer="0.3"/>
     <pageSetup orientation="landscape" fitToWidth="2" fitToHeight="0" pageOrder="overThenDown"/>
   </worksheet>`;
