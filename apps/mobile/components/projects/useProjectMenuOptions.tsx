@@ -4,6 +4,7 @@ import { formatCount } from '../../lib/format/counts';
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useDeleteRecord } from '../common/useDeleteRecord';
+import { useExportMenuOption } from '../export/useExportMenuOption';
 import { useSheet, type MenuOption } from '../ui';
 import { ProjectForm } from './ProjectForm';
 
@@ -14,6 +15,7 @@ export function useProjectMenuOptions(
   const { updateRecord } = useActions();
   const itemCount = useAppStore((state) => selectChildren(state, 'item', project.id).length);
   const deleteRecord = useDeleteRecord();
+  const exportOption = useExportMenuOption({ projectId: project.id });
   const showSheet = useSheet();
 
   function openForm(): void {
@@ -42,6 +44,7 @@ export function useProjectMenuOptions(
       icon: 'create-outline',
       onPress: openForm,
     },
+    exportOption,
     { label: 'Delete project', icon: 'trash-outline', isDestructive: true, onPress: deleteProject },
   ];
 }

@@ -5,6 +5,7 @@ import { formatCurrencyName } from '../../lib/account/currencyText';
 import { useOpenPrivacyPolicy } from '../account/useOpenPrivacyPolicy';
 import { useAppStore, useServices } from '../app/runtimeContext';
 import { AppScreen } from '../common/AppScreen';
+import { ExportAccountRow } from '../export/ExportAccountRow';
 import { PremiumStatus } from '../premium/PremiumStatus';
 import { NotificationStatusRow } from '../reminders/NotificationStatusRow';
 import { DeleteAccountButton } from '../settings/DeleteAccountButton';
@@ -40,6 +41,9 @@ export function SettingsScreen(): ReactElement | null {
         </SettingsSection>
         <SettingsSection title="Sync">
           <SyncStatusRows />
+        </SettingsSection>
+        <SettingsSection title="Your data">
+          <ExportAccountRow />
         </SettingsSection>
         <SettingsSection title="About">
           <ListRow
