@@ -29,3 +29,5 @@ export { calculateProjectTotals, sumTotals } from './totals';
 export type { BudgetItem, Totals } from './totals';
 export * from './receipt';
 export * from './payments';
+export * from './calculators';
+export * from './templates';

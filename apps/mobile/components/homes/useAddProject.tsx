@@ -1,6 +1,7 @@
 import { useActions } from '../app/runtimeContext';
 import { useRunAction } from '../common/useRunAction';
 import { ProjectForm } from '../projects/ProjectForm';
+import { openTemplate } from '../templates/templateRoutes';
 import { useSheet } from '../ui';
 
 /** The returned function opens the form for a new project in the home. At the free limit it offers Premium first. */
@@ -13,7 +14,14 @@ export function useAddProject(homeId: string, onCreated?: (projectId: string) =>
     assertBelowFreeLimit('projects');
     void showSheet(
       (close) => (
-        <ProjectForm onSubmit={(input) => createProject(homeId, input).then(onCreated)} onDone={close} />
+        <ProjectForm
+          onSubmit={(input) => createProject(homeId, input).then(onCreated)}
+          onDone={close}
+          onSelectTemplate={(templateId, draft) => {
+            close();
+            openTemplate(templateId, homeId, draft);
+          }}
+        />
       ),
       { title: 'New project' },
     );

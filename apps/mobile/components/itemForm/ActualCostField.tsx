@@ -1,14 +1,16 @@
-import { formatQuantity, MAX_AMOUNT_MINOR } from '@lintel/budget';
+import { MAX_AMOUNT_MINOR } from '@lintel/budget';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useMoney, type Money } from '../common/useMoney';
 import { FormAmountField } from '../forms/FormAmountField';
+import { formatQuantityWithUnit } from '../items/describeQuantity';
 import { FULL_PRICE_HINT } from '../prices/priceLabels';
 import { parseLineTotal, type ItemFormMethods, type LineTotal } from './itemFormSchema';
 
 function describeDefaultCost(
   lineTotal: LineTotal | null,
+  unit: string,
   money: Money,
 ): { placeholder: string; hint: string } {
   if (lineTotal === null || lineTotal.totalMinor > MAX_AMOUNT_MINOR)
@@ -16,14 +18,14 @@ function describeDefaultCost(
   const { quantity, unitPriceMinor, totalMinor } = lineTotal;
   return {
     placeholder: money.formatAmount(totalMinor),
-    hint: `${formatQuantity(quantity, money)} × ${money.formatAmount(unitPriceMinor)}. Or type the full price, not what you’ve paid so far.`,
+    hint: `${formatQuantityWithUnit(quantity, unit, money)} × ${money.formatAmount(unitPriceMinor)}. Or type the full price, not what you’ve paid so far.`,
   };
 }
 
 export function ActualCostField({ form: { control } }: { form: ItemFormMethods }): ReactElement {
-  const [kind, quantity, unitPriceMinor] = useWatch({
+  const [kind, quantity, unit, unitPriceMinor] = useWatch({
     control,
-    name: ['kind', 'quantity', 'unitPriceMinor'],
+    name: ['kind', 'quantity', 'unit', 'unitPriceMinor'],
   });
   const money = useMoney();
   const lineTotal = kind === 'material' ? parseLineTotal({ quantity, unitPriceMinor }, money) : null;
@@ -33,7 +35,7 @@ export function ActualCostField({ form: { control } }: { form: ItemFormMethods }
       control={control}
       name="actualMinor"
       label="Actual cost"
-      {...describeDefaultCost(lineTotal, money)}
+      {...describeDefaultCost(lineTotal, unit, money)}
     />
   );
 }

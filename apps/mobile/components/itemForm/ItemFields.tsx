@@ -8,7 +8,8 @@ import { FormAmountField } from '../forms/FormAmountField';
 import { FormSupplierField } from '../forms/FormSupplierField';
 import { FormTextField } from '../forms/FormTextField';
 import { getNextKeyProps } from '../forms/nextKeyProps';
-import { FieldRow } from '../ui';
+import { WorkOutQuantityButton } from '../quantity/WorkOutQuantityButton';
+import { Field, FieldRow } from '../ui';
 import { ActualCostField } from './ActualCostField';
 import { DueDateFields } from './DueDateFields';
 import type { ItemFormMethods, TextFieldName } from './itemFormSchema';
@@ -72,6 +73,23 @@ export function ItemFields({
               label="Unit price"
               {...getNextKeyProps(form, 'actualMinor')}
             />
+          </FieldRow>
+        </View>
+      )}
+      {isMaterial && (
+        <View onLayout={(event) => onRowLayout(['unit'], event)}>
+          <FieldRow>
+            <FormTextField
+              control={control}
+              name="unit"
+              label="Unit"
+              placeholder="boxes, rolls, bags…"
+              autoCapitalize="none"
+              returnKeyType="done"
+            />
+            <Field label="Not sure how much?">
+              <WorkOutQuantityButton form={form} />
+            </Field>
           </FieldRow>
         </View>
       )}

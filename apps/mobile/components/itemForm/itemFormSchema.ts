@@ -15,6 +15,7 @@ import {
   MAX_ITEM_TITLE_LENGTH,
   MAX_PRICE_REASON_LENGTH,
   MAX_SUPPLIER_LENGTH,
+  MAX_UNIT_LENGTH,
 } from '../../lib/api/fieldLimits';
 import {
   createAmountSchema,
@@ -29,6 +30,7 @@ export const TEXT_FIELD_NAMES = [
   'budgetMinor',
   'quantity',
   'unitPriceMinor',
+  'unit',
   'actualMinor',
   'priceReason',
   'supplier',
@@ -69,7 +71,7 @@ export function parseLineTotal(
 
 /** A task's hidden fields keep their text for a switch back to material, but are neither checked nor saved. */
 function clearHiddenFields(values: ItemFormValues): ItemFormValues {
-  return values.kind === 'task' ? { ...values, quantity: '', unitPriceMinor: '' } : values;
+  return values.kind === 'task' ? { ...values, quantity: '', unitPriceMinor: '', unit: '' } : values;
 }
 
 type CostSchema = z.ZodObject<
@@ -90,7 +92,7 @@ export function createItemSchema(format: MoneyFormat): z.ZodType<ItemFormResult,
       kind: z.custom<ItemInput['kind']>(),
       title: createTextSchema(MAX_ITEM_TITLE_LENGTH, 'Enter a title.'),
       budgetMinor: createAmountSchema(format).transform((amountMinor) => amountMinor ?? 0),
-      unit: z.string(),
+      unit: createTextSchema(MAX_UNIT_LENGTH),
       priceReason: createTextSchema(MAX_PRICE_REASON_LENGTH),
       supplier: createTextSchema(MAX_SUPPLIER_LENGTH),
       dueAt: z.string().nullable(),

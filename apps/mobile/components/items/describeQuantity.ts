@@ -2,14 +2,21 @@ import { formatAmount, formatQuantity, type MoneyFormat } from '@lintel/budget';
 
 import type { Item } from '../../lib/api/generated/client';
 
-/** Returns "4 × $25.50", "Quantity 4" or "$25.50 each", or null unless it is a material with either value. */
+/** Returns "4 boxes", or "4" when `unit` is blank. */
+export function formatQuantityWithUnit(quantity: number, unit: string, format: MoneyFormat): string {
+  return `${formatQuantity(quantity, format)} ${unit}`.trim();
+}
+
+/** Returns "4 boxes × $25.50", "4 boxes", "Quantity 4" or "$25.50 each", or null when none applies. */
 export function describeQuantity(
-  { kind, quantity, unitPriceMinor }: Item,
+  { kind, quantity, unit, unitPriceMinor }: Item,
   format: MoneyFormat,
 ): string | null {
   if (kind !== 'material') return null;
   const unitPriceText = unitPriceMinor === null ? null : formatAmount(unitPriceMinor, format);
-  if (quantity === null) return unitPriceText && `${unitPriceText} each`;
-  const quantityText = formatQuantity(quantity, format);
-  return unitPriceText ? `${quantityText} × ${unitPriceText}` : `Quantity ${quantityText}`;
+  if (quantity === null)
+    return unitPriceText && (unit ? `${unitPriceText} each (${unit})` : `${unitPriceText} each`);
+  const quantityText = formatQuantityWithUnit(quantity, unit, format);
+  if (unitPriceText) return `${quantityText} × ${unitPriceText}`;
+  return unit ? quantityText : `Quantity ${quantityText}`;
 }

@@ -18,6 +18,7 @@ export function QuantityFields({ form, onSubmit }: QuantityFieldsProps): ReactEl
         name="quantity"
         label="Quantity"
         placeholder="1"
+        hint={form.getValues('unit')}
         isNumeric
         returnKeyType="next"
         submitBehavior="submit"

@@ -1,0 +1,40 @@
+import type { BudgetedTemplateItem } from '@lintel/budget';
+
+import { buildCreateEdit } from '../store/edits';
+import type { ActionContext } from './actionContext';
+import type { ProjectInput } from './homeActions';
+import { buildItemCreateEdits } from './itemActions';
+import { getNextSortIndex } from './sortIndexes';
+
+export interface TemplateActions {
+  /** Saves the project, `items` and their checklists in one write. Resolves to the new project's id. */
+  createProjectFromTemplate(
+    homeId: string,
+    input: ProjectInput,
+    items: readonly BudgetedTemplateItem[],
+  ): Promise<string>;
+}
+
+export function createTemplateActions(context: ActionContext): TemplateActions {
+  const { services, store, saveEdits, getTimestamp } = context;
+  return {
+    async createProjectFromTemplate(homeId, input, items) {
+      const projectId = services.createId();
+      const projectEdit = buildCreateEdit('project', projectId, {
+        ...input,
+        homeId,
+        sortIndex: getNextSortIndex(store.getState(), 'project', homeId),
+        createdAt: getTimestamp(),
+      });
+      const itemInputs = items.map(({ kind, title, budgetMinor }) => ({ kind, title, budgetMinor }));
+      const itemEdits = buildItemCreateEdits(context, projectId, itemInputs);
+      const checklistEdits = itemEdits.flatMap(({ recordId: itemId }, itemIndex) =>
+        (items[itemIndex]?.checklist ?? []).map((text, sortIndex) =>
+          buildCreateEdit('checklistEntry', services.createId(), { itemId, text, done: false, sortIndex }),
+        ),
+      );
+      await saveEdits([projectEdit, ...itemEdits, ...checklistEdits]);
+      return projectId;
+    },
+  };
+}
