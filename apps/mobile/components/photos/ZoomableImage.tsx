@@ -44,10 +44,7 @@ export function ZoomableImage({
     if (isZoomed !== isScaled) zoom.set(withTiming({ ...NO_ZOOM, scale: isZoomed ? DEFAULT_SCALE : 1 }));
   }, [isZoomed, zoom]);
 
-  // Leaves horizontal swipes to the pager while the photo is not zoomed.
-  const touchAction = isZoomed ? 'none' : 'pan-x';
   const pinch = usePinchGesture({
-    touchAction,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const scaledZoom = scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, viewport);
@@ -58,17 +55,7 @@ export function ZoomableImage({
       scheduleOnRN(onZoomChange, zoom.get().scale > 1);
     },
   });
-  const pan = usePanGesture({
-    enabled: isZoomed,
-    averageTouches: true,
-    onUpdate: ({ changeX, changeY }) => {
-      'worklet';
-      const { scale, x, y } = zoom.get();
-      zoom.set(clampZoom({ scale, x: x + changeX, y: y + changeY }, size, viewport));
-    },
-  });
   const doubleTap = useTapGesture({
-    touchAction,
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: (point) => {
@@ -81,6 +68,16 @@ export function ZoomableImage({
       );
     },
   });
+  // Declared last: in the browser preview, the last gesture configured decides whether the pager gets swipes.
+  const pan = usePanGesture({
+    enabled: isZoomed,
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      const { scale, x, y } = zoom.get();
+      zoom.set(clampZoom({ scale, x: x + changeX, y: y + changeY }, size, viewport));
+    },
+  });
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
 
   const zoomStyle = useAnimatedStyle(() => {
@@ -89,7 +86,7 @@ export function ZoomableImage({
   });
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction="pan-x">
       <View collapsable={false} style={[styles.viewport, viewport]}>
         <Animated.View style={zoomStyle}>
           {/* Without `scale`, Android decodes a local file at the view's size, which blurs when zoomed. */}
