@@ -3,6 +3,7 @@ import {
   calculateItemForecast,
   hasItemActual,
   isImplicitlyPaid,
+  sumPayments,
   type ItemKind,
   type ItemStatus,
 } from '@lintel/budget';
@@ -91,7 +92,9 @@ function findPaidAmount({ item, payments }: ExportRow): number | null {
   return calculateItemForecast(item, payments).paidMinor;
 }
 
+/** A fully refunded item has no date paid. */
 function findLastPaidDate({ payments }: ExportRow): string | null {
+  if (sumPayments(payments, 'paid') === 0) return null;
   const paidPayments = payments.filter(({ kind, status }) => kind === 'payment' && status === 'paid');
   const dates = paidPayments.map(({ date }) => date).sort();
   return dates.at(-1) ?? null;

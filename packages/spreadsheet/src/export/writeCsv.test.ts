@@ -115,6 +115,12 @@ describe('Paid', () => {
     expect((await writeRow({ payments }))['Date paid']).toBe('2027-02-01');
   });
 
+  it('has no date after a full refund', async () => {
+    const payments = [buildPayment(5000), buildPayment(5000, { kind: 'refund' })];
+
+    expect(await writeRow({ payments })).toMatchObject({ Paid: '0.00', 'Date paid': '' });
+  });
+
   it('is the full cost of a bought material without payments', async () => {
     expect((await writeRow({ kind: 'material', status: 'done', actualMinor: 8640 })).Paid).toBe('86.40');
   });
