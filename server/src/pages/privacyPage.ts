@@ -64,7 +64,8 @@ export function renderPrivacyPage(supportEmail: string): Html {
       </p>
       <h2>Contact</h2>
       <p>
-        To ask a question, or to get a copy of your data or have it corrected, write to
+        For a copy of your data, choose Export all my data in Settings. To ask a question or have your data
+        corrected, write to
         <a href="mailto:${supportEmail}">${supportEmail}</a>.
       </p>`,
   );
