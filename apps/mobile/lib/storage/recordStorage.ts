@@ -130,6 +130,7 @@ export class RecordStorage {
   async eraseRecords(): Promise<void> {
     await this.storage.removeItem(this.keys.cursorKey);
     await this.storage.removeItem(this.keys.tickedItemsKey);
+    await this.storage.removeItem(this.keys.lastImportKey);
     await this.removeShards(this.shardKeys);
     this.storedRecordCount = 0;
   }

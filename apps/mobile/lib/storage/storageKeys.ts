@@ -14,6 +14,8 @@ export interface UserKeys {
   queuePrefix: string;
   /** The ids of the materials marked as bought on this device and not yet on a receipt. */
   tickedItemsKey: string;
+  /** The ids of the records that the latest import on this device created. */
+  lastImportKey: string;
 }
 
 export function getUserKeys(userId: string): UserKeys {
@@ -23,6 +25,7 @@ export function getUserKeys(userId: string): UserKeys {
     recordPrefix: `${prefix}records/`,
     queuePrefix: `${prefix}queue/`,
     tickedItemsKey: `${prefix}tickedItems`,
+    lastImportKey: `${prefix}lastImport`,
   };
 }
 
