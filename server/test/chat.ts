@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { usageCounters } from '../src/db/accounts';
 import { getUsageMonth } from '../src/sync/limits';
 import type { createTestServer } from './server';
-import { createSyncClient } from './sync';
+import { buildCreate, createSyncClient } from './sync';
 
 export const WAIT_TIMEOUT_MS = 20_000;
 
@@ -23,6 +23,14 @@ export function buildChatRequest({ question = 'Where do I start?', history = [],
     messages: [...history, { role: 'user', text: question }],
     ...overrides,
   };
+}
+
+/** Syncs a general thread with one assistant message, and returns the message's id. */
+export async function pushReply(client: Awaited<ReturnType<typeof createSyncClient>>, fields = {}) {
+  const thread = buildCreate('chatThread');
+  const reply = buildCreate('chatMessage', { threadId: thread.recordId, role: 'assistant', ...fields });
+  await client.pushEdits(thread, reply);
+  return reply.recordId;
 }
 
 /** Creates an account that has used `usedCount` messages this month. */

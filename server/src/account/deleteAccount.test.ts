@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
-import { buildChatRequest } from '../../test/chat';
+import { buildChatRequest, pushReply } from '../../test/chat';
 import { createTestDatabase } from '../../test/database';
 import { createPhotoFixture } from '../../test/photos';
 import { createTestServer, TEST_PASSWORD } from '../../test/server';
@@ -31,6 +31,8 @@ async function createPopulatedAccount() {
   await server.sendRequest('POST', '/auth/reset-request', { body: { email: client.user.email } });
   await server.services.backgroundTasks.waitUntilIdle();
   await server.sendRequest('POST', '/chat', { token: client.token, body: buildChatRequest() });
+  const replyId = await pushReply(client);
+  await server.sendRequest('POST', '/chat/reports', { token: client.token, body: { replyId } });
   await server.sendRequest('POST', '/billing/verify', {
     token: client.token,
     body: { platform: 'ios', purchaseToken: `fake-receipt:${randomUUID()}` },

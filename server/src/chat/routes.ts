@@ -14,7 +14,8 @@ import type { Services } from '../services';
 import { setAbortSignals } from './abortSignals';
 import { answerMessage } from './answerMessage';
 import { AssistantError } from './assistant';
-import { chatReplySchema, chatRequestSchema } from './schemas';
+import { reportReply } from './reports';
+import { chatReplySchema, chatRequestSchema, replyReportSchema } from './schemas';
 
 const sendChatMessageRoute = createRoute({
   method: 'post',
@@ -34,6 +35,23 @@ const sendChatMessageRoute = createRoute({
     409: describeErrorResponse('`currency_changed`: the currency changed during the request. Retryable.'),
     503: describeErrorResponse('`assistant_unavailable`: the model gave no usable reply. Retryable.'),
     504: describeErrorResponse('`assistant_timeout`: the model did not reply in time. Retryable.'),
+  },
+});
+
+const reportReplyRoute = createRoute({
+  method: 'post',
+  path: '/chat/reports',
+  operationId: 'reportReply',
+  tags: ['chat'],
+  summary: 'Report an offensive or unsafe reply',
+  description: 'Stores a copy of the reply for the operator. Safe to repeat.',
+  security: BEARER_SECURITY,
+  request: { body: describeJsonBody(replyReportSchema) },
+  responses: {
+    204: { description: 'The report is stored.' },
+    400: INVALID_RESPONSE,
+    401: UNAUTHORIZED_RESPONSE,
+    404: describeErrorResponse('`not_found`: the account has no assistant message with this id.'),
   },
 });
 
@@ -60,6 +78,11 @@ export function createChatRoutes(services: Services): Router {
       logger.warn({ error }, 'Assistant failed');
       throw new ApiError(503, 'assistant_unavailable', 'The assistant gave no usable reply.');
     }
+  });
+
+  router.openapi({ ...reportReplyRoute, middleware: requireSession(services.database) }, async (context) => {
+    await reportReply(services.database, context.var.user.id, context.req.valid('json').replyId);
+    return context.body(null, 204);
   });
 
   return router;

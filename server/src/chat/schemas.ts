@@ -52,6 +52,10 @@ export const chatReplySchema = chatMessageFieldsSchema
   .pick({ text: true, suggestedTasks: true })
   .openapi('ChatReply');
 
+export const replyReportSchema = z
+  .object({ replyId: idSchema.openapi({ description: 'The id of a synced assistant message.' }) })
+  .openapi('ReplyReport');
+
 export type ChatContext = z.infer<typeof chatContextSchema>;
 export type ChatContextItem = z.infer<typeof contextItemSchema>;
 export type ChatTurn = z.infer<typeof chatTurnSchema>;

@@ -12,8 +12,8 @@ export function renderDeleteAccountForm(email = '', errorCode?: string): Html {
   return renderPage(
     'Delete your Lintel account',
     html`<p>
-        This erases your account with all its homes, projects, items, checklists and conversations. It can't
-        be undone. See the <a href="privacy">privacy policy</a> for details.
+        This erases your account with all its homes, projects, items, payments, photos and conversations. It
+        can't be undone. See the <a href="privacy">privacy policy</a> for details.
       </p>
       ${errorCode && html`<p role="alert">${MESSAGE_BY_ERROR_CODE[errorCode] ?? DEFAULT_ERROR_MESSAGE}</p>`}
       <form method="post">

@@ -24,6 +24,10 @@ export function renderPrivacyPage(supportEmail: string): Html {
           so that a retry isn't counted twice.
         </li>
         <li>
+          If you report a reply, a copy of it and its suggestions, linked to your account. We read it to
+          improve the assistant's safety.
+        </li>
+        <li>
           If you buy Premium, the date and a one-way hash of the store's reference for the purchase. We never
           see your card details.
         </li>
