@@ -12,4 +12,5 @@ export type { ImportErrorCode } from './read/importError';
 export { readPastedText, readWorkbook } from './read/readWorkbook';
 export { countNonEmptyRows } from './sheet';
 export type { Cell, Row, Sheet } from './sheet';
-export type { SliceOptions } from './slices';
+export { createCheckpoint } from './slices';
+export type { Checkpoint, SliceOptions } from './slices';

@@ -1,5 +1,6 @@
 import { mapInSteps, type Steps } from '../slices';
-import { findPlainHeadings, findSummingHeadings } from './headingRows';
+import { findPlainHeadings, findSummingHeadings, isLabelOnly } from './headingRows';
+import { findRepeatedHeader, isLaterHeader, renamesColumn } from './laterHeaders';
 import type { ParsedRow } from './parseRow';
 import type { SheetLayout } from './rowReader';
 import { toRowReference } from './sourceRow';
@@ -16,10 +17,12 @@ const AMOUNT_ROLES: readonly ColumnRole[] = ['budget', 'actual', 'paid', 'unitPr
 /** `500-700`, `#REF!` and `=B2*C2` stand for an amount, unlike `TBD`. */
 const MALFORMED_AMOUNT = /\d|^[#=]/;
 
-function findAmountProblem({ issues }: ParsedRow): SkipReason | null {
+function findAmountProblem({ issues, item, statedAmounts }: ParsedRow): SkipReason | null {
+  const hasPerUnitBudget = item.budgetMinor > 0 && statedAmounts.budget === 0;
   for (const { role, reason, text } of issues) {
     if (reason === 'negative') return 'negative_amount';
     if (reason === 'too_large') return 'amount_too_large';
+    if (role === 'quantity' && hasPerUnitBudget) return 'unreadable_amount';
     if (reason === 'not_a_number' && AMOUNT_ROLES.includes(role) && MALFORMED_AMOUNT.test(text))
       return 'unreadable_amount';
   }
@@ -43,16 +46,11 @@ function hasShiftedCells(
   });
 }
 
-/** A header that is repeated above each section may have the section's name in place of "Item". */
-function findRepeatedHeader(
-  { source, label }: ParsedRow,
-  lowerCaseLabels: readonly string[],
-): SkipReason | null {
-  const repeatedCells = source.cells.filter(
-    (cell, index) => cell !== '' && String(cell).toLowerCase() === lowerCaseLabels[index],
-  );
-  if (repeatedCells.length < Math.max(2, lowerCaseLabels.filter(Boolean).length - 1)) return null;
-  return repeatedCells.includes(label) ? 'header' : 'heading';
+/** Returns how many leading rows of a sheet without a header are its title. A list with other bare labels has none. */
+function countTitleRows(rows: readonly ParsedRow[], headings: ReadonlySet<ParsedRow>): number {
+  const firstItemIndex = rows.findIndex((row) => !isLabelOnly(row));
+  const hasBareItem = rows.slice(firstItemIndex).some((row) => isLabelOnly(row) && !headings.has(row));
+  return hasBareItem ? 0 : firstItemIndex;
 }
 
 /** Decides which of the rows below the header are items. */
@@ -75,13 +73,23 @@ export function* classifyRows(
     [0.82, 0.85],
   );
   const lowerCaseLabels = headerLabels.map((label) => label.toLowerCase());
+  const titleRowCount = headerLabels.length === 0 ? countTitleRows(rows, plainHeadings) : 0;
+  let isInOtherTable = false;
 
   return yield* mapInSteps(rows, [0.85, 0.9], (row, index): ClassifiedRow => {
     // Every exported item has a type and a status; a total row that the user added has neither.
     if (layout.isExport && row.hasItemDetails) return { ...row, skipReason: findProblem(row) };
+    const repeatedHeaderReason = findRepeatedHeader(row, lowerCaseLabels);
+    if (repeatedHeaderReason !== null || isLaterHeader(row)) {
+      isInOtherTable = row.issues.some((issue) => renamesColumn(issue, headerLabels));
+      return { ...row, skipReason: isInOtherTable ? 'header' : (repeatedHeaderReason ?? 'header') };
+    }
+    if (isInOtherTable) return { ...row, skipReason: 'other_table' };
+
     const totalType = totalTypes[index];
     if (totalType === 'total' || totalType === 'summary') return { ...row, skipReason: totalType };
     if (summingHeadings.has(row) || plainHeadings.has(row)) return { ...row, skipReason: 'heading' };
+    if (index < titleRowCount) return { ...row, skipReason: 'above_header' };
 
     const issues = [...row.issues];
     if (totalType === 'possible_total') {
@@ -94,6 +102,6 @@ export function* classifyRows(
         text: row.label,
       });
     }
-    return { ...row, issues, skipReason: findRepeatedHeader(row, lowerCaseLabels) ?? findProblem(row) };
+    return { ...row, issues, skipReason: findProblem(row) };
   });
 }

@@ -1,6 +1,7 @@
 import { calculateItemActual, calculateItemForecast } from '@lintel/budget';
 
 import { mapInSteps, type Steps } from '../slices';
+import { normalizePhrase } from '../vocabulary/phrases';
 import type { ClassifiedRow } from './classifyRows';
 import { RowReader, type SheetLayout } from './rowReader';
 import { listStatedRoles, RunningSums } from './runningSums';
@@ -47,7 +48,7 @@ export function* collectResults(
 ): Steps<Results> {
   const totals = { itemCount: 0, budgetMinor: 0, actualMinor: 0, paidMinor: 0, forecastMinor: 0 };
   const results: Omit<Results, 'projectNames'> = { items: [], skippedRows: [], cellIssues: [], totals };
-  const projectNames = new Set<string>();
+  const projectNamesByKey = new Map<string, string>();
   const listCurrencyIssues = createCurrencyCheck(layout);
   // A merged cell, or a name typed once, also applies to the rows below it.
   let projectName: string | null = null;
@@ -68,12 +69,17 @@ export function* collectResults(
       results.skippedRows.push({ ...toRowReference(row.source), reason: row.skipReason, text });
       return;
     }
-    if (projectName !== null) projectNames.add(projectName);
+    if (projectName !== null) {
+      // In a typed sheet, "Kitchen" and "kitchen." are one project.
+      const key: string = (!layout.isExport && normalizePhrase(projectName)) || projectName;
+      projectName = projectNamesByKey.get(key) ?? projectName;
+      projectNamesByKey.set(key, projectName);
+    }
     results.items.push({ ...row.item, projectName, homeName });
     results.cellIssues.push(...row.issues, ...listCurrencyIssues(row));
     addToTotals(totals, row.item);
   });
-  return { ...results, projectNames: [...projectNames] };
+  return { ...results, projectNames: [...projectNamesByKey.values()] };
 }
 
 /** Returns the amounts on total rows that equal neither a run of items above them nor the whole sheet. */
@@ -83,7 +89,7 @@ export function* findTotalMismatches(
 ): Steps<TotalMismatch[]> {
   const sums = new RunningSums();
   const unmatchedAmounts = yield* mapInSteps(rows, progressRange, (row) => {
-    if (row.skipReason === null) sums.addRow(row);
+    if (row.skipReason === null || row.skipReason === 'skipped_by_user') sums.addRow(row);
     if (row.skipReason === 'heading') sums.startSection();
     if (row.skipReason !== 'total') return [];
     const runs = sums.listSums().filter(({ rowCount }) => rowCount > 0);

@@ -3,12 +3,14 @@ import { formatQuantity, getCurrencyExponent, type DecimalSeparator } from '@lin
 import { mapInSteps, type Steps } from '../slices';
 import { getLocaleDateOrder, listDateReadings } from './dateCell';
 import { listNumberReadings, splitUnit } from './numberCell';
-import { getCell, type SourceRow } from './sourceRow';
-import type { ColumnIndexes, ColumnRole, FormatAnswer, FormatQuestion, ImportOptions } from './types';
+import { getCell, type CellValue, type SourceRow } from './sourceRow';
+import type { ColumnRole, FormatAnswer, FormatQuestion, ImportColumn, ImportOptions } from './types';
 
 export type ColumnFormats = Partial<Record<ColumnRole, FormatAnswer>>;
 
 interface ColumnEvidence extends Pick<FormatQuestion, 'type' | 'role' | 'columnIndex'> {
+  /** Every column that has the role; `columnIndex` is the first. */
+  columnIndexes: number[];
   examinedCells: Set<string>;
   /** The formats that some cell needs, because it has no other reading. */
   provenAnswers: Set<FormatAnswer>;
@@ -31,8 +33,7 @@ function listChoices(cell: string, { type, role }: ColumnEvidence): FormatQuesti
   );
 }
 
-function addEvidence(evidence: ColumnEvidence, row: SourceRow): void {
-  const cell = getCell(row, evidence.columnIndex);
+function addEvidence(evidence: ColumnEvidence, cell: CellValue): void {
   if (typeof cell === 'number' || evidence.examinedCells.has(cell)) return;
   evidence.examinedCells.add(cell);
   const choices = listChoices(cell, evidence);
@@ -70,23 +71,27 @@ function guessFormat(
 /** Decides the decimal separator or date order of each mapped column that has a cell with two readings. */
 export function* decideColumnFormats(
   rows: readonly SourceRow[],
-  { columnIndexes, isExport }: { columnIndexes: ColumnIndexes; isExport: boolean },
+  { columns, isExport }: { columns: readonly ImportColumn[]; isExport: boolean },
   options: ImportOptions,
   progressRange: readonly [number, number],
 ): Steps<{ formats: ColumnFormats; formatQuestions: FormatQuestion[] }> {
   const createEvidence = (role: ColumnRole, type: FormatQuestion['type']): ColumnEvidence[] => {
-    const columnIndex = columnIndexes[role];
-    return columnIndex === undefined
-      ? []
-      : [{ type, role, columnIndex, examinedCells: new Set(), provenAnswers: new Set() }];
+    const columnIndexes = columns
+      .filter((column) => column.role === role)
+      .map((column) => column.columnIndex);
+    const [columnIndex] = columnIndexes;
+    if (columnIndex === undefined) return [];
+    return [{ type, role, columnIndex, columnIndexes, examinedCells: new Set(), provenAnswers: new Set() }];
   };
   const evidenceList = [
     ...NUMBER_ROLES.flatMap((role) => createEvidence(role, 'decimal_separator')),
     ...DATE_ROLES.flatMap((role) => createEvidence(role, 'date_order')),
   ];
-  yield* mapInSteps(rows, progressRange, (row) =>
-    evidenceList.forEach((evidence) => addEvidence(evidence, row)),
-  );
+  yield* mapInSteps(rows, progressRange, (row) => {
+    for (const evidence of evidenceList) {
+      for (const columnIndex of evidence.columnIndexes) addEvidence(evidence, getCell(row, columnIndex));
+    }
+  });
 
   const formats: ColumnFormats = {};
   const formatQuestions: FormatQuestion[] = [];

@@ -10,8 +10,10 @@ import {
 } from './columnProfiles';
 import { isExportHeader } from './findHeader';
 import { hasConcept, listHeaderMeanings, type HeaderMeaning } from './headerMeaning';
-import { isNumberCell, readNumber, splitUnit } from './numberCell';
-import { getCell, type SourceRow } from './sourceRow';
+import { isNumberCell } from './numberCell';
+import { findProductColumns } from './productColumns';
+import { RoleAssignment, type Column } from './roleAssignment';
+import type { SourceRow } from './sourceRow';
 import {
   COLUMN_ROLES,
   type ColumnIndexes,
@@ -20,14 +22,7 @@ import {
   type ImportOptions,
 } from './types';
 
-interface Column extends ColumnProfile {
-  header: string;
-  meaning: HeaderMeaning | null;
-}
-
 const DISPLAYED_SAMPLE_COUNT = 3;
-const PRODUCT_SAMPLE_ROW_COUNT = 30;
-const MAX_PRODUCT_COLUMN_COUNT = 6;
 const AMOUNT_MEANINGS = [
   'budget',
   'actual',
@@ -63,56 +58,6 @@ function findMeaning(header: string, profile: ColumnProfile): HeaderMeaning | nu
   return hasDigits ? (meanings.find((candidate) => AMOUNT_MEANINGS.includes(candidate)) ?? null) : null;
 }
 
-/** Returns three neighbouring number columns in which, on most rows, first × second = third. */
-function findProductColumns(columns: readonly Column[], rows: readonly SourceRow[]): Column[] {
-  const triples = columns
-    .slice(2, MAX_PRODUCT_COLUMN_COUNT)
-    .map((_, index) => columns.slice(index, index + 3));
-  const productColumns = triples.find((triple) => {
-    const results = rows.slice(0, PRODUCT_SAMPLE_ROW_COUNT).flatMap((row) => {
-      const [quantity, price, total] = triple.map(({ columnIndex }) =>
-        readNumber(splitUnit(getCell(row, columnIndex), 'quantity').numeral, '.'),
-      );
-      // Comparing digits alone makes the test independent of the decimal separator.
-      return quantity && price && total
-        ? [quantity.times(price).prec(3).c.join() === total.prec(3).c.join()]
-        : [];
-    });
-    return results.filter(Boolean).length * 2 > results.length;
-  });
-  return productColumns ?? [];
-}
-
-/** Gives each role at most one column and each column at most one role. The first assignment wins. */
-class RoleAssignment {
-  readonly columnIndexes: ColumnIndexes = {};
-
-  constructor(
-    private readonly columns: readonly Column[],
-    private readonly overrides: ImportOptions['columnIndexes'] = {},
-  ) {
-    for (const role of COLUMN_ROLES) {
-      const columnIndex = overrides[role];
-      if (typeof columnIndex === 'number') this.columnIndexes[role] = columnIndex;
-    }
-  }
-
-  hasRole(...roles: ColumnRole[]): boolean {
-    return roles.some((role) => role in this.columnIndexes);
-  }
-
-  listUnassigned(...meanings: (HeaderMeaning | null)[]): Column[] {
-    const assignedIndexes = Object.values(this.columnIndexes);
-    const columns = this.columns.filter(({ columnIndex }) => !assignedIndexes.includes(columnIndex));
-    return meanings.flatMap((meaning) => columns.filter((column) => column.meaning === meaning));
-  }
-
-  assignRole(role: ColumnRole, column: Column | undefined): void {
-    if (column && !this.hasRole(role) && this.overrides[role] !== null)
-      this.columnIndexes[role] = column.columnIndex;
-  }
-}
-
 /** Among like-named columns, the one with values, with tax included or with a total is the one to import. */
 function pickColumn(columns: readonly Column[]): Column | undefined {
   const filledColumns = columns.filter(({ contentType }) => contentType !== 'empty');
@@ -122,6 +67,27 @@ function pickColumn(columns: readonly Column[]): Column | undefined {
     filledColumns[0] ??
     columns[0]
   );
+}
+
+function isCostComponent({ header, contentType }: Column): boolean {
+  return contentType === 'number' && hasConcept(header, 'costComponent');
+}
+
+/** Returns the role that `column` adds to, as "Materials" does when "Labour" was guessed to be the budget. */
+function findSummedRole(
+  column: Column,
+  columns: readonly Column[],
+  assignment: RoleAssignment,
+): ColumnRole | undefined {
+  if (!isCostComponent(column)) return undefined;
+  return (['budget', 'actual'] as const).find((role) => {
+    const firstColumn = columns[assignment.columnIndexes[role] ?? -1];
+    return (
+      !assignment.isOverridden(role) &&
+      firstColumn?.meaning === column.meaning &&
+      isCostComponent(firstColumn)
+    );
+  });
 }
 
 function assignNamedRoles(assignment: RoleAssignment): void {
@@ -146,19 +112,9 @@ function assignNamedRoles(assignment: RoleAssignment): void {
 
 /** Assigns the amounts whose header does not say whether they are planned or spent: "Cost", "Total", or none. */
 function assignAmountRoles(assignment: RoleAssignment, rows: readonly SourceRow[]): void {
-  const listNamedAmounts = () => assignment.listUnassigned('total', 'cost', 'price');
-  const listUnnamedAmounts = () =>
-    assignment
-      .listUnassigned(null)
-      .filter(
-        (column) => column.contentType === 'number' && !(column.columnIndex === 0 && isRowCounter(column)),
-      );
-
   if (!assignment.hasRole('quantity', 'unitPrice')) {
-    const amounts = [...listNamedAmounts(), ...listUnnamedAmounts()].sort(
-      (first, second) => first.columnIndex - second.columnIndex,
-    );
-    const [quantity, unitPrice, lineTotal] = findProductColumns(amounts, rows);
+    const candidates = assignment.listUnassigned('total', 'cost', 'price', null);
+    const [quantity, unitPrice, lineTotal] = findProductColumns(candidates, rows);
     assignment.assignRole('quantity', quantity);
     assignment.assignRole('unitPrice', unitPrice);
     assignment.assignRole('actual', lineTotal);
@@ -171,11 +127,16 @@ function assignAmountRoles(assignment: RoleAssignment, rows: readonly SourceRow[
 
   const isSpent =
     assignment.hasRole('budget', 'unitBudget', 'unitPrice', 'paid') && !assignment.hasRole('actual');
-  assignment.assignRole(isSpent ? 'actual' : 'budget', pickColumn(listNamedAmounts()));
+  assignment.assignRole(
+    isSpent ? 'actual' : 'budget',
+    pickColumn(assignment.listUnassigned('total', 'cost', 'price')),
+  );
   if (assignment.hasRole('budget', 'unitBudget', 'unitPrice', 'actual')) return;
-  const [firstAmount, secondAmount] = listUnnamedAmounts().filter((column) => !isRowCounter(column));
+  const [firstAmount, secondAmount] = assignment
+    .listUnassigned(null)
+    .filter((column) => column.contentType === 'number' && !isRowCounter(column));
   assignment.assignRole('budget', firstAmount);
-  assignment.assignRole('actual', secondAmount);
+  if (secondAmount && !isCostComponent(secondAmount)) assignment.assignRole('actual', secondAmount);
 }
 
 function assignDateRoles(assignment: RoleAssignment): void {
@@ -184,8 +145,10 @@ function assignDateRoles(assignment: RoleAssignment): void {
     .filter(
       ({ contentType, meaning, header }) => contentType === 'date' && (meaning === 'date' || header === ''),
     );
-  const followsPaidColumn = column && column.columnIndex - 1 === assignment.columnIndexes.paid;
-  assignment.assignRole(followsPaidColumn ? 'paidDate' : 'dueDate', column);
+  assignment.assignRole(
+    assignment.hasRole('paid') && !assignment.hasRole('paidDate') ? 'paidDate' : 'dueDate',
+    column,
+  );
 }
 
 export function guessColumns(
@@ -212,8 +175,12 @@ export function guessColumns(
   const visibleColumns = columns.filter(({ header, values }) => header !== '' || values.length > 0);
   return {
     columnIndexes,
-    columns: visibleColumns.map(({ columnIndex, header, meaning, contentType, values }) => {
-      const role = COLUMN_ROLES.find((candidate) => columnIndexes[candidate] === columnIndex) ?? null;
+    columns: visibleColumns.map((column) => {
+      const { columnIndex, header, meaning, contentType, values } = column;
+      const role =
+        COLUMN_ROLES.find((candidate) => columnIndexes[candidate] === columnIndex) ??
+        findSummedRole(column, columns, assignment) ??
+        null;
       const samples = [...new Set(values.map(String))].slice(0, DISPLAYED_SAMPLE_COUNT);
       const isDerived = role === null && meaning === 'derived' && contentType === 'number';
       return { columnIndex, header, role, isDerived, contentType, samples };

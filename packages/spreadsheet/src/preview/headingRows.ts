@@ -3,14 +3,19 @@ import { ROOM_PATTERN, TOTAL_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
 import { isBlankValue } from './numberCell';
 import type { ParsedRow } from './parseRow';
-import { RowSum } from './runningSums';
+import { listStatedRoles, RowSum } from './runningSums';
 
 /** What a formula that was filled down shows on a row without amounts. */
 const ZERO_AMOUNT = /^\D{0,3}0(?:[.,]0+)?\D{0,3}$/;
 const OUTLINE_NUMBER = /^(?:\d{1,2}(?:\.0+)?|[A-Z])\.?$/i;
 
 /** Returns whether the row holds nothing but its label. It is then a heading or an item without amounts. */
-export function isLabelOnly({ source, label }: ParsedRow): boolean {
+export function isLabelOnly(row: ParsedRow): boolean {
+  const { source, label, item, issues, hasItemDetails } = row;
+  const hasOnlyText =
+    listStatedRoles(row).length === 0 && item.quantity === null && !hasItemDetails && issues.length === 0;
+  // A room's heading may have a remark beside it.
+  if (hasOnlyText && isRoomName(row)) return true;
   const labelIndex = label === '' ? -1 : source.cells.indexOf(label);
   return (
     labelIndex !== -1 &&
@@ -93,14 +98,17 @@ export function* findPlainHeadings(
     ({ isStyled, isRoom, followsTotal, followsGap }) =>
       isStyled || isRoom || followsTotal || (followsGap && !hasGapBetweenItems),
   );
-  const [first] = candidates;
-  if (first?.isFirst && (candidates.length > 1 || marked.length > 0)) {
-    // Where nothing marks any of them, every lone label above a row of amounts is a heading.
-    return new Set((marked.length > 0 ? [first, ...marked] : candidates).map(({ row }) => row));
+  const first = candidates.filter(({ isFirst }) => isFirst);
+  // Where nothing marks them, lone labels are headings only if the sheet starts with one and has another.
+  if (marked.length === 0) {
+    return new Set(first.length > 0 && candidates.length > 1 ? candidates.map(({ row }) => row) : []);
   }
-  // In a list that starts without a heading, one upper-case label such as "HVAC" is more likely an item.
+  // One upper-case label in the middle of a list, such as "HVAC", is more likely an item.
   const hasSections =
     marked.length > 1 ||
-    marked.some(({ row, isRoom, followsTotal }) => isRoom || followsTotal || !row.hasTitle);
-  return new Set(hasSections ? marked.map(({ row }) => row) : []);
+    marked.some(
+      ({ row, isFirst, isRoom, followsTotal, followsGap }) =>
+        isFirst || isRoom || followsTotal || !row.hasTitle || (followsGap && first.length > 0),
+    );
+  return new Set(hasSections ? [...first, ...marked].map(({ row }) => row) : []);
 }

@@ -88,10 +88,13 @@ export function readItemAmounts(
   const isPaidInFull = paidFlag ?? (paidDate !== null && columnIndexes.paid === undefined ? true : null);
   let paidMinor = reader.roundValue('paid', exact.paid);
   if (isPaidInFull !== null) paidMinor = isPaidInFull ? calculateExpectedCost(costs) : 0;
+  const payments = buildPayments(costs, paidMinor, paidDate);
+  if (paidDate !== null && payments.length === 0)
+    reader.addNoteLine(String(reader.getCell('paidDate')), columnIndexes.paidDate);
   return {
     costs,
-    payments: buildPayments(costs, paidMinor, paidDate),
-    paidDate,
+    payments,
+    paidDate: payments.length > 0 ? paidDate : null,
     statedAmounts: {
       budget: exact.budget?.toNumber() ?? 0,
       actual: exact.actual?.toNumber() ?? 0,

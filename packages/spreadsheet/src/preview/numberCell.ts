@@ -18,9 +18,14 @@ const QUANTITY_WITH_UNIT = /^([\d.,' \u00a0\u202f]*\d)\s*([^\d\s.,/%–-]\D*[23]
 /** `25 €/m²`, `$4.50 per sq ft`, `£3 each`. */
 const PRICE_WITH_UNIT = /^(\D*\d.{0,30}?)(?:\/|\sper\s|\s(?=each$|ea\.?$))(\D+[23]?)$/i;
 
+/** As spreadsheets save it: `2.5E+03`. */
+const SCIENTIFIC_NOTATION = /^(-?\d(?:[.,]\d+)?)e([+-]\d\d?)$/i;
+
 function parseText(text: string, decimalSeparator: DecimalSeparator): Big | null {
-  const result = parseDecimal(text, { decimalSeparator });
-  return result.ok ? result.value : null;
+  const [, mantissa = text, exponent] = SCIENTIFIC_NOTATION.exec(text) ?? [];
+  const result = parseDecimal(mantissa, { decimalSeparator });
+  if (!result.ok) return null;
+  return exponent ? result.value.times(`1e${exponent}`) : result.value;
 }
 
 export function listNumberReadings(cell: CellValue): NumberReadings {
@@ -29,7 +34,7 @@ export function listNumberReadings(cell: CellValue): NumberReadings {
     return { '.': value, ',': value };
   }
   const pointValue = parseText(cell, '.');
-  return { '.': pointValue, ',': /^\d*$/.test(cell) ? pointValue : parseText(cell, ',') };
+  return { '.': pointValue, ',': /[.,]/.test(cell) ? parseText(cell, ',') : pointValue };
 }
 
 /** `decimalSeparator` decides only the cells that have two readings. */

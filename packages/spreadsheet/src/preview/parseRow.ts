@@ -76,7 +76,8 @@ export function parseRow(source: SourceRow, layout: SheetLayout): ParsedRow {
   const reader = new RowReader(source, layout);
   const limits = layout.fieldLimits;
   const reference = toRowReference(source);
-  const hasTitle = reader.getCell('title') !== '';
+  // A row of dashes is a horizontal rule.
+  const hasTitle = reader.getCell('title') !== '' && !source.cells.every(isBlankValue);
   const label = String(
     hasTitle ? reader.getCell('title') : (source.cells.find((cell) => getContentType(cell) === 'text') ?? ''),
   );

@@ -11,11 +11,12 @@ import { parseRow, type ParsedRow } from './parseRow';
 import { toSourceRow } from './sourceRow';
 import type { ImportOptions, ImportPreview, RowOverride, SkipReason } from './types';
 
-const OVERRIDE_REASONS: Record<RowOverride, SkipReason | null> = {
-  item: null,
-  skip: 'skipped_by_user',
-  heading: 'heading',
-};
+function applyOverride(row: ClassifiedRow, override: RowOverride | undefined): ClassifiedRow {
+  if (override === 'item') return { ...row, skipReason: null };
+  if (override === 'heading') return { ...row, skipReason: 'heading' };
+  const isImported = row.skipReason === null || row.skipReason === 'heading';
+  return override === 'skip' && isImported ? { ...row, skipReason: 'skipped_by_user' } : row;
+}
 
 /** Classifies the header and the rows above it. Either may name the first section if later rows name the others. */
 function classifyLeadingRows(
@@ -50,7 +51,7 @@ function* generatePreview(rows: readonly Row[], options: ImportOptions): Steps<I
   const isExport = isExportHeader(labels);
   const { formats, formatQuestions } = yield* decideColumnFormats(
     bodyRows,
-    { columnIndexes, isExport },
+    { columns, isExport },
     options,
     [0.1, 0.3],
   );
@@ -62,10 +63,9 @@ function* generatePreview(rows: readonly Row[], options: ImportOptions): Steps<I
   const leadingRows = header
     ? classifyLeadingRows(parsedRows.slice(0, leadingRowCount), header, classifiedBody)
     : [];
-  const classifiedRows = [...leadingRows, ...classifiedBody].map((row) => {
-    const override = rowOverrides[row.source.rowIndex];
-    return override ? { ...row, skipReason: OVERRIDE_REASONS[override] } : row;
-  });
+  const classifiedRows = [...leadingRows, ...classifiedBody].map((row) =>
+    applyOverride(row, rowOverrides[row.source.rowIndex]),
+  );
 
   const results = yield* collectResults(classifiedRows, layout, [0.9, 0.96]);
   const totalMismatches = yield* findTotalMismatches(classifiedRows, [0.96, 1]);

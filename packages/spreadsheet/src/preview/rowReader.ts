@@ -43,16 +43,20 @@ export class RowReader {
     return getCell(this.row, this.layout.columnIndexes[role]);
   }
 
-  reportIssue(role: ColumnRole, reason: CellIssueReason, text = String(this.getCell(role))): null {
-    const column = this.layout.columns.find((candidate) => candidate.role === role);
-    this.issues.push({
-      ...toRowReference(this.row),
-      columnIndex: column?.columnIndex ?? null,
-      role,
-      reason,
-      text,
-    });
-    this.noteLines.push(column?.header ? `${column.header}: ${text}` : text);
+  addNoteLine(text: string, columnIndex: number | undefined): void {
+    const header = this.layout.columns.find((column) => column.columnIndex === columnIndex)?.header;
+    this.noteLines.push(header ? `${header}: ${text}` : text);
+  }
+
+  /** Returns null, which is the value of the field that could not be read. */
+  reportIssue(
+    role: ColumnRole,
+    reason: CellIssueReason,
+    text = String(this.getCell(role)),
+    columnIndex = this.layout.columnIndexes[role],
+  ): null {
+    this.issues.push({ ...toRowReference(this.row), columnIndex: columnIndex ?? null, role, reason, text });
+    this.addNoteLine(text, columnIndex);
     return null;
   }
 
@@ -62,11 +66,18 @@ export class RowReader {
     return `${truncateText(text, maxLength)}…`;
   }
 
+  /** Returns the sum of the columns that have `role`: usually one, but labour and materials may be apart. */
   readSignedNumber(role: NumberRole): Big | null {
-    const cell = this.getCell(role);
-    if (isBlankValue(cell)) return null;
-    const value = readNumber(splitUnit(cell, role).numeral, this.layout.formats[role] === ',' ? ',' : '.');
-    return value ?? this.reportIssue(role, 'not_a_number');
+    const values: Big[] = [];
+    for (const { columnIndex, role: columnRole } of this.layout.columns) {
+      if (columnRole !== role) continue;
+      const cell = getCell(this.row, columnIndex);
+      if (isBlankValue(cell)) continue;
+      const value = readNumber(splitUnit(cell, role).numeral, this.layout.formats[role] === ',' ? ',' : '.');
+      if (value) values.push(value);
+      else this.reportIssue(role, 'not_a_number', String(cell), columnIndex);
+    }
+    return values.length === 0 ? null : values.reduce((sum, value) => sum.plus(value));
   }
 
   /** Returns signed, unrounded minor units. */
@@ -94,14 +105,11 @@ export class RowReader {
 
   /** Must be called last, since the notes include the cells that the other methods could not use. */
   readNotes(): string {
-    const unmappedLines = this.layout.columns.flatMap(({ columnIndex, header, role, isDerived }) => {
+    for (const { columnIndex, role, isDerived } of this.layout.columns) {
       const cell = getCell(this.row, columnIndex);
-      if (role !== null || isDerived || cell === '') return [];
-      return header ? `${header}: ${cell}` : String(cell);
-    });
-    const notes = [String(this.getCell('notes')), ...this.noteLines, ...unmappedLines]
-      .filter(Boolean)
-      .join('\n');
+      if (role === null && !isDerived && cell !== '') this.addNoteLine(String(cell), columnIndex);
+    }
+    const notes = [String(this.getCell('notes')), ...this.noteLines].filter(Boolean).join('\n');
     const maxLength = this.layout.fieldLimits.notes ?? Infinity;
     if (notes.length <= maxLength) return notes;
     const keptText = truncateText(notes, maxLength);

@@ -93,6 +93,8 @@ export type SkipReason =
   | 'total'
   /** A figure derived from the totals, such as "Remaining". */
   | 'summary'
+  /** The row is below a second header whose columns differ. `headerRowIndex` selects that table. */
+  | 'other_table'
   | 'no_title'
   | 'unreadable_amount'
   | 'negative_amount'
@@ -137,7 +139,7 @@ export interface ImportColumn {
   columnIndex: number;
   /** Empty without a header. */
   header: string;
-  /** A column without a role goes to the notes, unless `isDerived`. */
+  /** Columns that share a role are summed. One without a role goes to the notes, unless `isDerived`. */
   role: ColumnRole | null;
   /** An unmapped column that the app calculates itself, such as a balance or a variance. It is left out. */
   isDerived: boolean;

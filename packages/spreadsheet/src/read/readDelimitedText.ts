@@ -1,4 +1,4 @@
-import Papa from 'papaparse';
+import { parse, type ParseResult } from 'papaparse';
 
 import { unescapeCsvText } from '../export/columns';
 import { countNonEmptyRows, type Row } from '../sheet';
@@ -7,24 +7,41 @@ import { assertRowCount, ImportError, MAX_COLUMN_COUNT } from './importError';
 
 /** In order of preference. The comma is last because it also occurs in numbers and prose. */
 const DELIMITERS = ['\t', ';', '|', ','];
-const DELIMITER_SAMPLE_ROW_COUNT = 200;
+const DELIMITER_SAMPLE_LENGTH = 20_000;
+const MAX_PROSE_COMMA_FRACTION = 1 / 3;
 const ROWS_PER_BATCH = 250;
 
 /** Excel reads this first line as the delimiter and does not show it as a row. */
 const DELIMITER_DECLARATION = /^"?sep=(.)"?\n/i;
 
-function parseRows(text: string, delimiter: string, rowCount: number): Papa.ParseResult<string[]> {
+/** A table copied from a chat comes inside a Markdown code block. */
+const CODE_FENCE = /^```\w*(\n[\s\S]*\n)```\s*$/;
+
+/** The end of a line in a typed list: `Paint $45`, `Brushes - 12.50`, `Fliesen 450 €`. */
+const TYPED_AMOUNT = /(?:: | [-–] | (?=[$£€]|\d[\d.,]* ?€$))([$£€]? ?\d[\d.,]*(?: ?€)?)$/gm;
+const TYPED_GROUPED_AMOUNT = /[^,;|\s] [$£€]\d{1,3}(?:,\d{3})+(?:\.\d+)?$/gm;
+
+function parseRows(text: string, delimiter: string, rowCount: number): ParseResult<string[]> {
   // Fast mode would split the whole remaining text for every batch.
-  return Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rowCount, fastMode: false });
+  return parse<string[]>(text, { delimiter, newline: '\n', preview: rowCount, fastMode: false });
 }
 
-/** Papa Parse's own guess expects rows of equal width, which title rows and decimal commas defeat. */
-function guessDelimiter(text: string): string {
-  const scores = DELIMITERS.map((delimiter) => {
-    const { data } = parseRows(text.trimStart(), delimiter, DELIMITER_SAMPLE_ROW_COUNT);
-    return data.filter((row) => row.length > 1).length;
+/**
+ * Returns null for a typed list, which has no delimiter. Papa Parse's own guess expects rows of equal
+ * width, which title rows and decimal commas defeat.
+ */
+function guessDelimiter(text: string): string | null {
+  const sample = text
+    .replace(/^\s*\n/, '')
+    .slice(0, DELIMITER_SAMPLE_LENGTH)
+    .replace(TYPED_GROUPED_AMOUNT, '');
+  const splitFractions = DELIMITERS.map((delimiter) => {
+    const { data } = parse<string[]>(sample, { delimiter, newline: '\n', skipEmptyLines: true });
+    return data.filter((row) => row.length > 1).length / Math.max(data.length, 1);
   });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+  const bestFraction = Math.max(...splitFractions);
+  const delimiter = DELIMITERS[splitFractions.indexOf(bestFraction)] ?? null;
+  return bestFraction > (delimiter === ',' ? MAX_PROSE_COMMA_FRACTION : 0) ? delimiter : null;
 }
 
 /** In hand-typed `Tiles, "1,200"` the space would stop the quote from opening a quoted cell. */
@@ -50,11 +67,14 @@ function readBatch(text: string, delimiter: string): { rows: string[][]; length:
 }
 
 export async function readDelimitedText(sourceText: string, checkpoint: Checkpoint): Promise<Row[]> {
-  const normalizedText = sourceText.replace(/\ufeff/g, '').replace(/\r+\n|\r/g, '\n');
+  const normalizedText = sourceText.replace(/^\ufeff+/, '').replace(/\r+\n|\r/g, '\n');
   const [declaration = '', declaredDelimiter = ''] = DELIMITER_DECLARATION.exec(normalizedText) ?? [];
-  const body = normalizedText.slice(declaration.length);
-  const delimiter = DELIMITERS.includes(declaredDelimiter) ? declaredDelimiter : guessDelimiter(body);
-  const text = removeSpacesBeforeQuotes(body, delimiter);
+  const body = normalizedText.slice(declaration.length).replace(CODE_FENCE, '$1').replace(/\n$/, '');
+  const sourceDelimiter = DELIMITERS.includes(declaredDelimiter) ? declaredDelimiter : guessDelimiter(body);
+  const delimiter = sourceDelimiter ?? '\t';
+  const text = sourceDelimiter
+    ? removeSpacesBeforeQuotes(body, delimiter)
+    : body.replace(TYPED_AMOUNT, '\t$1');
 
   const rows: Row[] = [];
   let nonEmptyRowCount = 0;

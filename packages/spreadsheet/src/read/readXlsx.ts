@@ -36,7 +36,7 @@ async function listSharedStrings(xml: string, checkpoint: Checkpoint): Promise<s
 function buildEmptyWorkbook(parts: ReadonlyMap<string, string>): Record<string, Uint8Array> {
   const files: Record<string, Uint8Array> = {};
   for (const [path, xml] of parts) {
-    if (WORKSHEET_PATH.test(path)) files[path] = strToU8(buildWorksheetXml('', []));
+    if (WORKSHEET_PATH.test(path)) files[path] = strToU8(buildWorksheetXml(''));
     else files[path] = strToU8(SHARED_STRINGS_PATH.test(path) ? '<sst></sst>' : xml);
   }
   return files;
@@ -58,8 +58,8 @@ export async function readXlsx(bytes: Uint8Array, checkpoint: Checkpoint): Promi
   let completedLength = 0;
   for (const [path, xml] of worksheets) {
     let nonEmptyRowCount = 0;
-    for (const { rowsXml, endOffset } of iterateRowBatches(xml)) {
-      const files = { ...emptyWorkbook, [path]: strToU8(buildWorksheetXml(rowsXml, sharedStrings)) };
+    for (const { rowsXml, endOffset } of iterateRowBatches(xml, sharedStrings)) {
+      const files = { ...emptyWorkbook, [path]: strToU8(buildWorksheetXml(rowsXml)) };
       const batchSheets = await readExcelFile(zipSync(files, { level: 0 }), { trim: false });
       for (const [sheetIndex, { sheet: name, data = [] }] of batchSheets.entries()) {
         const { rows } = (sheets[sheetIndex] ??= { name, rows: [] });

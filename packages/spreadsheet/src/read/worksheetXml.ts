@@ -1,6 +1,7 @@
-import { ImportError, MAX_ROW_COUNT } from './importError';
+import { ImportError, MAX_ROW_COUNT, MAX_UNPACKED_BYTES } from './importError';
 
-const XML_LENGTH_PER_BATCH = 128 * 1024;
+/** Past 64 KB, read-excel-file splits its input recursively, into ever smaller chunks on a slow device. */
+const XML_LENGTH_PER_BATCH = 56 * 1024;
 
 /** read-excel-file allocates every cell above and to the left of the last value, empty or not. */
 const MAX_ROW_NUMBER = 5 * MAX_ROW_COUNT;
@@ -34,19 +35,37 @@ export function* iterateElements(xml: string, tagName: string): Generator<XmlEle
   }
 }
 
-/** Iterates over the XML of the rows that have a value, in batches. */
-export function* iterateRowBatches(worksheetXml: string): Generator<{ rowsXml: string; endOffset: number }> {
+/**
+ * Returns the row with its shared strings inlined. Errors such as `#REF!` and formulas without a saved
+ * result become text, because read-excel-file would return them as empty cells.
+ */
+function rewriteRow(xml: string, sharedStrings: readonly string[]): string {
+  if (Number(/ r="[A-Z]*(\d+)"/.exec(xml)?.[1]) > MAX_ROW_NUMBER) throw new ImportError('too_many_rows');
+  const rowXml = xml.replace(EMPTY_CELL, '');
+  if (THREE_LETTER_COLUMN_CELL.test(rowXml)) throw new ImportError('too_many_columns');
+  return rowXml
+    .replace(ERROR_TYPE_ATTRIBUTE, ' t="str"')
+    .replace(UNCALCULATED_FORMULA_CELL, '<c $1 t="str"><v>=$2</v></c>')
+    .replace(SHARED_STRING_VALUE, (_match, tagEnd: string, index: string) => {
+      const content = sharedStrings[Number(index)];
+      if (content === undefined) throw new ImportError('unreadable_workbook');
+      return ` t="inlineStr"${tagEnd}<is>${content}</is>`;
+    });
+}
+
+/** Iterates over the XML of the rows that have a value, in batches that need no shared string table. */
+export function* iterateRowBatches(
+  worksheetXml: string,
+  sharedStrings: readonly string[],
+): Generator<{ rowsXml: string; endOffset: number }> {
   let rowsXml = '';
   let batchOffset = 0;
+  let totalLength = 0;
   for (const { xml, content, endOffset } of iterateElements(worksheetXml, 'row')) {
-    if (VALUE_START_TAG.test(content)) {
-      const rowNumber = Number(/ r="[A-Z]*(\d+)"/.exec(xml)?.[1]);
-      if (rowNumber > MAX_ROW_NUMBER) throw new ImportError('too_many_rows');
-      const rowXml = xml.replace(EMPTY_CELL, '');
-      if (THREE_LETTER_COLUMN_CELL.test(rowXml)) throw new ImportError('too_many_columns');
-      rowsXml += rowXml;
-    }
-    if (endOffset - batchOffset >= XML_LENGTH_PER_BATCH) {
+    if (VALUE_START_TAG.test(content)) rowsXml += rewriteRow(xml, sharedStrings);
+    if (Math.max(rowsXml.length, endOffset - batchOffset) >= XML_LENGTH_PER_BATCH) {
+      totalLength += rowsXml.length;
+      if (totalLength > MAX_UNPACKED_BYTES) throw new ImportError('unpacked_too_large');
       yield { rowsXml, endOffset };
       rowsXml = '';
       batchOffset = endOffset;
@@ -55,18 +74,6 @@ export function* iterateRowBatches(worksheetXml: string): Generator<{ rowsXml: s
   yield { rowsXml, endOffset: worksheetXml.length };
 }
 
-/**
- * Returns a worksheet that needs no shared string table. Errors such as `#REF!` and formulas without a
- * saved result become text, because read-excel-file would return them as empty cells.
- */
-export function buildWorksheetXml(rowsXml: string, sharedStrings: readonly string[]): string {
-  const inlinedXml = rowsXml
-    .replace(SHARED_STRING_VALUE, (_match, tagEnd: string, index: string) => {
-      const content = sharedStrings[Number(index)];
-      if (content === undefined) throw new ImportError('unreadable_workbook');
-      return ` t="inlineStr"${tagEnd}<is>${content}</is>`;
-    })
-    .replace(ERROR_TYPE_ATTRIBUTE, ' t="str"')
-    .replace(UNCALCULATED_FORMULA_CELL, '<c $1 t="str"><v>=$2</v></c>');
-  return `<worksheet><sheetData>${inlinedXml}</sheetData></worksheet>`;
+export function buildWorksheetXml(rowsXml: string): string {
+  return `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`;
 }

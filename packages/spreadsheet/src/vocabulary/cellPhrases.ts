@@ -1,7 +1,7 @@
 import { createExactPattern, createSearchPattern } from './phrases';
 
-export const TOTAL_PATTERN =
-  createSearchPattern(`total, totals, subtotal, subtotals, sum, *summe, gesamt*, insgesamt,
+export const TOTAL_PATTERN = createSearchPattern(`total, totals, subtotal, subtotals, sum, *summe, gesamt,
+  gesamtkosten, gesamtbetrag, gesamtpreis, gesamtbudget, gesamtergebnis, insgesamt,
   totaux, somme, totale, totales, totali, subtotale, somma, suma, soma, *totaal, totalt, *summa, delsum, totalsum,
   i alt, samtals, yhteensä, kokku, kopā, iš viso, razem, łącznie, ogółem, celkem, *součet, spolu, *összesen,
   *összeg, ukupno, skupaj, *toplam, toplamı, gjithsej, jumlah, kabuuan, jumla, tổng, cyfanswm, iomlán, guztira,
@@ -13,7 +13,7 @@ export const TOTAL_QUALIFIER_PATTERN =
   createExactPattern(`grand, sub, overall, running, final, project, section,
   room, renovation, remodel, cost*, budget*, estimat*, actual*, amount, price, spend, spent, paid, due, expenses,
   materials, labour, labor, all, for, of, the, so, far, to, date, with, without, before, after, plus, inc, incl*, ex,
-  excl*, net, gross, vat, gst, tax*, contingency, total, kosten, netto, brutto, inkl, ohne, mwst, sous, général, ht,
+  excl*, net, gross, vat, gst, tax*, total, kosten, netto, brutto, inkl, ohne, mwst, sous, général, ht,
   ttc, travaux, con, sin, iva, geral, generale, complessivo, btw, moms, mva, genel, ara, cộng, по, γενικό, eur, usd, gbp`);
 
 export const SUMMARY_PATTERN =

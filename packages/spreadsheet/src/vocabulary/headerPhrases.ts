@@ -18,7 +18,7 @@ export const HEADER_PATTERNS = {
   kind: createExactPattern('type, kind, item type, cost type, art, typ, tipo, soort, rodzaj, тип'),
   status:
     createSearchPattern(`status, done, complete, completed, bought, purchased, progress, erledigt, statut,
-    état, estado, stato, stav, tila, durum, статус, 状態, 状态`),
+    état, klar, klart, estado, stato, stav, tila, durum, статус, 状態, 状态`),
   quantity:
     createSearchPattern(`qty, quantity, quantities, count, units, how many, hours, menge, anzahl, stück,
     stk, quantité, qté, cantidad, cant, quantità, qtà, quantidade, qtd, qtde, aantal, antal, antall, määrä, ilość,
@@ -47,6 +47,9 @@ export const HEADER_PATTERNS = {
   total:
     createSearchPattern(`total*, subtotal, extended, sum, gesamt*, summe, gp, totaal, summa, yhteensä, wartość,
     razem, celkem, összesen, toplam, сумма, итого, σύνολο, 合計, 合计, 总价, 합계`),
+  costComponent: createSearchPattern(
+    'labour, labor, material*, parts, lohn*, arbeit*, main d’œuvre, fourniture*, mano de obra',
+  ),
   withTax: createSearchPattern('inc, incl, including, gross, brutto, inkl, ttc, con iva'),
   paid: createSearchPattern(`paid, payment, payments, deposit, bezahlt, gezahlt, anzahlung, zahl*datum, payé, réglé,
     acompte, paiement, pagado, pago, pagamento, pagato, acconto, betaald, betalt, maksettu, zapłacon*, zaplaceno,
