@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { formatCount } from '../../lib/format/counts';
 import { truncateText } from '../../lib/format/truncateText';
 import type { DeletedRecord, EntityRecord } from '../../lib/store/deletedSelectors';
 import { selectRestoresExcessRefund } from '../../lib/store/paymentSelectors';
@@ -17,7 +18,7 @@ function describeAncestor({ entity, record }: EntityRecord): string {
 }
 
 export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedRecord }): ReactElement {
-  const { entity, record, deletedAt, ancestors } = deletedRecord;
+  const { entity, record, deletedAt, ancestors, groupedRecords } = deletedRecord;
   const { restoreRecords } = useActions();
   const isExcessRefund = useAppStore(
     (state) => entity === 'payment' && selectRestoresExcessRefund(state, record.id),
@@ -27,9 +28,12 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
   const { formatAmount } = useMoney();
   const runAction = useRunAction();
   const showToast = useToast();
-  const noun = getRecordNoun(entity, record);
+  const isGroup = groupedRecords.length > 0;
+  const noun = isGroup
+    ? `group of ${formatCount(groupedRecords.length + 1, ENTITY_LABELS[entity].noun)}`
+    : getRecordNoun(entity, record);
   const amount = 'amountMinor' in record ? ` of ${formatAmount(record.amountMinor)}` : '';
-  const name = getRecordName(entity, record);
+  const name = getRecordName(entity, record) + (isGroup ? ` and ${groupedRecords.length} more` : '');
   const [parent] = ancestors;
   const location = parent
     ? ` in “${truncateText(getRecordName(parent.entity, parent.record), MAX_PARENT_NAME_LENGTH)}”`
@@ -50,7 +54,9 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
       });
       if (!isConfirmed) return;
     }
-    const isRestored = await runAction(() => restoreRecords([...deletedAncestors, deletedRecord]));
+    const isRestored = await runAction(() =>
+      restoreRecords([...deletedAncestors, deletedRecord, ...groupedRecords]),
+    );
     if (isRestored) showToast(`${capitalizeText(noun)} restored`);
   }
 

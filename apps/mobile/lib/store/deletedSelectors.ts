@@ -1,11 +1,15 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import groupBy from 'lodash/groupBy';
 import { weakMapMemoize } from 'reselect';
 
 import type { AppState } from './appStore';
-import { ENTITY_DEFINITIONS, getParentId, type AnyRecord, type Entity } from './entities';
+import { compareRecords, ENTITY_DEFINITIONS, getParentId, type AnyRecord, type Entity } from './entities';
 import type { Tables } from './tables';
 
 export const RESTORE_PERIOD_DAYS = 30;
+
+/** Fewer items than this, deleted from a project by one action, are listed one by one. */
+const MIN_GROUP_SIZE = 4;
 
 const RESTORABLE_ENTITIES: readonly Entity[] = [
   'home',
@@ -27,6 +31,8 @@ export interface DeletedRecord extends EntityRecord {
   deletedAt: string;
   /** From the parent up. */
   ancestors: readonly EntityRecord[];
+  /** The siblings that the same action deleted, which this entry also stands for. */
+  groupedRecords: readonly EntityRecord[];
 }
 
 /** Returns the ancestors from the parent up, deleted or not, or null when the device lacks one of them. */
@@ -40,6 +46,21 @@ export function findAncestors(tables: Tables, entity: Entity, record: AnyRecord)
   return ancestors && [{ entity: parent.entity, record: parentRecord }, ...ancestors];
 }
 
+/** Undoing an import deletes up to thousands of a project's items with one timestamp. */
+function groupBulkDeletes(deletedRecords: readonly DeletedRecord[]): DeletedRecord[] {
+  const groups = groupBy(
+    deletedRecords,
+    ({ entity, record, deletedAt }) => `${entity}/${getParentId(entity, record)}/${deletedAt}`,
+  );
+  return Object.values(groups).flatMap((group) => {
+    if (group.length < MIN_GROUP_SIZE || group[0]?.entity !== 'item') return group;
+    const [firstRecord, ...groupedRecords] = group.sort((first, second) =>
+      compareRecords(first.entity, first.record, second.record),
+    );
+    return firstRecord ? { ...firstRecord, groupedRecords } : [];
+  });
+}
+
 const listRecentlyDeleted = weakMapMemoize((tables: Tables, now: number) => {
   const earliestTime = now - RESTORE_PERIOD_DAYS * millisecondsInDay;
   const deletedRecords: DeletedRecord[] = [];
@@ -48,10 +69,12 @@ const listRecentlyDeleted = weakMapMemoize((tables: Tables, now: number) => {
       const { deletedAt } = record;
       if (deletedAt === null || Date.parse(deletedAt) < earliestTime) continue;
       const ancestors = findAncestors(tables, entity, record);
-      if (ancestors) deletedRecords.push({ entity, record, deletedAt, ancestors });
+      if (ancestors) deletedRecords.push({ entity, record, deletedAt, ancestors, groupedRecords: [] });
     }
   }
-  return deletedRecords.sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt));
+  return groupBulkDeletes(deletedRecords).sort(
+    (first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt),
+  );
 });
 
 /** Returns the records deleted within the restore period before `now`, latest first. */
