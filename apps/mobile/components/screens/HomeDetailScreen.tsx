@@ -14,8 +14,11 @@ import { HomeSummaryCard } from '../homes/HomeSummaryCard';
 import { ProjectRow } from '../homes/ProjectRow';
 import { useAddProject } from '../homes/useAddProject';
 import { useHomeMenuOptions } from '../homes/useHomeMenuOptions';
+import { openImport } from '../import/importRoutes';
+import { useImportUndo } from '../import/useImportUndo';
 import { goBack, openProject } from '../navigation/routes';
 import {
+  Banner,
   contentStyles,
   EmptyState,
   FLOATING_BUTTON_LIST_PADDING,
@@ -23,6 +26,7 @@ import {
   IconButton,
   SectionHeader,
   Stack,
+  TextButton,
   useMenu,
 } from '../ui';
 import { MissingRecordScreen } from './MissingRecordScreen';
@@ -36,9 +40,10 @@ export function HomeDetailScreen(): ReactElement {
 function HomeDetail({ home }: { home: Home }): ReactElement {
   const projects = useAppStore((state) => selectChildren(state, 'project', home.id));
   const addProject = useAddProject(home.id, openProject);
-  const options = useHomeMenuOptions(home, { onDeleted: goBack });
-  const showMenu = useMenu();
   const now = useNow();
+  const importUndo = useImportUndo(home.id, now);
+  const options = useHomeMenuOptions(home, { onDeleted: goBack, importUndo });
+  const showMenu = useMenu();
   const hasProjects = projects.length > 0;
 
   return (
@@ -68,6 +73,15 @@ function HomeDetail({ home }: { home: Home }): ReactElement {
         ListHeaderComponent={
           hasProjects ? (
             <Stack>
+              {importUndo?.isRecent && (
+                <Banner
+                  isInline
+                  tone="success"
+                  message={importUndo.description}
+                  actionLabel="Undo import"
+                  onAction={importUndo.confirmUndo}
+                />
+              )}
               <HomeSummaryCard home={home} />
               <BudgetChartCard homeId={home.id} />
               <SectionHeader title="Projects" />
@@ -82,7 +96,9 @@ function HomeDetail({ home }: { home: Home }): ReactElement {
               message="A project is a room or a job, such as the kitchen or a new roof."
               actionLabel="Add project"
               onAction={addProject}
-            />
+            >
+              <TextButton label="Import a spreadsheet" onPress={() => openImport(home.id)} />
+            </EmptyState>
           </FirstDownloadGate>
         }
       />

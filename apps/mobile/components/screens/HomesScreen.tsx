@@ -11,6 +11,7 @@ import { useFocusedAppStore } from '../common/useFocusedAppStore';
 import { useSyncRefresh } from '../common/useSyncRefresh';
 import { HomeCard } from '../homes/HomeCard';
 import { useAddHome } from '../homes/useAddHome';
+import { openImport } from '../import/importRoutes';
 import { openHome } from '../navigation/routes';
 import {
   contentStyles,
@@ -20,6 +21,7 @@ import {
   IconButton,
   SectionHeader,
   Stack,
+  TextButton,
 } from '../ui';
 import { NextUpCard } from '../upcoming/NextUpCard';
 
@@ -60,7 +62,9 @@ export function HomesScreen(): ReactElement {
               message="Start with a home, then add its projects, tasks and materials. Lintel adds up the budget as you go."
               actionLabel="Add your first home"
               onAction={addHome}
-            />
+            >
+              <TextButton label="Import a spreadsheet" onPress={() => openImport()} />
+            </EmptyState>
           </FirstDownloadGate>
         }
         {...refreshProps}

@@ -5,6 +5,7 @@ import { createChatActions, type ChatActions } from './chatActions';
 import { createChecklistActions, type ChecklistActions } from './checklistActions';
 import { createExportActions, type ExportActions } from './exportActions';
 import { createHomeActions, type HomeActions } from './homeActions';
+import { createImportActions, type ImportActions } from './importActions';
 import { createItemActions, type ItemActions } from './itemActions';
 import { createPaymentActions, type PaymentActions } from './paymentActions';
 import { createPhotoActions, type PhotoActions } from './photoActions';
@@ -22,6 +23,7 @@ export type Actions = AccountActions &
   ChecklistActions &
   ExportActions &
   HomeActions &
+  ImportActions &
   ItemActions &
   PaymentActions &
   PhotoActions &
@@ -41,6 +43,7 @@ export function createActions(context: ActionContext, reminders: ReminderReconci
     ...createChecklistActions(context),
     ...createExportActions(context),
     ...createHomeActions(context),
+    ...createImportActions(context),
     ...createItemActions(context),
     ...createPaymentActions(context),
     ...createPhotoActions(context),

@@ -1,0 +1,108 @@
+import type {
+  CellIssue,
+  ColumnRole,
+  ImportColumn,
+  SkippedRow,
+  SkipReason,
+  TotalMismatch,
+} from '@lintel/spreadsheet';
+
+import { truncateText } from '../../lib/format/truncateText';
+
+const MAX_QUOTED_LENGTH = 40;
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+export const ROLE_LABELS: Record<ColumnRole, string> = {
+  title: 'Title',
+  project: 'Project',
+  budget: 'Budget',
+  actual: 'Actual cost',
+  quantity: 'Quantity',
+  unit: 'Unit',
+  unitPrice: 'Unit price',
+  unitBudget: 'Budget per unit',
+  paid: 'Paid',
+  paidDate: 'Date paid',
+  supplier: 'Supplier',
+  kind: 'Task or material',
+  status: 'Status',
+  dueDate: 'Due date',
+  reminder: 'Reminder',
+  checklist: 'Checklist',
+  notes: 'Notes',
+  home: 'Home',
+};
+
+export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
+  above_header: 'Text above the column names',
+  header: 'The column names',
+  heading: 'A heading for the rows below it',
+  total: 'A total, which would count costs twice',
+  summary: 'A figure worked out from the totals',
+  no_title: 'It has no title',
+  unreadable_amount: 'An amount can’t be read',
+  negative_amount: 'An amount is below zero',
+  amount_too_large: 'An amount is larger than Lintel can hold',
+  shifted_cells: 'Its cells don’t line up with the columns',
+  skipped_by_user: 'You left it out',
+};
+
+const UNREADABLE_REASONS: readonly SkipReason[] = [
+  'no_title',
+  'unreadable_amount',
+  'negative_amount',
+  'amount_too_large',
+  'shifted_cells',
+];
+
+/** Whether the row seems to be a cost that the totals lack, unlike a heading or a subtotal. */
+export function isUnreadableRow({ reason }: SkippedRow): boolean {
+  return UNREADABLE_REASONS.includes(reason);
+}
+
+export function quoteCell(text: string): string {
+  return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
+}
+
+/** Returns the header, or else the column's letters, from "Column A" to "Column ZZ". */
+export function getColumnName({ header, columnIndex }: ImportColumn): string {
+  const letters =
+    ALPHABET.charAt(Math.floor(columnIndex / ALPHABET.length) - 1) +
+    ALPHABET.charAt(columnIndex % ALPHABET.length);
+  return truncateText(header, MAX_QUOTED_LENGTH) || `Column ${letters}`;
+}
+
+export function describeUnmappedColumn({ isDerived }: ImportColumn): string {
+  return isDerived ? 'Not needed: Lintel works this out' : 'Goes in each item’s notes';
+}
+
+export function describeCellIssue({ role, reason, text }: CellIssue): string {
+  const cell = `${ROLE_LABELS[role]} ${quoteCell(text)}`;
+  switch (reason) {
+    case 'not_a_number':
+      return `${cell} isn’t a number, so it goes in the notes.`;
+    case 'negative':
+      return `${cell} is below zero, so it goes in the notes.`;
+    case 'too_large':
+      return `${cell} is too large, so it goes in the notes.`;
+    case 'not_a_date':
+      return `${cell} isn’t a date, so it goes in the notes.`;
+    case 'unknown_value':
+      return `${cell} isn’t one of Lintel’s choices, so it goes in the notes.`;
+    case 'too_long':
+      return `${ROLE_LABELS[role]} is shortened. The full text goes in the notes.`;
+    case 'notes_too_long':
+      return `The notes are too long. Everything from ${quoteCell(text)} on is left out.`;
+    case 'other_currency':
+      return `${cell} is in another currency. The number isn’t converted.`;
+    case 'possible_total':
+      return 'This may be a total of the rows above. If so, leave it out.';
+  }
+}
+
+export function describeMismatch(
+  { role, statedMinor, calculatedMinor }: TotalMismatch,
+  formatAmount: (amountMinor: number) => string,
+): string {
+  return `The sheet’s ${ROLE_LABELS[role].toLowerCase()} total is ${formatAmount(statedMinor)}, but its rows add up to ${formatAmount(calculatedMinor)}.`;
+}
