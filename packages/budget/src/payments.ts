@@ -22,6 +22,12 @@ export interface ReturnAmounts {
   scheduleReductionMinor: number;
 }
 
+export interface ScheduleReduction<Payment> {
+  payment: Payment;
+  /** 0 when the scheduled payment is covered in full. */
+  remainingMinor: number;
+}
+
 function clampAmount(amountMinor: number, maximumMinor: number): number {
   return Math.max(0, Math.min(amountMinor, maximumMinor));
 }
@@ -44,12 +50,17 @@ export function calculateRefundableAmount(item: BudgetItem, payments: readonly P
   return Math.max(0, calculateRetainedAmount(payments));
 }
 
+/** Returns how far the refunds, expected ones included, exceed the paid payments. */
+export function calculateExcessRefund(payments: readonly PaymentFields[]): number {
+  return Math.max(0, -calculateRetainedAmount(payments));
+}
+
 /** Returns whether a change from `payments` to `nextPayments` takes refunds (further) past what was paid. */
 export function causesExcessRefund(
   payments: readonly PaymentFields[],
   nextPayments: readonly PaymentFields[],
 ): boolean {
-  return calculateRetainedAmount(nextPayments) < Math.min(0, calculateRetainedAmount(payments));
+  return calculateExcessRefund(nextPayments) > calculateExcessRefund(payments);
 }
 
 /** Returns the amount to offer for a new payment: the unscheduled balance, or else the scheduled one. */
@@ -59,6 +70,16 @@ export function calculateOfferedAmount(item: BudgetItem, payments: readonly Paym
   const balanceMinor =
     calculateUnscheduledBalance(item, payments) || calculateItemForecast(item, payments).outstandingMinor;
   return clampAmount(balanceMinor, MAX_AMOUNT_MINOR);
+}
+
+/**
+ * Returns the amount that "Paid in full" records on a done item, or 0 where it is not offered. While a
+ * refund is expected, only the user knows whether it was set off against the balance.
+ */
+export function calculateFinalBalance(item: BudgetItem, payments: readonly PaymentFields[]): number {
+  const expectsRefund = payments.some(({ kind, status }) => kind === 'refund' && status === 'scheduled');
+  if (item.status !== 'done' || expectsRefund) return 0;
+  return calculateItemForecast(item, payments).outstandingMinor;
 }
 
 /**
@@ -83,7 +104,7 @@ export function calculateScheduledOverlap(
 export function reduceScheduledPayments<Payment extends DatedPayment>(
   payments: readonly Payment[],
   reductionMinor: number,
-): { payment: Payment; remainingMinor: number }[] {
+): ScheduleReduction<Payment>[] {
   const scheduled = listScheduledPayments(payments).sort((first, second) =>
     first.date.localeCompare(second.date),
   );

@@ -21,18 +21,27 @@ describe('createPayment', () => {
     expect(app.listPayments().map(({ amountMinor }) => amountMinor)).toEqual([150_000, 100_000, 135_000]);
   });
 
-  it('counts the balance once when another device marks it paid too', async () => {
-    const app = await createPaymentApp([DEPOSIT, BALANCE]);
-    const secondApp = await createSignedOutApp(app.server);
-    await secondApp.actions.signIn(CREDENTIALS);
-    await secondApp.actions.requestSync();
+  it('takes the rest off the next payment, although a later one has that amount', async () => {
+    const app = await createPaymentApp(
+      [
+        { ...BALANCE, amountMinor: 100, date: '2027-02-01' },
+        { ...BALANCE, amountMinor: 300, date: '2027-03-01' },
+        { ...BALANCE, amountMinor: 150, date: '2027-04-01' },
+      ],
+      { actualMinor: 550 },
+    );
 
-    await secondApp.actions.markPaymentPaid(app.listPayments()[1].id);
-    await app.actions.createPayment(app.itemId, PAID_BALANCE);
-    await secondApp.actions.requestSync();
-    await app.actions.requestSync();
+    await app.actions.createPayment(app.itemId, { ...PAID_BALANCE, amountMinor: 250 });
 
-    expect(app.getForecast().paidMinor).toBe(385_000);
+    expect(app.listPayments().map(({ amountMinor }) => amountMinor)).toEqual([250, 150, 150]);
+  });
+
+  it('keeps two refunds of one amount', async () => {
+    const app = await createPaymentApp([DEPOSIT, REFUND]);
+
+    await app.actions.createPayment(app.itemId, REFUND);
+
+    expect(app.listPayments()).toMatchObject([DEPOSIT, REFUND, REFUND]);
   });
 
   it('records the purchase with the first refund on a bought material', async () => {
@@ -118,6 +127,71 @@ describe('cancelJob', () => {
 
     expect(app.getItem(app.itemId)).toMatchObject({ actualMinor: 385_000, status: 'in_progress' });
     expect(app.listPayments()).toMatchObject([DEPOSIT, BALANCE]);
+  });
+});
+
+describe('two devices that have not synced', () => {
+  async function runOnBothDevices(app, runFirstAction, runSecondAction = runFirstAction) {
+    const secondApp = await createSignedOutApp(app.server);
+    await secondApp.actions.signIn(CREDENTIALS);
+    await secondApp.actions.requestSync();
+    await runFirstAction(app.actions);
+    jest.setSystemTime(Date.now() + 1000);
+    await runSecondAction(secondApp.actions);
+    for (const { actions } of [app, secondApp, app]) await actions.requestSync();
+  }
+
+  it('count a balance once when one pays it and the other marks it paid', async () => {
+    const app = await createPaymentApp([DEPOSIT, BALANCE]);
+    const balanceId = app.listPayments()[1].id;
+
+    await runOnBothDevices(
+      app,
+      (actions) => actions.createPayment(app.itemId, PAID_BALANCE),
+      (actions) => actions.markPaymentPaid(balanceId),
+    );
+
+    expect(app.getForecast().paidMinor).toBe(385_000);
+  });
+
+  it('count "Paid in full" once', async () => {
+    const app = await createPaymentApp([DEPOSIT]);
+
+    await runOnBothDevices(app, (actions) => actions.payItemInFull(app.itemId));
+
+    expect(app.getForecast().paidMinor).toBe(385_000);
+  });
+
+  it('count the same refund and its purchase once', async () => {
+    const app = await createPaymentApp([], BOUGHT_TILE);
+
+    await runOnBothDevices(app, (actions) => actions.createPayment(app.itemId, REFUND));
+
+    expect(app.listPayments()).toMatchObject([{ amountMinor: 10_200 }, REFUND]);
+  });
+
+  it('keep refunds of different amounts', async () => {
+    const app = await createPaymentApp([DEPOSIT]);
+
+    await runOnBothDevices(
+      app,
+      (actions) => actions.createPayment(app.itemId, REFUND),
+      (actions) => actions.createPayment(app.itemId, { ...REFUND, amountMinor: 3000 }),
+    );
+
+    expect(app.getForecast().paidMinor).toBe(145_000);
+  });
+
+  it('take the actual and the refund from the later return', async () => {
+    const app = await createPaymentApp([{ ...DEPOSIT, amountMinor: 10_200 }], BOUGHT_TILE);
+
+    await runOnBothDevices(
+      app,
+      (actions) => actions.recordReturn(app.itemId, 10_200, ''),
+      (actions) => actions.recordReturn(app.itemId, 7650, ''),
+    );
+
+    expect(app.getForecast()).toMatchObject({ expectedCostMinor: 2550, paidMinor: 2550 });
   });
 });
 

@@ -9,6 +9,7 @@ import {
   isImplicitlyPaid,
   listScheduledPayments,
   MAX_AMOUNT_MINOR,
+  reduceScheduledPayments,
 } from '@lintel/budget';
 
 import type { Item, Payment } from '../api/generated/client';
@@ -18,7 +19,8 @@ import type { ActionContext } from './actionContext';
 import {
   buildOverlappingPaymentEdits,
   buildPaymentCreateEdit,
-  buildScheduleReductionEdits,
+  buildScheduleReductionEdit,
+  derivePaymentId,
   type PaymentInput,
 } from './paymentEdits';
 import { buildPriceEdits } from './priceEdits';
@@ -47,9 +49,26 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
   }
 
   /** Returns no edit when `amountMinor` is 0. */
-  function buildPaidTodayEdits(itemId: string, input: Omit<PaymentInput, 'date' | 'status'>): EditDraft[] {
+  function buildPaidTodayEdits(
+    itemId: string,
+    idempotencyKey: string,
+    input: Omit<PaymentInput, 'date' | 'status'>,
+  ): EditDraft[] {
     if (input.amountMinor === 0) return [];
-    return [buildPaymentCreateEdit(context, itemId, { ...input, date: getToday(), status: 'paid' })];
+    const paymentId = derivePaymentId(context, itemId, idempotencyKey);
+    return [
+      buildPaymentCreateEdit(context, itemId, { ...input, date: getToday(), status: 'paid' }, paymentId),
+    ];
+  }
+
+  function buildRefundEdits(item: Item, payments: readonly Payment[], input: PaymentInput): EditDraft[] {
+    // A first record ends the assumption that the material was paid for, so the purchase is recorded too.
+    const amountMinor = isImplicitlyPaid(item, payments) ? calculateExpectedCost(item) : 0;
+    const refundId = derivePaymentId(context, item.id, `refund/${input.amountMinor}`);
+    return [
+      ...buildPaidTodayEdits(item.id, 'purchase', { kind: 'payment', amountMinor, note: 'Purchase' }),
+      buildPaymentCreateEdit(context, item.id, input, refundId),
+    ];
   }
 
   function buildMarkPaidEdit(paymentId: string): EditDraft {
@@ -59,15 +78,11 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
   return {
     async createPayment(itemId, input, options) {
       const { item, payments } = getItemWithPayments(itemId);
-      // A first record ends the assumption that the material was paid for, so the purchase is recorded too.
-      const purchaseMinor =
-        input.kind === 'refund' && isImplicitlyPaid(item, payments) ? calculateExpectedCost(item) : 0;
-      const reducesSchedule = input.kind === 'payment' && input.status === 'paid' && !options?.keepsSchedule;
+      if (input.kind === 'refund')
+        return saveReversibleEdits(context, buildRefundEdits(item, payments, input));
+      const reducesSchedule = input.status === 'paid' && !options?.keepsSchedule;
       const overlapMinor = reducesSchedule ? calculateScheduledOverlap(item, payments, input.amountMinor) : 0;
-      return saveReversibleEdits(context, [
-        ...buildPaidTodayEdits(itemId, { kind: 'payment', amountMinor: purchaseMinor, note: 'Purchase' }),
-        ...buildOverlappingPaymentEdits(context, itemId, input, overlapMinor),
-      ]);
+      return saveReversibleEdits(context, buildOverlappingPaymentEdits(context, itemId, input, overlapMinor));
     },
 
     markPaymentPaid: (paymentId) => saveReversibleEdits(context, [buildMarkPaidEdit(paymentId)]),
@@ -78,7 +93,7 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
       const actualMinor = Math.min(calculateItemForecast(item, payments).forecastMinor, MAX_AMOUNT_MINOR);
       return saveReversibleEdits(context, [
         ...listScheduledPayments(payments).map(({ id }) => buildMarkPaidEdit(id)),
-        ...buildPaidTodayEdits(itemId, { kind: 'payment', amountMinor, note: 'Balance' }),
+        ...buildPaidTodayEdits(itemId, 'balance', { kind: 'payment', amountMinor, note: 'Balance' }),
         ...(hasItemActual(item) ? [] : buildPriceEdits(context, item, actualMinor, '')),
       ]);
     },
@@ -93,8 +108,11 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
       const note = reason || 'Return';
       return saveReversibleEdits(context, [
         ...buildPriceEdits(context, item, actualMinor, note),
-        ...buildPaidTodayEdits(itemId, { kind: 'refund', amountMinor: refundMinor, note }),
-        ...buildScheduleReductionEdits(context, payments, scheduleReductionMinor),
+        // Of two concurrent returns the later one sets the actual, so it must also set the refund.
+        ...buildPaidTodayEdits(itemId, 'return', { kind: 'refund', amountMinor: refundMinor, note }),
+        ...reduceScheduledPayments(payments, scheduleReductionMinor).map((reduction) =>
+          buildScheduleReductionEdit(context, reduction),
+        ),
       ]);
     },
 

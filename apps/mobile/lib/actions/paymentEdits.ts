@@ -1,4 +1,5 @@
-import { reduceScheduledPayments } from '@lintel/budget';
+import { reduceScheduledPayments, type ScheduleReduction } from '@lintel/budget';
+import { v5 as createNameBasedUuid } from 'uuid';
 
 import type { Payment } from '../api/generated/client';
 import { buildCreateEdit, buildDeleteEdit, buildUpdateEdit, type EditDraft } from '../store/edits';
@@ -8,25 +9,33 @@ import type { ActionContext } from './actionContext';
 /** The fields of a payment that the user enters. */
 export type PaymentInput = Omit<FieldsOf<'payment'>, 'itemId' | 'createdAt'>;
 
+/**
+ * Returns an id that every device derives alike for the item's next record with `idempotencyKey`. The
+ * server merges two creates of one id, so an action that two offline devices both take counts once.
+ */
+export function derivePaymentId({ store }: ActionContext, itemId: string, idempotencyKey: string): string {
+  for (let index = 0; ; index += 1) {
+    const paymentId = createNameBasedUuid(`payment/${idempotencyKey}/${index}`, itemId);
+    if (!store.getState().tables.payment.getRecord(paymentId)) return paymentId;
+  }
+}
+
 export function buildPaymentCreateEdit(
   { services, getTimestamp }: ActionContext,
   itemId: string,
   input: PaymentInput,
+  paymentId = services.createId(),
 ): EditDraft {
-  return buildCreateEdit('payment', services.createId(), { ...input, itemId, createdAt: getTimestamp() });
+  return buildCreateEdit('payment', paymentId, { ...input, itemId, createdAt: getTimestamp() });
 }
 
-/** Returns the edits that take `reductionMinor` off the scheduled ones among an item's `payments`. */
-export function buildScheduleReductionEdits(
+export function buildScheduleReductionEdit(
   { getTimestamp }: ActionContext,
-  payments: readonly Payment[],
-  reductionMinor: number,
-): EditDraft[] {
-  return reduceScheduledPayments(payments, reductionMinor).map(({ payment, remainingMinor }) =>
-    remainingMinor > 0
-      ? buildUpdateEdit('payment', payment.id, { amountMinor: remainingMinor })
-      : buildDeleteEdit('payment', payment.id, getTimestamp()),
-  );
+  { payment, remainingMinor }: ScheduleReduction<Payment>,
+): EditDraft {
+  return remainingMinor > 0
+    ? buildUpdateEdit('payment', payment.id, { amountMinor: remainingMinor })
+    : buildDeleteEdit('payment', payment.id, getTimestamp());
 }
 
 /**
@@ -40,14 +49,14 @@ export function buildOverlappingPaymentEdits(
   overlapMinor: number,
 ): EditDraft[] {
   const payments = context.store.getState().tables.payment.listChildren(itemId);
-  const covered = reduceScheduledPayments(payments, overlapMinor).find(
-    ({ remainingMinor }) => remainingMinor === 0,
-  )?.payment;
-  const otherPayments = payments.filter((payment) => payment !== covered);
+  const reductions = reduceScheduledPayments(payments, overlapMinor);
+  const coveredPayment = reductions.find(({ remainingMinor }) => remainingMinor === 0)?.payment;
   return [
-    covered
-      ? buildUpdateEdit('payment', covered.id, { ...input, note: input.note || covered.note })
+    coveredPayment
+      ? buildUpdateEdit('payment', coveredPayment.id, { ...input, note: input.note || coveredPayment.note })
       : buildPaymentCreateEdit(context, itemId, input),
-    ...buildScheduleReductionEdits(context, otherPayments, overlapMinor - (covered?.amountMinor ?? 0)),
+    ...reductions
+      .filter(({ payment }) => payment !== coveredPayment)
+      .map((reduction) => buildScheduleReductionEdit(context, reduction)),
   ];
 }
