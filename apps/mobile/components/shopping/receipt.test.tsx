@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createKitchenApp, launchApp } from '../../test/appFixture';
+import { DEPOSIT } from '../../test/paymentFixture';
 import { fillField, pressButton, renderApp } from '../../test/renderApp';
 
 const FOUR_DAYS_MS = 4 * 24 * 60 * 60 * 1000;
@@ -21,7 +22,7 @@ async function buyMaterials(groutFields = { actualMinor: 5_000 }) {
   await pressCheckbox('Mark Tile as bought');
   await pressCheckbox('Mark Grout as bought');
   await screen.findByRole('button', { name: 'Enter receipt (2 items)' });
-  return { ...app, listActuals: () => itemIds.map((id) => app.getItem(id).actualMinor) };
+  return { ...app, itemIds, listActuals: () => itemIds.map((id) => app.getItem(id).actualMinor) };
 }
 
 async function enterReceiptTotal(text: string) {
@@ -97,6 +98,14 @@ it('leaves out a material whose tick was undone', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: 'Enter receipt (1 item)' })).toBeOnTheScreen();
+});
+
+it('leaves out a material that has a deposit', async () => {
+  const app = await buyMaterials();
+
+  await act(() => app.actions.createPayment(app.itemIds[0], { ...DEPOSIT, amountMinor: 3_000 }));
+
+  expect(screen.getByRole('button', { name: 'Enter receipt (1 item)' })).toBeOnTheScreen();
 });
 
 it('keeps the offer after a restart', async () => {

@@ -1,9 +1,9 @@
-import { calculateShoppingTotals, type ShoppingTotals } from '@lintel/budget';
+import { calculateShoppingTotals, isImplicitlyPaid, type ShoppingTotals } from '@lintel/budget';
 import { weakMapMemoize } from 'reselect';
 
 import type { Item, Project } from '../api/generated/client';
 import type { AppState } from './appStore';
-import { selectVisibleRecord } from './recordSelectors';
+import { selectChildren, selectVisibleRecord } from './recordSelectors';
 import type { Tables } from './tables';
 
 export interface ShoppingSection {
@@ -38,9 +38,12 @@ export function selectShoppingList({ tables }: AppState, homeId: string): Shoppi
   return buildShoppingList(tables.project.listChildren(homeId), tables.item);
 }
 
-/** Returns those of `itemIds` that are visible materials and still bought. */
+/**
+ * Returns those of `itemIds` that are visible, bought materials without payment records. After a
+ * deposit, a share of a receipt is not the material's full price.
+ */
 export function selectBoughtMaterials(state: AppState, itemIds: readonly string[]): Item[] {
   return itemIds
     .flatMap((id) => selectVisibleRecord(state, 'item', id) ?? [])
-    .filter((item) => item.kind === 'material' && item.status === 'done');
+    .filter((item) => isImplicitlyPaid(item, selectChildren(state, 'payment', item.id)));
 }
