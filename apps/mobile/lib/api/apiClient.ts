@@ -40,9 +40,9 @@ function requireApiResponse(response: AxiosResponse): AxiosResponse {
 function convertError(error: unknown): ApiError | ConnectionError {
   const response = isAxiosError<ErrorBody | undefined>(error) ? error.response : undefined;
   const body = response?.data?.error;
-  return response && body?.code
-    ? new ApiError(response.status, body.code, body.message)
-    : new ConnectionError(error);
+  if (!response || !body?.code) return new ConnectionError(error);
+  const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
+  return new ApiError(response.status, body.code, body.message, retryAfterSeconds);
 }
 
 /** Every call of the client rejects with `ApiError` or `ConnectionError`. */
