@@ -174,7 +174,7 @@ describe('a change of currency', () => {
     await phoneA.actions.changeCurrency('JPY');
     phoneB.device.networkFault = null;
     await phoneB.actions.requestSync();
-    expect(phoneB.getState().hasSessionExpired).toBe(true);
+    expect(phoneB.getState().expiredSessionEmail).toBe(account.email);
 
     await phoneB.actions.signIn({ email: account.email, password: account.password });
     await syncPhones(phoneB);

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
+import { useAppStore } from '../app/runtimeContext';
 import { StackNavigator } from '../navigation/StackNavigator';
 import { EmailDraftContext } from './emailDraft';
 
 export function SignedOutNavigator(): ReactElement {
-  const [email, setEmail] = useState('');
+  const expiredSessionEmail = useAppStore((state) => state.expiredSessionEmail);
+  const [email, setEmail] = useState(expiredSessionEmail ?? '');
   return (
     <EmailDraftContext value={{ email, setEmail }}>
       <StackNavigator />

@@ -92,6 +92,16 @@ describe('Sign in', () => {
     expect(await screen.findByText(/signed out\. Any unsent changes are safe/)).toBeOnTheScreen();
   });
 
+  it('fills in the email of an expired session', async () => {
+    const app = await createSignedInApp();
+    await renderApp(app);
+
+    app.server.endAllSessions();
+    await act(() => app.actions.requestSync());
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(CREDENTIALS.email);
+  });
+
   it.each(['Create account', 'Forgot password?'])(
     'passes the email to the screen behind %j',
     async (label) => {

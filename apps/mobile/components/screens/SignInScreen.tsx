@@ -22,7 +22,7 @@ const SESSION_EXPIRED_MESSAGE =
 
 export function SignInScreen(): ReactElement {
   const { signIn } = useActions();
-  const hasSessionExpired = useAppStore((state) => state.hasSessionExpired);
+  const hasSessionExpired = useAppStore((state) => state.expiredSessionEmail !== null);
   const { email } = useEmailDraft();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email, password: '' } });
   const submission = useAccountSubmission(form, signIn, {

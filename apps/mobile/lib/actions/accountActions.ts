@@ -2,6 +2,7 @@ import { createApiClient } from '../api/apiClient';
 import { ApiError, ConnectionError } from '../api/apiErrors';
 import type { LogInRequest, PasswordResetConfirmation, SignUpRequest } from '../api/generated/client';
 import { selectUnsentPhotoCount } from '../store/photoSelectors';
+import type { Session } from '../sync/sessionManager';
 import type { ActionContext } from './actionContext';
 
 export const FLUSH_TIMEOUT_MS = 4_000;
@@ -18,10 +19,16 @@ export interface AccountActions {
   signOut(): Promise<void>;
   /** Resolves to whether this device has also downloaded its records in the new currency. */
   changeCurrency(currency: string): Promise<boolean>;
+  /** After a lost response, a retry or the next sync finishes erasing the device. */
   deleteAccount(): Promise<void>;
 }
 
-export function createAccountActions({ services, store, sessions }: ActionContext): AccountActions {
+export function createAccountActions({
+  services,
+  store,
+  sessions,
+  getTimestamp,
+}: ActionContext): AccountActions {
   const publicApi = createApiClient(services);
   /** The code of a reset that the server may have applied although the device did not sign in. */
   let interruptedResetCode: string | null = null;
@@ -30,6 +37,13 @@ export function createAccountActions({ services, store, sessions }: ActionContex
     const { data } = await publicApi.logIn(request);
     await sessions.startSession(data.token, data.user);
     interruptedResetCode = null;
+  }
+
+  async function requestDeletion({ api, localCopy }: Session): Promise<void> {
+    // A 401 after `deletionRequestedAt` erases the queue, so the connection and the token are checked first.
+    await api.pullChanges({ since: localCopy.getCursor().revision });
+    await localCopy.updateAccount({ deletionRequestedAt: getTimestamp() });
+    await api.deleteAccount();
   }
 
   return {
@@ -81,10 +95,17 @@ export function createAccountActions({ services, store, sessions }: ActionContex
     },
     async deleteAccount() {
       const session = sessions.getSession();
-      await session.api.deleteAccount();
+      const { localCopy } = session;
+      try {
+        await requestDeletion(session);
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        const isUnauthorized = error.status === 401;
+        if (isUnauthorized && localCopy.hasUnconfirmedDeletion()) return;
+        if (!isUnauthorized) await localCopy.updateAccount({ deletionRequestedAt: undefined });
+        throw error;
+      }
       await sessions.endSession(session, 'signOut');
-      // A concurrent sync can receive its 401 first and mark the session as expired.
-      store.setState({ hasSessionExpired: false });
     },
   };
 }

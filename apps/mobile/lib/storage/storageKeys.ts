@@ -8,6 +8,9 @@ const ROOT_PREFIX = `lintel/v${STORAGE_VERSION}/`;
 
 export const ACCOUNT_KEY = `${ROOT_PREFIX}account`;
 
+/** Present from the expiry of a session until the next sign-in. */
+export const EXPIRED_SESSION_EMAIL_KEY = `${ROOT_PREFIX}expiredSessionEmail`;
+
 export interface UserKeys {
   cursorKey: string;
   recordPrefix: string;

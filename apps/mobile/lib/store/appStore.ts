@@ -11,6 +11,8 @@ export interface Account {
   usage: Usage | null;
   /** The free limits. Null until the first pull. */
   limits: Limits | null;
+  /** When this device last sent a request to delete the account that the server has not answered. */
+  deletionRequestedAt?: string;
 }
 
 export type ChatRequestStatus = 'pending' | 'noResponse' | 'timeout' | 'unavailable' | 'limitReached';
@@ -37,8 +39,8 @@ export interface SessionState {
 
 export interface AppState extends SessionState {
   launchStatus: 'loading' | 'ready' | 'failed';
-  /** Whether the server, not the user, ended the last session. */
-  hasSessionExpired: boolean;
+  /** The user of the last session, if it ended without a sign-out. */
+  expiredSessionEmail: string | null;
   isOnline: boolean;
   /** Null until it has been read from the system. */
   notificationPermission: NotificationPermission | null;
@@ -65,7 +67,7 @@ export function createAppStore(): AppStore {
   return createStore<AppState>(() => ({
     ...SIGNED_OUT_STATE,
     launchStatus: 'loading',
-    hasSessionExpired: false,
+    expiredSessionEmail: null,
     isOnline: true,
     notificationPermission: null,
     exactAlarmPermission: 'notApplicable',

@@ -1,6 +1,7 @@
 import { getCurrencyExponent } from '@lintel/budget';
 import { Mutex } from 'async-mutex';
 
+import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
 import type { Services } from '../services/services';
 import { QueueStorage } from '../storage/queueStorage';
 import {
@@ -72,6 +73,14 @@ export class LocalCopy {
   /** Returns the device clock corrected by its last known offset from the server's. */
   getServerTime(): number {
     return this.services.getTime() + this.cursor.clockOffsetMs;
+  }
+
+  /** A pull that succeeds after a deletion request's timeout shows that the server did not apply it. */
+  hasUnconfirmedDeletion(): boolean {
+    const { deletionRequestedAt } = this.account;
+    const { syncedAt } = this.cursor;
+    if (!deletionRequestedAt) return false;
+    return !syncedAt || Date.parse(syncedAt) <= Date.parse(deletionRequestedAt) + REQUEST_TIMEOUT_MS;
   }
 
   enqueueEdits(drafts: readonly EditDraft[]): Promise<void> {

@@ -1,5 +1,8 @@
 import { CREDENTIALS, launchApp } from '../../test/appFixture';
+import { createErrorResponse } from '../../test/memoryServer';
 import { createSyncedApp, listKeys, restartOffline } from '../../test/syncFixture';
+import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
+import { ApiError, ConnectionError } from '../api/apiErrors';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -26,6 +29,15 @@ describe('launch', () => {
 
     expect(await app.device.services.tokenStore.readToken()).toBeNull();
   });
+
+  it('treats a token that the secure store has lost as an expired session', async () => {
+    const app = await createSyncedApp();
+    await app.device.services.tokenStore.deleteToken();
+
+    const { store } = await restartOffline(app);
+
+    expect(store.getState().expiredSessionEmail).toBe(CREDENTIALS.email);
+  });
 });
 
 describe('a 401', () => {
@@ -40,8 +52,28 @@ describe('a 401', () => {
   it('clears the token and signs the user out', async () => {
     const { device, getState } = await createExpiredApp();
 
-    expect(getState()).toMatchObject({ account: null, hasSessionExpired: true, syncFailure: null });
+    expect(getState()).toMatchObject({
+      account: null,
+      expiredSessionEmail: CREDENTIALS.email,
+      syncFailure: null,
+    });
     expect(await device.services.tokenStore.readToken()).toBeNull();
+  });
+
+  it('is still reported after a restart', async () => {
+    const { store } = await restartOffline(await createExpiredApp());
+
+    expect(store.getState().expiredSessionEmail).toBe(CREDENTIALS.email);
+  });
+
+  it('is no longer reported after a sign-in and a sign-out', async () => {
+    const app = await createExpiredApp();
+    await app.actions.signIn(CREDENTIALS);
+    await app.actions.signOut();
+
+    const { store } = await restartOffline(app);
+
+    expect(store.getState().expiredSessionEmail).toBeNull();
   });
 
   it('delivers the queue when the same user signs in after a restart', async () => {
@@ -131,5 +163,92 @@ describe('sign-out', () => {
     expect(getState().account.user.email).toBe(OTHER_SIGN_UP.email);
     expect(getState().tables.item.listRecords()).toEqual([]);
     expect(listKeys(device, account.user.id)).toEqual([]);
+  });
+});
+
+describe('account deletion', () => {
+  /** Returns an app with one unsent edit and one photo file that has not been uploaded. */
+  async function createAppWithUnsentData() {
+    const app = await createSyncedApp();
+    const photoDirectory = `photos/${app.account.user.id}`;
+    await app.device.documentFiles.writeFile(`${photoDirectory}/receipt.jpg`, new Uint8Array(1));
+    await app.actions.updateItem(app.itemId, { budgetMinor: 200 });
+    return { ...app, listPhotoFiles: () => app.device.documentFiles.listFileNames(photoDirectory) };
+  }
+
+  async function deleteWithLostResponse({ actions, server }) {
+    const deleteAccount = server.routes['DELETE /account'];
+    jest.spyOn(server.routes, 'DELETE /account').mockImplementationOnce(async (request) => {
+      await deleteAccount(request);
+      throw new Error('Connection reset');
+    });
+    await expect(actions.deleteAccount()).rejects.toThrow(ConnectionError);
+  }
+
+  it('erases the queue and the photos at the next sync when the response was lost', async () => {
+    const app = await createAppWithUnsentData();
+    await deleteWithLostResponse(app);
+    const { actions } = await restartOffline(app);
+
+    app.device.setOnline(true);
+    await actions.requestSync();
+
+    expect([...app.device.storage.values.keys()]).toEqual([]);
+    expect(await app.listPhotoFiles()).toEqual([]);
+  });
+
+  it('succeeds on a retry when the response was lost', async () => {
+    const app = await createAppWithUnsentData();
+    await deleteWithLostResponse(app);
+
+    await app.actions.deleteAccount();
+
+    expect(app.getState()).toMatchObject({ account: null, expiredSessionEmail: null });
+  });
+
+  it('keeps the queue when the session had already expired', async () => {
+    const { actions, device, server } = await createAppWithUnsentData();
+    server.endAllSessions();
+
+    await expect(actions.deleteAccount()).rejects.toThrow(ApiError);
+
+    expect(listKeys(device, '/queue/')).toHaveLength(1);
+  });
+
+  it('keeps the queue on a later 401 when the device was offline', async () => {
+    const { actions, device, server } = await createAppWithUnsentData();
+    device.setOnline(false);
+    await expect(actions.deleteAccount()).rejects.toThrow(ConnectionError);
+    server.endAllSessions();
+
+    device.setOnline(true);
+    await actions.requestSync();
+
+    expect(listKeys(device, '/queue/')).toHaveLength(1);
+  });
+
+  it('keeps the queue on a later 401 when the server refused', async () => {
+    const { actions, device, server } = await createAppWithUnsentData();
+    server.routes['DELETE /account'] = () => createErrorResponse(500, 'internal');
+    await expect(actions.deleteAccount()).rejects.toThrow(ApiError);
+    server.endAllSessions();
+
+    await actions.requestSync();
+
+    expect(listKeys(device, '/queue/')).toHaveLength(1);
+  });
+
+  it('keeps the queue on a later 401 when a sync has shown that the request was dropped', async () => {
+    const { actions, device, server, itemId } = await createSyncedApp();
+    server.routes['DELETE /account'] = () => Promise.reject(new Error('Connection reset'));
+    await expect(actions.deleteAccount()).rejects.toThrow(ConnectionError);
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + 1);
+    await actions.requestSync();
+    await actions.updateItem(itemId, { budgetMinor: 200 });
+    server.endAllSessions();
+
+    await actions.requestSync();
+
+    expect(listKeys(device, '/queue/')).toHaveLength(1);
   });
 });

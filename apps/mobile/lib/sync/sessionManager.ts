@@ -6,7 +6,7 @@ import type { User } from '../api/generated/client';
 import { openSessionPhotos, type SessionPhotos } from '../photos/sessionPhotos';
 import type { Services } from '../services/services';
 import { readJson, StorageWriteError } from '../storage/keyValueStorage';
-import { ACCOUNT_KEY } from '../storage/storageKeys';
+import { ACCOUNT_KEY, EXPIRED_SESSION_EMAIL_KEY } from '../storage/storageKeys';
 import { SIGNED_OUT_STATE, type Account, type AppStore } from '../store/appStore';
 import { LocalCopy, SessionEndedError } from './localCopy';
 import { runSync } from './runSync';
@@ -48,9 +48,12 @@ export class SessionManager {
         readJson<Account>(storage, ACCOUNT_KEY),
         tokenStore.readToken(),
       ]);
-      if (account && token) await this.openSession(token, account.user, await this.createLocalCopy(account));
+      if (account && token) return this.openSession(token, account.user, await this.createLocalCopy(account));
       // The iOS keychain outlives an uninstall, so a token without an account is an earlier installation's.
-      else if (token) await tokenStore.deleteToken();
+      if (token) await tokenStore.deleteToken();
+      // Android reads a token that it can no longer decrypt as null, which leaves an account without one.
+      const expiredSessionEmail = account?.user.email ?? (await storage.getItem(EXPIRED_SESSION_EMAIL_KEY));
+      this.store.setState({ expiredSessionEmail });
     });
   }
 
@@ -62,25 +65,29 @@ export class SessionManager {
       const account: Account = { user, usage: null, limits: null };
       const localCopy = await this.createLocalCopy(account);
       // A crash in between must not leave this token beside another user's account.
-      await storage.removeItem(ACCOUNT_KEY);
+      await storage.multiRemove([ACCOUNT_KEY, EXPIRED_SESSION_EMAIL_KEY]);
       await localCopy.eraseRecords();
       await tokenStore.writeToken(token);
       await storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
-      this.store.setState({ storageFailure: null });
+      this.store.setState({ storageFailure: null, expiredSessionEmail: null });
       await this.openSession(token, user, localCopy);
     });
   }
 
   /** An expired session keeps its queue for the same user's next sign-in; a sign-out erases it. */
   endSession(session: Session, reason: 'signOut' | 'expired'): Promise<void> {
+    const { storage, tokenStore } = this.services;
     return this.mutex.runExclusive(async () => {
       if (session === this.session) {
         await this.closeSession();
-        this.store.setState({ ...SIGNED_OUT_STATE, hasSessionExpired: reason === 'expired' });
+        const { account } = this.store.getState();
+        const expiredSessionEmail = account && reason === 'expired' ? account.user.email : null;
+        this.store.setState({ ...SIGNED_OUT_STATE, expiredSessionEmail });
         // A keychain failure must not stop the erasing. The next launch deletes a token without an account.
-        await this.services.tokenStore.deleteToken().catch(() => undefined);
-        await this.services.storage.removeItem(ACCOUNT_KEY);
+        await tokenStore.deleteToken().catch(() => undefined);
+        await storage.removeItem(ACCOUNT_KEY);
         await session.localCopy.eraseRecords();
+        if (expiredSessionEmail) await storage.setItem(EXPIRED_SESSION_EMAIL_KEY, expiredSessionEmail);
       }
       if (reason === 'signOut') {
         await session.localCopy.eraseQueue();
@@ -103,7 +110,9 @@ export class SessionManager {
     const acceptedIds = new Set<string>();
     const api = createApiClient(this.services, {
       getToken: () => token,
-      onUnauthorized: () => this.endSession(session, 'expired'),
+      // When the response to a deletion was lost, the next 401 is what confirms it.
+      onUnauthorized: () =>
+        this.endSession(session, localCopy.hasUnconfirmedDeletion() ? 'signOut' : 'expired'),
     });
     const session: Session = {
       api,
