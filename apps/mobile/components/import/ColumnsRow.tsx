@@ -1,4 +1,4 @@
-import { COLUMN_ROLES, type ColumnRole, type ImportColumn, type ImportPreview } from '@lintel/spreadsheet';
+import { COLUMN_ROLES, type ColumnRole, type ImportColumn } from '@lintel/spreadsheet';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
@@ -7,15 +7,12 @@ import { Badge, BottomSheet, Button, ListRow, useMenu } from '../ui';
 import { describeUnmappedColumn, getColumnName, quoteCell, ROLE_LABELS } from './importLabels';
 
 interface ColumnsRowProps {
-  preview: ImportPreview;
+  columns: readonly ImportColumn[];
   onOverride(action: OverrideAction): void;
 }
 
 /** Lists the guessed roles, and opens the sheet in which they are changed. */
-export function ColumnsRow({
-  preview: { columns, columnIndexes },
-  onOverride,
-}: ColumnsRowProps): ReactElement {
+export function ColumnsRow({ columns, onOverride }: ColumnsRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const showMenu = useMenu();
   const roleLabels = columns.flatMap(({ role }) => (role ? [ROLE_LABELS[role]] : []));
@@ -32,7 +29,7 @@ export function ColumnsRow({
             type: 'setColumnRole',
             columnIndex: column.columnIndex,
             role,
-            guessedIndexes: columnIndexes,
+            columns,
           }),
       })),
     });

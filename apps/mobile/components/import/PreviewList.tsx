@@ -88,7 +88,7 @@ export function PreviewList({ preview, planState, onOverride }: PreviewListProps
               planState={planState}
               unassignedCount={preview.items.filter((item) => item.projectName === null).length}
             />
-            <ColumnsRow preview={preview} onOverride={onOverride} />
+            <ColumnsRow columns={preview.columns} onOverride={onOverride} />
           </View>
           <View onLayout={({ nativeEvent }) => (filterOffset.current = nativeEvent.layout.y)}>
             <SegmentedControl

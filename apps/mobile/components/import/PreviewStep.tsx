@@ -29,23 +29,24 @@ interface PreviewStepProps {
 export function PreviewStep({ title, sheet, home, onBack }: PreviewStepProps): ReactElement {
   const [overrides, dispatchOverride] = useReducer(reduceOverrides, {});
   const { preview, progress } = useImportPreview(sheet, overrides);
-  const planState = useImportPlan(preview?.items ?? NO_ITEMS, sheet.name, home);
   const hasOverrides = Object.keys(overrides).length > 0;
   const closeScreen = useScreenDiscardGuard(hasOverrides);
   const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
-  const { saveProgress, savePlan } = useSaveImport(planState.duplicateRowIndexes.size, (homeId) => {
+  const { saveProgress, savePlan } = useSaveImport((homeId) => {
     if (!navigation.isFocused()) return;
     closeScreen();
     openHome(homeId);
   });
+  const isSaving = saveProgress !== null;
+  const planState = useImportPlan(preview?.items ?? NO_ITEMS, sheet.name, home, isSaving);
 
   async function leaveStep(): Promise<void> {
-    if (saveProgress === null && (!hasOverrides || (await confirmDiscard()))) onBack();
+    if (!isSaving && (!hasOverrides || (await confirmDiscard()))) onBack();
   }
   useHardwareBack(leaveStep);
 
-  if (saveProgress !== null) {
+  if (isSaving) {
     return (
       <AppScreen title={title} footer={<ImportProgress label="Saving your items" progress={saveProgress} />}>
         <LoadingState label="Importing" />
@@ -59,7 +60,13 @@ export function PreviewStep({ title, sheet, home, onBack }: PreviewStepProps): R
       onBack={leaveStep}
       footer={
         progress === null ? (
-          preview && <ImportFooter preview={preview} planState={planState} onImport={savePlan} />
+          preview && (
+            <ImportFooter
+              preview={preview}
+              planState={planState}
+              onImport={(plan) => savePlan(plan, planState.duplicateRowIndexes.size)}
+            />
+          )
         ) : (
           <ImportProgress label="Checking the rows" progress={progress} />
         )

@@ -44,6 +44,7 @@ export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   negative_amount: 'An amount is below zero',
   amount_too_large: 'An amount is larger than Lintel can hold',
   shifted_cells: 'Its cells don’t line up with the columns',
+  other_table: 'It belongs to another table with different columns',
   skipped_by_user: 'You left it out',
 };
 
@@ -53,6 +54,7 @@ const UNREADABLE_REASONS: readonly SkipReason[] = [
   'negative_amount',
   'amount_too_large',
   'shifted_cells',
+  'other_table',
 ];
 
 /** Whether the row seems to be a cost that the totals lack, unlike a heading or a subtotal. */

@@ -38,6 +38,7 @@ export function useImportPlan(
   items: readonly ImportedItem[],
   sheetName: string,
   existingHome: ImportTarget | undefined,
+  isSaving: boolean,
 ): ImportPlanState {
   const [typedHomeName, setHomeName] = useState<string | null>(null);
   const [chosenProject, setDefaultProject] = useState<ImportTarget>(() => ({
@@ -59,9 +60,12 @@ export function useImportPlan(
       home: { id: homeId, name: homeName },
       projects: planProjects(items, defaultProject, existingProjects),
     };
-    const duplicateRowIndexes = findDuplicateRows(plan, { project: projectTable, item: itemTable });
+    // The save would otherwise end by comparing every row with its own new record.
+    const duplicateRowIndexes = isSaving
+      ? new Set<number>()
+      : findDuplicateRows(plan, { project: projectTable, item: itemTable });
     return { plan, defaultProject, duplicateRowIndexes };
-  }, [items, homeId, homeName, chosenProject, existingProjects, projectTable, itemTable]);
+  }, [items, homeId, homeName, chosenProject, existingProjects, projectTable, itemTable, isSaving]);
 
   return { ...planned, existingProjects, setHomeName, setDefaultProject };
 }

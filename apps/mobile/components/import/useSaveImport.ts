@@ -14,10 +14,10 @@ const BUILD_PROGRESS_SHARE = 0.8;
 interface SaveImportState {
   /** Null before a save and after a failed one. It stays at 1 while the screen closes. */
   saveProgress: number | null;
-  savePlan(plan: ImportPlan): Promise<void>;
+  savePlan(plan: ImportPlan, duplicateCount: number): Promise<void>;
 }
 
-export function useSaveImport(duplicateCount: number, onSaved: (homeId: string) => void): SaveImportState {
+export function useSaveImport(onSaved: (homeId: string) => void): SaveImportState {
   const { saveImport } = useActions();
   const { progress, runTask } = useSlicedTask();
   const [isSaved, setIsSaved] = useState(false);
@@ -26,7 +26,7 @@ export function useSaveImport(duplicateCount: number, onSaved: (homeId: string) 
   const confirm = useConfirm();
   const showToast = useToast();
 
-  function confirmDuplicates({ home }: ImportPlan): Promise<boolean> {
+  function confirmDuplicates({ home }: ImportPlan, duplicateCount: number): Promise<boolean> {
     return confirm({
       title: `Import ${formatCount(duplicateCount, 'item')} again?`,
       message: `What “${home.name}” already has would be counted twice in its totals.`,
@@ -47,9 +47,10 @@ export function useSaveImport(duplicateCount: number, onSaved: (homeId: string) 
 
   return {
     saveProgress: isSaved ? 1 : progress && progress * BUILD_PROGRESS_SHARE,
-    savePlan: (plan) =>
+    savePlan: (plan, duplicateCount) =>
       runOnce(async () => {
-        if (duplicateCount === 0 || (await confirmDuplicates(plan))) await runAction(() => writePlan(plan));
+        if (duplicateCount === 0 || (await confirmDuplicates(plan, duplicateCount)))
+          await runAction(() => writePlan(plan));
       }),
   };
 }

@@ -159,6 +159,14 @@ describe('the preview', () => {
     expect(screen.getByLabelText('Budget: $0.00')).toBeOnTheScreen();
   });
 
+  it('keeps summing labour and materials when another column changes', async () => {
+    await renderPreview('Item,Labour,Materials,Colour\nTiling,500,300,Sand\nPainting,400,70,Grey');
+
+    await pressButtons(/Check columns/, /“Sand”/, 'Supplier', 'Done');
+
+    expect(screen.getByLabelText('Forecast: $1,270.00')).toBeOnTheScreen();
+  });
+
   it('blocks the import while a format question is open', async () => {
     await renderPreview(AMBIGUOUS_DATES);
 

@@ -1,4 +1,4 @@
-import type { SliceOptions } from '@lintel/spreadsheet';
+import { createCheckpoint, type SliceOptions } from '@lintel/spreadsheet';
 
 import type { ImportPlan } from '../import/importPlan';
 import { buildUndoEdits, type SavedImport } from '../import/savedImport';
@@ -35,7 +35,10 @@ export function createImportActions(context: ActionContext): ImportActions {
     async saveImport(plan, options = {}) {
       const key = getLastImportKey();
       const { homeId, edits } = await buildImportEdits(context, plan, options);
+      const checkpoint = createCheckpoint({});
       await saveEdits(edits);
+      // Indexing the records and rendering the next screen must not add up to one long task.
+      await checkpoint(1);
       const savedImport = {
         homeId,
         isHomeCreated: plan.home.id === null,

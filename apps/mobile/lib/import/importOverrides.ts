@@ -2,8 +2,8 @@ import {
   COLUMN_ROLES,
   type ColumnRole,
   type FormatAnswer,
+  type ImportColumn,
   type ImportOptions,
-  type ImportPreview,
   type RowOverride,
 } from '@lintel/spreadsheet';
 import omit from 'lodash/omit';
@@ -14,16 +14,37 @@ export type ImportOverrides = Pick<
   'columnIndexes' | 'headerRowIndex' | 'formatAnswers' | 'rowOverrides'
 >;
 
+type FixedIndexes = NonNullable<ImportOptions['columnIndexes']>;
+
+interface RoleAssignment {
+  columnIndex: number;
+  role: ColumnRole | null;
+  /** The preview's columns before the change. */
+  columns: readonly ImportColumn[];
+}
+
 export type OverrideAction =
   | { type: 'setRows'; rowIndexes: readonly number[]; override: RowOverride }
   | { type: 'setHeaderRow'; rowIndex: number | null }
   | { type: 'setFormat'; columnIndex: number; answer: FormatAnswer }
-  | {
-      type: 'setColumnRole';
-      columnIndex: number;
-      role: ColumnRole | null;
-      guessedIndexes: ImportPreview['columnIndexes'];
-    };
+  | ({ type: 'setColumnRole' } & RoleAssignment);
+
+/** Also fixes the other roles, so that a change to one column does not move the guess for another. */
+function assignColumnRole(fixedIndexes: FixedIndexes, assignment: RoleAssignment): FixedIndexes {
+  const columnIndexes: FixedIndexes = {};
+  for (const role of COLUMN_ROLES) {
+    const indexes =
+      role in fixedIndexes
+        ? [fixedIndexes[role]]
+        : assignment.columns.filter((column) => column.role === role).map((column) => column.columnIndex);
+    const remainingIndexes = indexes.filter((index) => index !== assignment.columnIndex);
+    // Only the guess can sum several columns, such as Labour and Materials, into one role.
+    const isIntactSum = indexes.length > 1 && remainingIndexes.length === indexes.length;
+    if (role === assignment.role) columnIndexes[role] = assignment.columnIndex;
+    else if (!isIntactSum) columnIndexes[role] = remainingIndexes[0] ?? null;
+  }
+  return columnIndexes;
+}
 
 export function reduceOverrides(overrides: ImportOverrides, action: OverrideAction): ImportOverrides {
   switch (action.type) {
@@ -42,14 +63,7 @@ export function reduceOverrides(overrides: ImportOverrides, action: OverrideActi
         ...overrides,
         formatAnswers: { ...overrides.formatAnswers, [action.columnIndex]: action.answer },
       };
-    case 'setColumnRole': {
-      // Every role is fixed, so that a change to one column does not move the guess for another.
-      const currentIndexes = overrides.columnIndexes ?? action.guessedIndexes;
-      const entries = COLUMN_ROLES.map((role) => {
-        if (role === action.role) return [role, action.columnIndex];
-        return [role, currentIndexes[role] === action.columnIndex ? null : (currentIndexes[role] ?? null)];
-      });
-      return { ...overrides, columnIndexes: Object.fromEntries(entries) };
-    }
+    case 'setColumnRole':
+      return { ...overrides, columnIndexes: assignColumnRole(overrides.columnIndexes ?? {}, action) };
   }
 }
