@@ -1,8 +1,9 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const MOVE_COUNT = 15;
 const FRAME_DURATION_MS = 16;
 const SWIPE_DISTANCE = 150;
+const CLOCK_PAUSE_OFFSET_MS = 10_000;
 export const LONG_PRESS_DURATION_MS = 1000;
 
 interface TouchPath {
@@ -33,6 +34,17 @@ export async function performTouch(locator: Locator, { deltaX = 0, deltaY = 0, h
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
+}
+
+/** Stops an installed clock, so that the interval between two taps does not depend on the machine's speed. */
+export function pauseClock(page: Page) {
+  return page.clock.pauseAt(Date.now() + CLOCK_PAUSE_OFFSET_MS);
+}
+
+/** Taps at once. `locator.tap` would wait until nothing covers the element. */
+export async function tapCenter(locator: Locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  await locator.page().touchscreen.tap(x + width / 2, y + height / 2);
 }
 
 export function swipeRow(row: Locator, direction: 'left' | 'right') {

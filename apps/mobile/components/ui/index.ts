@@ -6,6 +6,7 @@ export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { Divider } from './Divider';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { FieldRow } from './FieldRow';

@@ -6,6 +6,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStyles, spacing } from '../../../constants/theme';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { MAX_TITLE_FONT_SCALE } from '../fontScale';
 import { Text } from '../Text';
 import type { SheetOptions } from './overlayStore';
@@ -111,6 +112,7 @@ export function SheetFrame({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }
