@@ -2,9 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
 import { test as baseTest, expect } from './support/fixtures';
-import { dragRow, LONG_PRESS_DURATION_MS, performTouch, swipeRow } from './support/touch';
+import {
+  dragRow,
+  LONG_PRESS_DURATION_MS,
+  pauseClock,
+  performTouch,
+  swipeRow,
+  tapCenter,
+} from './support/touch';
 
 const TITLES = ['T1', 'M1', 'T2', 'M2', 'M3'];
+const DOUBLE_TAP_INTERVAL_MS = 250;
 
 const test = baseTest.extend<{ projectPage: Page }>({
   projectPage: async ({ account, openDevice }, use) => {
@@ -57,6 +65,33 @@ test('a left swipe deletes an item after confirmation', async ({ projectPage: pa
   await page.getByRole('dialog', { name: 'Delete this item?' }).getByRole('button', { name: 'Delete' }).tap();
 
   await expectOrder(page, ['T1', 'M1', 'M2', 'M3']);
+});
+
+test('the second tap of a double tap does not confirm a delete', async ({ projectPage: page }) => {
+  const dialog = page.getByRole('dialog', { name: 'Delete this item?' });
+  await page.clock.install();
+  await performTouch(getRow(page, 'T2'), { holdMs: LONG_PRESS_DURATION_MS });
+  const menuOption = page.getByRole('dialog', { name: 'T2' }).getByRole('button', { name: /^Delete/ });
+  await menuOption.hover({ trial: true });
+  await pauseClock(page);
+
+  await tapCenter(menuOption);
+  await dialog.waitFor({ state: 'attached' });
+  await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
+  await tapCenter(dialog.getByRole('button', { name: 'Delete' }));
+
+  await page.clock.resume();
+  await dialog.getByRole('button', { name: 'Cancel' }).tap();
+  await expectOrder(page, TITLES);
+});
+
+test('a vertical swipe scrolls the list and keeps the order', async ({ projectPage: page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+
+  await performTouch(getRow(page, 'T1'), { deltaY: -250 });
+
+  await expect(getRow(page, 'M3')).toBeInViewport();
+  await expectOrder(page, TITLES);
 });
 
 test('a long press without a drag opens the menu of the item', async ({ projectPage: page }) => {

@@ -11,6 +11,9 @@ import type { Services } from '../lib/services/services';
 import { createFakeBilling } from '../test/fakeBilling';
 import { getApiUrl } from './apiUrl';
 import { createBrowserStandIns } from './browserStandIns';
+import { enableListTouchScrolling } from './browserTouchScrolling';
+
+if (Platform.OS === 'web') enableListTouchScrolling();
 
 const standIns = {
   billing: createFakeBilling(randomUUID),
