@@ -13,7 +13,14 @@ import { useMoney } from '../common/useMoney';
 import { useNow } from '../common/useNow';
 import { useRunAction } from '../common/useRunAction';
 import { useAddProject } from '../homes/useAddProject';
-import { EmptyState, FLOATING_BUTTON_LIST_PADDING, FloatingAddButton, IconButton, useSheet } from '../ui';
+import {
+  DoubleTapGuard,
+  EmptyState,
+  FLOATING_BUTTON_LIST_PADDING,
+  FloatingAddButton,
+  IconButton,
+  useSheet,
+} from '../ui';
 import { NewMaterialForm } from './NewMaterialForm';
 import { ReceiptOffer } from './ReceiptOffer';
 import { ShoppingListHeader } from './ShoppingListHeader';
@@ -25,6 +32,7 @@ export function HomeShoppingList({ home }: { home: Home }): ReactElement {
   const list = useFocusedAppStore((state) => selectShoppingList(state, home.id));
   const projects = useAppStore((state) => selectChildren(state, 'project', home.id));
   const [lastUsedProjectId, setLastUsedProjectId] = useState<string>();
+  const [tickCount, setTickCount] = useState(0);
   const { shareText } = useServices();
   const addProject = useAddProject(home.id);
   const money = useMoney();
@@ -36,6 +44,7 @@ export function HomeShoppingList({ home }: { home: Home }): ReactElement {
   const hasMaterials = list.sections.length > 0;
 
   function recordTick(itemId: string): void {
+    setTickCount((count) => count + 1);
     void runAction(() => addTicks([itemId]));
   }
 
@@ -92,6 +101,8 @@ export function HomeShoppingList({ home }: { home: Home }): ReactElement {
         ListHeaderComponent={<ShoppingListHeader homeId={home.id} list={list} />}
         ListEmptyComponent={<FirstDownloadGate>{emptyState}</FirstDownloadGate>}
       />
+      {/* A ticked row leaves the list, and the next one moves under the finger. */}
+      {tickCount > 0 && <DoubleTapGuard key={tickCount} />}
       {hasMaterials && <FloatingAddButton label="Add material" onPress={addMaterial} />}
     </AppScreen>
   );
