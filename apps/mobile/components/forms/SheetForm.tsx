@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { useRunAction } from '../common/useRunAction';
 import { Button, Stack, useSheetDiscardGuard } from '../ui';
 import { useSingleFlight } from './useSingleFlight';
@@ -8,6 +10,8 @@ import { useSingleFlight } from './useSingleFlight';
 interface SheetFormProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   submitLabel: string;
+  /** Scrolls the fields and keeps the button in view. Requires a sheet with `isScrollable: false`. */
+  hasPinnedButton?: boolean;
   /** When it rejects, the error is shown and the form keeps its values. */
   onSubmit(values: Output): Promise<unknown>;
   /** Runs after a successful `onSubmit`, and closes the sheet. */
@@ -20,6 +24,7 @@ interface SheetFormProps<Input extends FieldValues, Output> {
 export function SheetForm<Input extends FieldValues, Output>({
   form,
   submitLabel,
+  hasPinnedButton = false,
   onSubmit,
   onDone,
   children,
@@ -39,9 +44,24 @@ export function SheetForm<Input extends FieldValues, Output>({
   const submit = (): Promise<void> => runOnce(form.handleSubmit(saveValues));
 
   return (
-    <Stack gap="lg">
-      {children(submit)}
+    <Stack gap="lg" style={hasPinnedButton && styles.pinnedForm}>
+      {hasPinnedButton ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+        >
+          <Stack gap="lg">{children(submit)}</Stack>
+        </ScrollView>
+      ) : (
+        children(submit)
+      )}
       <Button label={submitLabel} isBusy={isSubmitting} onPress={submit} />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  pinnedForm: { flexShrink: 1, paddingBottom: spacing.md },
+  scrollView: { flexGrow: 0 },
+});

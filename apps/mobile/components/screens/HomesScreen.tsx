@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { selectHomes } from '../../lib/store/recordSelectors';
-import { selectNextDueItem } from '../../lib/store/upcomingSelectors';
+import { selectNextUpcomingRow } from '../../lib/store/upcomingSelectors';
 import { useAppStore } from '../app/runtimeContext';
 import { AppScreen } from '../common/AppScreen';
 import { FirstDownloadGate } from '../common/FirstDownloadGate';
@@ -26,10 +26,10 @@ import {
 import { NextUpCard } from '../upcoming/NextUpCard';
 
 function HomesListHeader(): ReactElement {
-  const nextItem = useFocusedAppStore(selectNextDueItem);
+  const nextRow = useFocusedAppStore(selectNextUpcomingRow);
   return (
     <Stack>
-      {nextItem && <NextUpCard item={nextItem} />}
+      {nextRow && <NextUpCard row={nextRow} />}
       <SectionHeader title="Your homes" />
     </Stack>
   );

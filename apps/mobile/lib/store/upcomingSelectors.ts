@@ -54,8 +54,12 @@ function toDuePayment(payment: Payment): DuePayment {
   return { id: payment.id, dueAt: endOfDay(parseISO(payment.date)).toISOString(), payment };
 }
 
+const listDuePayments = weakMapMemoize((payments: readonly Payment[]) =>
+  payments.map(toDuePayment).sort(compareDueTimes),
+);
+
 const mergeUpcomingRows = weakMapMemoize((items: readonly DueItem[], payments: readonly Payment[]) =>
-  [...items, ...payments.map(toDuePayment)].sort(compareDueTimes),
+  [...items, ...listDuePayments(payments)].sort(compareDueTimes),
 );
 
 /** Returns the due items and the scheduled payments of every home, earliest first. */
@@ -63,11 +67,13 @@ export function selectUpcomingRows(state: AppState): readonly UpcomingRow[] {
   return mergeUpcomingRows(selectDueItems(state), selectScheduledPayments(state));
 }
 
-/** Returns the first of `selectDueItems` without merging the projects' items. */
-export function selectNextDueItem(state: AppState): DueItem | undefined {
-  return selectVisibleProjects(state)
-    .flatMap((project) => listProjectDueItems(state.tables.item.listChildren(project.id)).slice(0, 1))
-    .sort(compareDueTimes)[0];
+/** Returns the first of `selectUpcomingRows` without merging the projects' items. */
+export function selectNextUpcomingRow(state: AppState): UpcomingRow | undefined {
+  const firstItems = selectVisibleProjects(state).flatMap((project) =>
+    listProjectDueItems(state.tables.item.listChildren(project.id)).slice(0, 1),
+  );
+  const firstPayments = listDuePayments(selectScheduledPayments(state)).slice(0, 1);
+  return [...firstItems, ...firstPayments].sort(compareDueTimes)[0];
 }
 
 /**
