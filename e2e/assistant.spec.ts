@@ -98,6 +98,17 @@ test('a request without a response times out after 30 seconds', async ({ account
   await expect(page.getByRole('button', { name: 'Retry' })).toBeEnabled();
 });
 
+test('a reply can be reported as soon as it arrives', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await openKitchenChat(page);
+  await pressButton(page, 'Design ideas');
+
+  await pressButton(page, 'Report reply');
+  await pressButton(page, 'Send report');
+
+  await expect(page.getByText('Reply reported. Thank you.')).toBeVisible();
+});
+
 test('a conversation and its added suggestions sync to a second device', async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await openKitchenChat(page);

@@ -14,12 +14,13 @@ export const TASK_LIST_REPLY: ChatReply = {
   ],
 };
 
-/** Adds `POST /chat` to `server`, and returns the controls for its responses. */
-function addChatRoute(server: MemoryServer) {
+/** Adds the chat routes to `server`, and returns the controls for their responses. */
+function addChatRoutes(server: MemoryServer) {
   const repliesByMessageId = new Map<string, ChatReply>();
   let resumed = Promise.resolve();
   const assistant = {
     requests: [] as ChatRequest[],
+    reportedReplyIds: [] as string[],
     reply: TASK_LIST_REPLY,
     errorResponse: null as MemoryResponse | null,
     /** Delays responses until the returned function is called. */
@@ -41,6 +42,10 @@ function addChatRoute(server: MemoryServer) {
       repliesByMessageId.set(body.messageId, assistant.reply);
     }
     return { status: 200, data: repliesByMessageId.get(body.messageId) };
+  };
+  server.routes['POST /chat/reports'] = ({ body }) => {
+    assistant.reportedReplyIds.push(body.replyId);
+    return { status: 204 };
   };
   return assistant;
 }
@@ -81,7 +86,7 @@ export async function createChatApp(options?: Parameters<typeof createKitchenApp
   return {
     ...app,
     ...createChatHelpers(app, app.projectId),
-    assistant: addChatRoute(app.server),
+    assistant: addChatRoutes(app.server),
     openSecondDevice,
   };
 }

@@ -6,7 +6,7 @@ export function describeSentData(projectId: string | null): string {
   const messages = `the last ${MAX_SENT_MESSAGE_COUNT} messages here`;
   const sentData =
     projectId === null
-      ? `Only ${messages}, and nothing about your homes or projects.`
-      : `Only this project’s name, its item titles and kinds, its budget and actual totals, and ${messages}.`;
+      ? `Only your currency and ${messages}, and nothing about your homes or projects.`
+      : `Only this project’s name, its item titles and kinds, its budget and actual totals, your currency and ${messages}.`;
   return `${sentData} Replies come from an AI model and can be wrong.`;
 }

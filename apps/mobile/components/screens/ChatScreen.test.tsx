@@ -188,6 +188,34 @@ describe('free messages', () => {
   });
 });
 
+describe('reporting a reply', () => {
+  it('sends the report only after saying what it contains', async () => {
+    const app = await createChatApp();
+    const reply = await app.askAssistant();
+    await renderChat(app);
+    await pressButton('Report reply');
+    expect(await screen.findByText(/We’ll get this reply, its suggestions/)).toBeOnTheScreen();
+    expect(app.assistant.reportedReplyIds).toEqual([]);
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Reply reported. Thank you.')).toBeOnTheScreen();
+    expect(app.assistant.reportedReplyIds).toEqual([reply.id]);
+  });
+
+  it('says that it needs a connection when the server does not answer', async () => {
+    const app = await createChatApp();
+    await app.askAssistant();
+    await renderChat(app);
+    app.device.networkFault = 'lostResponse';
+
+    await pressButton('Report reply');
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+  });
+});
+
 describe('a conversation', () => {
   it('says what is sent before the first message', async () => {
     await renderChat(await createChatApp());
@@ -240,6 +268,22 @@ describe('a conversation', () => {
 
     expect(await screen.findByText('Conversation deleted')).toBeOnTheScreen();
     expect(app.listMessages()).toEqual([]);
+  });
+
+  it('is restored as one when it has two threads', async () => {
+    const app = await createChatApp();
+    const secondApp = await app.openSecondDevice();
+    await app.createMessage('First');
+    await secondApp.createMessage('Second');
+    await secondApp.actions.requestSync();
+    await app.actions.requestSync();
+    await app.actions.deleteConversation(app.projectId);
+    await renderApp(app, '/recently-deleted');
+
+    await pressButton('Restore Conversation');
+
+    expect(await screen.findByText('Nothing deleted recently')).toBeOnTheScreen();
+    expect(app.listMessages()).toHaveLength(2);
   });
 
   it('is restored from Recently deleted', async () => {

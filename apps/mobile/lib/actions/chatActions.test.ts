@@ -183,17 +183,42 @@ describe('adding suggestions', () => {
     expect(app.listItems()).toMatchObject([{ title: 'Patch walls' }, { title: 'Laminate' }]);
   });
 
-  it('restores a deleted item with its cost', async () => {
+  async function createAppWithPaidSuggestion() {
     const app = await createChatApp();
     const reply = await app.askAssistant();
-    await app.actions.addSuggestedItems(reply, [0], app.projectId);
-    const [{ id }] = app.listItems();
-    await app.actions.updateItem(id, { actualMinor: 700 });
-    await app.actions.deleteRecord('item', id);
+    const bathroomId = await app.actions.createProject(app.homeId, { name: 'Bathroom', startDate: null });
+    await app.actions.addSuggestedItems(reply, [0], bathroomId);
+    const [{ id: itemId }] = app.listItems(bathroomId);
+    await app.actions.updateItem(itemId, { actualMinor: 700 });
+    return { app, reply, bathroomId, itemId };
+  }
+
+  it('carries no cost over from the same suggestion in a deleted project', async () => {
+    const { app, reply, bathroomId } = await createAppWithPaidSuggestion();
+    await app.actions.deleteRecord('project', bathroomId);
 
     await app.actions.addSuggestedItems(reply, [0], app.projectId);
 
-    expect(app.listItems()).toMatchObject([{ id, actualMinor: 700 }]);
+    expect(app.listItems()).toMatchObject([{ title: 'Patch walls', actualMinor: null }]);
+  });
+
+  it('leaves a deleted item restorable when its suggestion is added again', async () => {
+    const { app, reply, bathroomId, itemId } = await createAppWithPaidSuggestion();
+    await app.actions.deleteRecord('item', itemId);
+    await app.actions.addSuggestedItems(reply, [0], app.projectId);
+
+    await app.actions.restoreRecord('item', itemId);
+
+    expect(app.listItems(bathroomId)).toMatchObject([{ id: itemId, actualMinor: 700 }]);
+  });
+
+  it('stops offering a suggestion that was added again after a delete', async () => {
+    const { app, reply, itemId } = await createAppWithPaidSuggestion();
+    await app.actions.deleteRecord('item', itemId);
+
+    await app.actions.addSuggestedItems(reply, [0], app.projectId);
+
+    expect(selectAddableSuggestionIndexes(app.getState(), reply)).toEqual([1, 2, 3]);
   });
 });
 

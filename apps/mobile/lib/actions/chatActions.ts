@@ -1,10 +1,15 @@
-import { ApiError } from '../api/apiErrors';
+import { ApiError, ConnectionError } from '../api/apiErrors';
 import type { ChatMessage, ChatReply } from '../api/generated/client';
 import { buildChatRequest } from '../chat/chatRequest';
-import { deriveReplyId, deriveSuggestedItemId } from '../chat/derivedIds';
+import { deriveReplyId } from '../chat/derivedIds';
 import type { AppState, ChatRequestStatus } from '../store/appStore';
-import { selectConversation, selectMessageThread, selectRemainingMessageCount } from '../store/chatSelectors';
-import { buildCreateEdit, buildDeleteEdit, buildUpdateEdit, type EditDraft } from '../store/edits';
+import {
+  selectConversation,
+  selectMessageThread,
+  selectNextSuggestedItemId,
+  selectRemainingMessageCount,
+} from '../store/chatSelectors';
+import { buildCreateEdit, buildDeleteEdit, type EditDraft } from '../store/edits';
 import { selectChildren, selectVisibleRecord } from '../store/recordSelectors';
 import type { ActionContext } from './actionContext';
 import { LimitReachedError } from './freeLimits';
@@ -26,6 +31,8 @@ export interface ChatActions {
     suggestionIndexes: readonly number[],
     projectId: string,
   ): Promise<void>;
+  /** Gives the operator a copy of an assistant message. Safe to repeat. */
+  reportReply(replyId: string): Promise<void>;
   deleteConversation(projectId: string | null): Promise<void>;
 }
 
@@ -52,12 +59,10 @@ function buildSuggestedItemEdits(
 ): EditDraft[] {
   const firstSortIndex = getNextSortIndex(state, 'item', projectId);
   return (reply.suggestedTasks ?? []).flatMap((suggestion, index) => {
-    const itemId = deriveSuggestedItemId(reply.id, index);
-    if (!suggestionIndexes.includes(index) || selectVisibleRecord(state, 'item', itemId)) return [];
-    const position = { projectId, sortIndex: firstSortIndex + index };
-    // A second create would overwrite what the user entered before deleting the item.
-    if (state.tables.item.getRecord(itemId)) return [buildUpdateEdit('item', itemId, position)];
-    const edit = buildCreateEdit('item', itemId, { ...ITEM_DEFAULTS, ...suggestion, ...position });
+    const itemId = selectNextSuggestedItemId(state, reply.id, index);
+    if (itemId === null || !suggestionIndexes.includes(index)) return [];
+    const sortIndex = firstSortIndex + index;
+    const edit = buildCreateEdit('item', itemId, { ...ITEM_DEFAULTS, ...suggestion, projectId, sortIndex });
     // Another device may have added and edited this item already. Its edits must win over these defaults.
     return [{ ...edit, updatedAt: reply.createdAt }];
   });
@@ -133,6 +138,14 @@ export function createChatActions(context: ActionContext): ChatActions {
 
     addSuggestedItems: (reply, suggestionIndexes, projectId) =>
       saveEdits(buildSuggestedItemEdits(store.getState(), reply, suggestionIndexes, projectId)),
+
+    async reportReply(replyId) {
+      const { api, scheduler } = sessions.getSession();
+      // The server copies its own record of the reply, which may still be queued here.
+      await scheduler.requestSync();
+      if (store.getState().syncFailure === 'connection') throw new ConnectionError();
+      await api.reportReply({ replyId });
+    },
 
     deleteConversation(projectId) {
       const threads = selectChildren(store.getState(), 'chatThread', projectId);

@@ -11,3 +11,7 @@ export function deriveReplyId(messageId: string): string {
 export function deriveSuggestedItemId(replyId: string, suggestionIndex: number): string {
   return createNameBasedUuid(`${replyId}/suggestions/${suggestionIndex}`, NAMESPACE);
 }
+
+export function deriveReplacementItemId(deletedItemId: string): string {
+  return createNameBasedUuid(`${deletedItemId}/replacement`, NAMESPACE);
+}

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
 import type { ChatMessage, ChatThread } from '../api/generated/client';
-import { deriveSuggestedItemId } from '../chat/derivedIds';
+import { deriveReplacementItemId, deriveSuggestedItemId } from '../chat/derivedIds';
 import type { AppState } from './appStore';
 import { compareRecords } from './entities';
 import { selectChildren, selectVisibleRecord } from './recordSelectors';
@@ -38,10 +38,22 @@ export function selectIsReplyPending(state: AppState, projectId: string | null):
   return lastMessage !== undefined && state.chatRequests[lastMessage.id] === 'pending';
 }
 
+/** Returns the id for a new item from a suggestion, or null while an earlier item from it is visible. */
+export function selectNextSuggestedItemId(
+  state: AppState,
+  replyId: string,
+  suggestionIndex: number,
+): string | null {
+  let itemId = deriveSuggestedItemId(replyId, suggestionIndex);
+  while (state.tables.item.getRecord(itemId)) {
+    if (selectVisibleRecord(state, 'item', itemId)) return null;
+    itemId = deriveReplacementItemId(itemId);
+  }
+  return itemId;
+}
+
 /** Returns the indexes of the suggestions in `reply` that have no visible item. */
 export function selectAddableSuggestionIndexes(state: AppState, reply: ChatMessage): number[] {
   const indexes = (reply.suggestedTasks ?? []).map((_suggestion, index) => index);
-  return indexes.filter(
-    (index) => !selectVisibleRecord(state, 'item', deriveSuggestedItemId(reply.id, index)),
-  );
+  return indexes.filter((index) => selectNextSuggestedItemId(state, reply.id, index) !== null);
 }
