@@ -50,6 +50,15 @@ describe('POST /auth/signup', () => {
     expect(response).toMatchObject({ status: 409, body: { error: { code: 'email_taken' } } });
   });
 
+  it.each([
+    'tom&ann@example.com',
+    "o'brien+house@example.com",
+    'a/b=c#1@example.com',
+    'owner@example.xn--p1ai',
+  ])('accepts the address %s', async (email) => {
+    expect(await postSignUp({ email })).toMatchObject({ status: 201, body: { user: { email } } });
+  });
+
   it('creates one account from parallel requests', async () => {
     const responses = await Promise.all([1, 2, 3].map(() => postSignUp({ email: 'parallel@example.com' })));
 
@@ -58,6 +67,9 @@ describe('POST /auth/signup', () => {
 
   it.each([
     ['email', 'not an address'],
+    ['email', 'owner@example'],
+    ['email', 'tom..ann@example.com'],
+    ['email', 'tom,ann@example.com'],
     ['email', 'nul\0@example.com'],
     ['email', `${'a'.repeat(250)}@example.com`],
     ['password', 'x'.repeat(7)],

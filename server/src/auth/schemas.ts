@@ -7,13 +7,17 @@ const MAX_EMAIL_LENGTH = 254;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
+// An unquoted RFC 5322 local part at a dotted host name. `z.email()` refuses tom&ann@example.com.
+const EMAIL_PATTERN =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([A-Za-z0-9][A-Za-z0-9-]*\.)+[A-Za-z][A-Za-z0-9-]+$/;
+
 const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
-  .pipe(z.email())
-  .openapi({ format: 'email' });
+  .regex(EMAIL_PATTERN, 'Invalid email address')
+  .openapi({ example: 'owner@example.com' });
 const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 const resetCodeSchema = z
   .string()
