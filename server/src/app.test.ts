@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestDatabase } from '../test/database';
 import { createRecordingLogger } from '../test/logger';
 import { createTestServer, TEST_PASSWORD } from '../test/server';
+import { createSyncFixture } from '../test/sync';
 
 const database = await createTestDatabase();
 const { app, sendRequest, signUp } = createTestServer(database);
@@ -48,14 +49,32 @@ it.each(['/privacy', '/sync?since=0'])('sets the security headers on %s', async 
   });
 });
 
-it('compresses a sync page', async () => {
-  const { token, user } = await signUp();
-
-  const response = await app.request('/sync?since=0', {
+function pullWithGzip(token) {
+  return app.request('/sync?since=0', {
     headers: { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip' },
   });
+}
 
-  expect(JSON.parse(gunzipSync(await response.arrayBuffer())).user).toEqual(user);
+it('compresses a sync page', async () => {
+  const { client } = await createSyncFixture({ sendRequest, signUp });
+
+  const response = await pullWithGzip(client.token);
+
+  expect(JSON.parse(gunzipSync(await response.arrayBuffer())).user).toEqual(client.user);
+});
+
+it('does not compress an empty sync page', async () => {
+  const { token, user } = await signUp();
+
+  const response = await pullWithGzip(token);
+
+  expect((await response.json()).user).toEqual(user);
+});
+
+it('keeps an empty sync page out of caches', async () => {
+  const response = await pullWithGzip((await signUp()).token);
+
+  expect(response.headers.get('Cache-Control')).toContain('no-store');
 });
 
 describe('request log', () => {

@@ -1,9 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import { serializeUser, type User } from '../account/user';
 import { sessions, users } from '../db/accounts';
 import type { Database, Transaction } from '../db/client';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { ApiError } from '../http/errors';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -15,6 +16,20 @@ const TOKEN_BYTE_COUNT = 32;
 export interface SessionEnv {
   Variables: { user: User; tokenHash: string };
 }
+
+const getSessionQuery = definePreparedQuery((database) =>
+  database
+    .select({ user: users, lastUsedAt: sessions.lastUsedAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
+      ),
+    )
+    .prepare('select_session'),
+);
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
@@ -59,13 +74,10 @@ export function requireSession(database: Database): MiddlewareHandler<SessionEnv
 
     const now = Date.now();
     const tokenHash = hashToken(token);
-    const [session] = await database
-      .select({ user: users, lastUsedAt: sessions.lastUsedAt })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .where(
-        and(eq(sessions.tokenHash, tokenHash), gt(sessions.lastUsedAt, new Date(now - IDLE_TIMEOUT_MS))),
-      );
+    const [session] = await getSessionQuery(database).execute({
+      tokenHash,
+      idleCutoff: new Date(now - IDLE_TIMEOUT_MS),
+    });
     if (!session) throw createUnauthorizedError();
 
     if (now - session.lastUsedAt.getTime() > RENEWAL_INTERVAL_MS) {

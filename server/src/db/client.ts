@@ -26,11 +26,15 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('release', (_error, client) => client.off('error', logConnectionError));
 
   const database = drizzle({ client: pool });
+  // Keeping one Drizzle instance for each connection lets its transactions share prepared queries.
+  const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle's own checkout is never released when BEGIN fails, so restarts would exhaust the pool.
   database.transaction = async (runTransaction, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle({ client }).transaction(runTransaction, config);
+      const connection = connections.get(client) ?? drizzle({ client });
+      connections.set(client, connection);
+      return await connection.transaction(runTransaction, config);
     } finally {
       client.release();
     }

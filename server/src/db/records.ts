@@ -31,6 +31,7 @@ const isoTimestamp = customType<{ data: string; driverData: string }>({
 });
 
 export const revisionSequence = pgSequence('record_revision');
+export const NEXT_REVISION = sql`nextval('record_revision')`;
 
 function createOwnerColumn() {
   return uuid('owner_id')
@@ -42,9 +43,7 @@ function createRecordColumns() {
   return {
     ownerId: createOwnerColumn(),
     id: uuid('id').notNull(),
-    revision: bigint('revision', { mode: 'number' })
-      .notNull()
-      .default(sql`nextval('record_revision')`),
+    revision: bigint('revision', { mode: 'number' }).notNull().default(NEXT_REVISION),
     /** For each field, the `updatedAt` of the edit that set it, in epoch milliseconds. */
     fieldTimestamps: jsonb('field_timestamps').$type<Record<string, number>>().notNull(),
     updatedAt: isoTimestamp('updated_at').notNull(),

@@ -1,7 +1,8 @@
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import { serializeUser } from '../account/user';
 import { usageCounters, users, type UserRow } from '../db/accounts';
 import type { Database, Transaction } from '../db/client';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { syncStates } from '../db/records';
 import { ApiError } from '../http/errors';
 import { ENTITIES, ENTITY_NAMES, mapEntities, type EntityName, type Fields } from './entities';
@@ -26,10 +27,8 @@ const recordColumns = mapEntities((entity) => {
   return Object.fromEntries(columns.filter(([field]) => field in recordSchemas[entity].shape));
 });
 
-function prepareAccountReader(
-  database: Database | Transaction,
-): (ownerId: string, month: string) => Promise<AccountState> {
-  const query = database
+const getAccountQuery = definePreparedQuery((database) =>
+  database
     .select({
       user: users,
       latestRevisions: syncStates.latestRevisions,
@@ -42,34 +41,63 @@ function prepareAccountReader(
       and(eq(usageCounters.userId, users.id), eq(usageCounters.month, sql.placeholder('month'))),
     )
     .where(eq(users.id, sql.placeholder('ownerId')))
-    .prepare('select_account_state');
+    .prepare('select_account_state'),
+);
 
-  return async (ownerId, month) => {
-    const [account] = await query.execute({ ownerId, month });
-    if (!account) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
-    return account;
-  };
+async function readAccount(
+  database: Database | Transaction,
+  ownerId: string,
+  month: string,
+): Promise<AccountState> {
+  const [account] = await getAccountQuery(database).execute({ ownerId, month });
+  if (!account) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
+  return account;
 }
 
 function listChangedEntities(account: AccountState, since: number): EntityName[] {
   return ENTITY_NAMES.filter((entity) => (account.latestRevisions?.[entity] ?? 0) > since);
 }
 
-/** Returns changes in revision order: a whole page, and at least one more if more exist. */
+/** Returns the first revision after this page, if there is one, so that no table is read beyond it. */
+async function findNextPageRevision(
+  transaction: Transaction,
+  account: AccountState,
+  since: number,
+): Promise<number | undefined> {
+  const revisionQueries = listChangedEntities(account, since).map((entity) => {
+    const { table } = ENTITIES[entity];
+    return transaction
+      .select({ revision: table.revision })
+      .from(table)
+      .where(and(eq(table.ownerId, account.user.id), gt(table.revision, since)))
+      .orderBy(table.revision)
+      .limit(MAX_RECORDS_PER_PAGE + 1);
+  });
+  const [row] = await transaction
+    .select({ revision: sql`revision`.mapWith(Number) })
+    .from(sql`(${sql.join(revisionQueries, sql` union all `)}) as revisions`)
+    .orderBy(sql`revision`)
+    .offset(MAX_RECORDS_PER_PAGE)
+    .limit(1);
+  return row?.revision;
+}
+
+/** Returns changes in revision order: a whole page, and one more if more exist. */
 async function selectChanges(
   transaction: Transaction,
   account: AccountState,
   since: number,
 ): Promise<Change[]> {
+  const maxRevision = (await findNextPageRevision(transaction, account, since)) ?? Number.MAX_SAFE_INTEGER;
   const changes: Change[] = [];
   for (const entity of listChangedEntities(account, since)) {
     const { table } = ENTITIES[entity];
     const rows = await transaction
       .select({ ...recordColumns[entity], revision: table.revision })
       .from(table)
-      .where(and(eq(table.ownerId, account.user.id), gt(table.revision, since)))
-      .orderBy(table.revision)
-      .limit(MAX_RECORDS_PER_PAGE + 1);
+      .where(
+        and(eq(table.ownerId, account.user.id), gt(table.revision, since), lte(table.revision, maxRevision)),
+      );
     for (const { revision, ...record } of rows)
       changes.push({ entity, revision: revision as number, record });
   }
@@ -92,23 +120,18 @@ function buildPage(account: AccountState, month: string, since: number, changes:
   };
 }
 
-/** Prepares the statement that every pull runs, and returns the function that reads a page. */
-export function preparePull(database: Database): (ownerId: string, since: number) => Promise<SyncPage> {
-  const readAccount = prepareAccountReader(database);
+export async function pullChanges(database: Database, ownerId: string, since: number): Promise<SyncPage> {
+  const month = getUsageMonth(new Date());
+  const account = await readAccount(database, ownerId, month);
+  if (listChangedEntities(account, since).length === 0) return buildPage(account, month, since, []);
 
-  return async (ownerId, since) => {
-    const month = getUsageMonth(new Date());
-    const account = await readAccount(ownerId, month);
-    if (listChangedEntities(account, since).length === 0) return buildPage(account, month, since, []);
-
-    // The account is read again because it must share the records' snapshot. Otherwise a push
-    // that commits between two queries could leave a change behind the cursor.
-    return database.transaction(
-      async (transaction) => {
-        const snapshot = await prepareAccountReader(transaction)(ownerId, month);
-        return buildPage(snapshot, month, since, await selectChanges(transaction, snapshot, since));
-      },
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
-    );
-  };
+  // The account is read again because it must share the records' snapshot. Otherwise a push
+  // that commits between two queries could leave a change behind the cursor.
+  return database.transaction(
+    async (transaction) => {
+      const snapshot = await readAccount(transaction, ownerId, month);
+      return buildPage(snapshot, month, since, await selectChanges(transaction, snapshot, since));
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
 }

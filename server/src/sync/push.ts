@@ -1,27 +1,13 @@
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { lockUser, type User } from '../account/user';
 import type { Database, Transaction } from '../db/client';
-import { acceptedEdits } from '../db/records';
+import { findAcceptedEditIds, saveAcceptedEditIds } from './acceptedEdits';
 import { applyEdit, type Batch } from './batch';
 import { EditRejection } from './editRejection';
-import { ENTITIES, ENTITY_NAMES, getParentReference, mapEntities } from './entities';
+import { ENTITY_NAMES, getParentReference, mapEntities } from './entities';
 import { hasFreeLimit } from './freeLimits';
 import { createRecordMaps, getRecordCount, saveRecords, selectRecords, type RecordMaps } from './recordStore';
 import type { Edit, RejectedEdit, UnparsedEdit } from './schemas';
 import { parseEdit } from './validation';
-
-async function findAcceptedEditIds(
-  transaction: Transaction,
-  ownerId: string,
-  edits: Edit[],
-): Promise<Set<string>> {
-  const editIds = edits.map((edit) => edit.id);
-  const rows = await transaction
-    .select({ id: acceptedEdits.id })
-    .from(acceptedEdits)
-    .where(and(eq(acceptedEdits.ownerId, ownerId), inArray(acceptedEdits.id, editIds)));
-  return new Set(rows.map((row) => row.id));
-}
 
 /** Reads the edits' records, their parents and what the free limits count, in one query per table. */
 async function loadRecords(transaction: Transaction, owner: User, edits: Edit[]): Promise<RecordMaps> {
@@ -37,12 +23,8 @@ async function loadRecords(transaction: Transaction, owner: User, edits: Edit[])
   for (const entity of ENTITY_NAMES) {
     const isCounted = checksFreeLimits && hasFreeLimit(entity);
     if (recordIds[entity].size === 0 && !isCounted) continue;
-    const { table } = ENTITIES[entity];
-    const condition = or(
-      inArray(table.id, [...recordIds[entity]]),
-      isCounted ? isNull(table.deletedAt) : undefined,
-    );
-    const rows = await selectRecords(transaction, owner.id, entity, condition);
+    const filter = { ownerId: owner.id, ids: [...recordIds[entity]], includeUndeleted: isCounted };
+    const rows = await selectRecords(transaction, entity, filter);
     records[entity] = new Map(rows.map((record) => [record.id, record]));
   }
   return records;
@@ -67,7 +49,8 @@ function describeRejection(editId: string, error: unknown): RejectedEdit {
 
 async function applyEdits(transaction: Transaction, ownerId: string, edits: Edit[]): Promise<RejectedEdit[]> {
   const owner = await lockUser(transaction, ownerId);
-  const previousIds = await findAcceptedEditIds(transaction, ownerId, edits);
+  const editIds = edits.map((edit) => edit.id);
+  const previousIds = await findAcceptedEditIds(transaction, ownerId, editIds);
   const batch = await loadBatch(transaction, owner, edits);
 
   const acceptedIds = new Set<string>();
@@ -85,9 +68,7 @@ async function applyEdits(transaction: Transaction, ownerId: string, edits: Edit
   }
 
   await saveRecords(transaction, ownerId, batch.changedRecords, batch.createdCount);
-  if (acceptedIds.size > 0) {
-    await transaction.insert(acceptedEdits).values([...acceptedIds].map((id) => ({ ownerId, id })));
-  }
+  await saveAcceptedEditIds(transaction, ownerId, [...acceptedIds]);
   return rejectedEdits;
 }
 

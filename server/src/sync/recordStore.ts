@@ -1,6 +1,7 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/client';
-import { syncStates } from '../db/records';
+import { definePreparedQuery, UNNAMED_STATEMENT } from '../db/preparedQuery';
+import { NEXT_REVISION, syncStates } from '../db/records';
 import { ENTITIES, ENTITY_NAMES, mapEntities, type EntityName, type Fields } from './entities';
 
 export interface StoredRecord extends Fields {
@@ -16,28 +17,69 @@ export function createRecordMaps(): RecordMaps {
   return mapEntities(() => new Map<string, StoredRecord>());
 }
 
-/** For each table, the `SET` list that replaces every non-key column with the inserted value. */
-const upsertAssignments = mapEntities((entity) => {
-  const { table } = ENTITIES[entity];
-  return Object.fromEntries(
-    Object.entries(getTableColumns(table))
-      .filter(([, column]) => column !== table.ownerId && column !== table.id)
-      .map(([field, column]) => [field, sql`excluded.${sql.identifier(column.name)}`]),
-  );
-});
+const getSelectQuery = mapEntities((entity) =>
+  definePreparedQuery((database) => {
+    const { table } = ENTITIES[entity];
+    const isSelected = or(
+      sql`${table.id} = any(${sql.placeholder('ids')})`,
+      and(sql`${sql.placeholder('includeUndeleted')}`, isNull(table.deletedAt)),
+    );
+    return database
+      .select()
+      .from(table)
+      .where(and(eq(table.ownerId, sql.placeholder('ownerId')), isSelected))
+      .prepare(UNNAMED_STATEMENT);
+  }),
+);
 
+/** Takes one array for each column, so the statement is the same for any number of records. */
+const getUpsertQuery = mapEntities((entity) =>
+  definePreparedQuery((database) => {
+    const { table } = ENTITIES[entity];
+    const columns = Object.entries(getTableColumns(table));
+    const insertedValues = columns.map(([field, column]) =>
+      column === table.revision
+        ? NEXT_REVISION
+        : sql`unnest(${sql.placeholder(field)}::${sql.raw(column.getSQLType())}[])`,
+    );
+    const assignments = columns
+      .filter(([, column]) => column !== table.ownerId && column !== table.id)
+      .map(([field, column]) => [field, sql`excluded.${sql.identifier(column.name)}`] as const);
+
+    return database
+      .insert(table)
+      .select(sql`select ${sql.join(insertedValues, sql`, `)}`)
+      .onConflictDoUpdate({ target: [table.ownerId, table.id], set: Object.fromEntries(assignments) })
+      .returning({ revision: table.revision })
+      .prepare(`upsert_${entity}`);
+  }),
+);
+
+const getSyncStateUpsertQuery = definePreparedQuery((database) =>
+  database
+    .insert(syncStates)
+    .values({
+      ownerId: sql.placeholder('ownerId'),
+      recordCount: sql.placeholder('createdCount'),
+      latestRevisions: sql.placeholder('latestRevisions'),
+    })
+    .onConflictDoUpdate({
+      target: syncStates.ownerId,
+      set: {
+        recordCount: sql`${syncStates.recordCount} + excluded.record_count`,
+        latestRevisions: sql`${syncStates.latestRevisions} || excluded.latest_revisions`,
+      },
+    })
+    .prepare('upsert_sync_state'),
+);
+
+/** Returns the records with `ids` and, if `includeUndeleted` is set, every record that is not deleted. */
 export async function selectRecords(
   transaction: Transaction,
-  ownerId: string,
   entity: EntityName,
-  condition: SQL | undefined,
+  filter: { ownerId: string; ids: string[]; includeUndeleted: boolean },
 ): Promise<StoredRecord[]> {
-  const { table } = ENTITIES[entity];
-  const rows = await transaction
-    .select()
-    .from(table)
-    .where(and(eq(table.ownerId, ownerId), condition));
-  return rows as StoredRecord[];
+  return (await getSelectQuery[entity](transaction).execute(filter)) as StoredRecord[];
 }
 
 export async function getRecordCount(transaction: Transaction, ownerId: string): Promise<number> {
@@ -48,10 +90,18 @@ export async function getRecordCount(transaction: Transaction, ownerId: string):
   return state?.recordCount ?? 0;
 }
 
+function buildColumnArrays(entity: EntityName, rows: Fields[]): Record<string, unknown[]> {
+  return Object.fromEntries(
+    Object.entries(getTableColumns(ENTITIES[entity].table)).map(([field, column]) => [
+      field,
+      rows.map((row) => (row[field] === null ? null : column.mapToDriverValue(row[field]))),
+    ]),
+  );
+}
+
 /**
  * Writes `records` with new revisions and updates the account's sync state. `createdCount` of them
- * are new. Pass at most `MAX_EDITS_PER_PUSH` records, which keeps a statement well below
- * PostgreSQL's 65,535 parameters.
+ * are new.
  *
  * The caller must hold the owner's user row lock. It makes an account's revisions commit in order,
  * without which a pull could move its cursor past a revision that is not yet visible.
@@ -65,24 +115,11 @@ export async function saveRecords(
   const latestRevisions: Record<string, number> = {};
   for (const entity of ENTITY_NAMES) {
     if (records[entity].size === 0) continue;
-    const { table } = ENTITIES[entity];
-    const rows = await transaction
-      .insert(table)
-      .values([...records[entity].values()].map((record) => ({ ...record, ownerId, revision: sql`default` })))
-      .onConflictDoUpdate({ target: [table.ownerId, table.id], set: upsertAssignments[entity] })
-      .returning({ revision: table.revision });
-    latestRevisions[entity] = Math.max(...rows.map((row) => row.revision as number));
+    const rows = [...records[entity].values()].map((record) => ({ ...record, ownerId }));
+    const savedRows = await getUpsertQuery[entity](transaction).execute(buildColumnArrays(entity, rows));
+    latestRevisions[entity] = Math.max(...savedRows.map((row) => row.revision as number));
   }
   if (Object.keys(latestRevisions).length === 0) return;
 
-  await transaction
-    .insert(syncStates)
-    .values({ ownerId, recordCount: createdCount, latestRevisions })
-    .onConflictDoUpdate({
-      target: syncStates.ownerId,
-      set: {
-        recordCount: sql`${syncStates.recordCount} + excluded.record_count`,
-        latestRevisions: sql`${syncStates.latestRevisions} || excluded.latest_revisions`,
-      },
-    });
+  await getSyncStateUpsertQuery(transaction).execute({ ownerId, createdCount, latestRevisions });
 }

@@ -45,7 +45,7 @@ export function rescaleFields(
   return result;
 }
 
-/** Yields the account's records of one entity in chunks that `saveRecords` can take. */
+/** Yields the account's records of one entity in chunks, which bounds the memory for a large account. */
 async function* readRecordChunks(
   transaction: Transaction,
   ownerId: string,

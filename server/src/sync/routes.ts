@@ -11,7 +11,7 @@ import {
 import { createRouter, type Router } from '../http/router';
 import type { Services } from '../services';
 import { ENTITIES } from './entities';
-import { preparePull } from './pull';
+import { pullChanges } from './pull';
 import { pushEdits } from './push';
 import {
   editSchema,
@@ -24,7 +24,6 @@ import {
 export function createSyncRoutes({ database }: Services): Router {
   const router = createRouter();
   const middleware = requireSession(database);
-  const pullChanges = preparePull(database);
 
   // No route validates with these schemas directly, so the generator would not find them.
   router.openAPIRegistry.register('Edit', editSchema);
@@ -48,8 +47,13 @@ export function createSyncRoutes({ database }: Services): Router {
         401: UNAUTHORIZED_RESPONSE,
       },
     }),
-    async (context) =>
-      context.json(await pullChanges(context.var.user.id, context.req.valid('query').since), 200),
+    async (context) => {
+      const { since } = context.req.valid('query');
+      const page = await pullChanges(database, context.var.user.id, since);
+      // `no-transform` disables compression. An empty page fits one packet, and gzip would double its cost.
+      if (page.cursor === since) context.header('Cache-Control', 'no-transform', { append: true });
+      return context.json(page, 200);
+    },
   );
 
   router.openapi(
