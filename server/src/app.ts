@@ -5,7 +5,7 @@ import { createAuthRoutes } from './auth/routes';
 import { createBillingRoutes } from './billing/routes';
 import { createChatRoutes } from './chat/routes';
 import { createHealthRoutes } from './health/routes';
-import { discardUnreadBody, limitBodySize } from './http/bodyLimit';
+import { limitBodySize } from './http/bodyLimit';
 import { handleError } from './http/errorHandler';
 import { logRequests } from './http/requestLogging';
 import { createRouter, type Router } from './http/router';
@@ -22,10 +22,10 @@ export function createApp(services: Services): Router {
   const app = createRouter();
   app.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', { type: 'http', scheme: 'bearer' });
 
-  app.use(logRequests(services.logger), setSecurityHeaders, disableCaching, discardUnreadBody);
+  app.use(logRequests(services.logger), setSecurityHeaders, disableCaching);
   app.on('POST', ['/auth/*', '/delete-account'], limitBodySize(MAX_CREDENTIALS_BODY_BYTES));
   // The upload route sets its own, higher limit.
-  app.use(except('/photos/*', limitBodySize(MAX_BODY_BYTES)));
+  app.on(['POST', 'PUT', 'PATCH'], '*', except('/photos/*', limitBodySize(MAX_BODY_BYTES)));
   // Responses to the other methods are too small to gain from compression.
   app.get('*', compress());
 
