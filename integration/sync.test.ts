@@ -181,6 +181,32 @@ describe('a change of currency', () => {
 
     expect(getItem(phoneB)).toMatchObject({ budgetMinor: 1_000, actualMinor: 250 });
   });
+
+  it('delivers an offline item that was too large for the new currency, once that is changed back', async () => {
+    const { account, phoneA, phoneB, projectId } = await createTwoPhones();
+    const credentials = { email: account.email, password: account.password };
+    phoneB.device.setOnline(false);
+    await phoneB.actions.createItem(projectId, {
+      kind: 'task',
+      title: 'Extension',
+      budgetMinor: 200_000_000,
+    });
+    await phoneA.actions.changeCurrency('KWD');
+    phoneB.device.setOnline(true);
+    await phoneB.actions.requestSync();
+    await phoneB.actions.signIn(credentials);
+    await syncPhones(phoneB);
+    expect(selectRejectedChanges(phoneB.getState())).toMatchObject([{ rejection: { code: 'invalid' } }]);
+
+    await phoneB.actions.changeCurrency('USD');
+    await syncPhones(phoneB);
+
+    expect(phoneB.getState().queue).toEqual([]);
+    expect(listItems(phoneB, projectId).at(-1)).toMatchObject({
+      title: 'Extension',
+      budgetMinor: 200_000_000,
+    });
+  });
 });
 
 describe('two offline phones that each add a third free project', () => {

@@ -11,7 +11,10 @@ export interface EditDraft {
   updatedAt?: string;
 }
 
-export type Rejection = Omit<RejectedEdit, 'id'>;
+export interface Rejection extends Omit<RejectedEdit, 'id'> {
+  /** The account's currency at the time. Earlier versions did not store it. */
+  accountCurrency?: string;
+}
 
 export interface QueuedEdit extends EditDraft {
   id: string;

@@ -66,6 +66,10 @@ export class LocalCopy {
     return this.queue;
   }
 
+  getCurrency(): string {
+    return this.account.user.currency;
+  }
+
   getCursor(): SyncCursor {
     return this.cursor;
   }
@@ -85,7 +89,7 @@ export class LocalCopy {
 
   enqueueEdits(drafts: readonly EditDraft[]): Promise<void> {
     // The amounts were typed in the currency of this moment, even if a pull changes it before the write.
-    const { currency } = this.account.user;
+    const currency = this.getCurrency();
     return this.runExclusive(async () => {
       const edits = this.stampEdits(drafts, currency);
       await this.queueStorage.appendEdits(edits);
@@ -184,7 +188,7 @@ export class LocalCopy {
 
   /** The device never rescales, so an edit in other minor units shows only once the server has applied it. */
   private showEdits(edits: readonly QueuedEdit[]): void {
-    const { currency } = this.account.user;
+    const currency = this.getCurrency();
     this.replica.appendEdits(edits.filter((edit) => haveSameExponent(edit.currency, currency)));
   }
 

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { REQUEST_TIMEOUT_MS, type ApiClient } from '../api/apiClient';
 import type { Edit } from '../api/generated/client';
 import { splitIntoJsonChunks } from '../storage/jsonChunks';
@@ -21,19 +23,27 @@ function toRequestEdit({ rejection: _rejection, ...edit }: QueuedEdit): Edit {
   return edit as Edit;
 }
 
+/** An amount that is `invalid` once rescaled to one currency can be within the maximum of another. */
+function isPermanentlyRejected({ rejection }: QueuedEdit, accountCurrency: string): boolean {
+  return rejection?.code === 'invalid' && rejection.accountCurrency === accountCurrency;
+}
+
 /** Sends the queue in order, and records which edits the server accepts and which it refuses. */
 async function pushEdits({ api, localCopy, acceptedIds }: SyncContext): Promise<void> {
+  const accountCurrency = localCopy.getCurrency();
   const sendableEdits = localCopy
     .getQueue()
-    .filter((edit) => edit.rejection?.code !== 'invalid' && !acceptedIds.has(edit.id));
+    .filter((edit) => !isPermanentlyRejected(edit, accountCurrency) && !acceptedIds.has(edit.id));
 
   for (const { values: edits } of splitIntoJsonChunks(sendableEdits, MAX_EDITS_PER_PUSH)) {
     const { data } = await api.pushEdits({ edits: edits.map(toRequestEdit) });
-    const rejections = new Map(data.rejectedEdits.map(({ id, ...rejection }) => [id, rejection]));
+    const rejections = new Map(
+      data.rejectedEdits.map(({ id, ...rejection }) => [id, { ...rejection, accountCurrency }]),
+    );
     const changedRejections = new Map<string, Rejection | undefined>();
     for (const edit of edits) {
       const rejection = rejections.get(edit.id);
-      if (rejection?.code !== edit.rejection?.code) changedRejections.set(edit.id, rejection);
+      if (!shallow(rejection, edit.rejection)) changedRejections.set(edit.id, rejection);
     }
     if (changedRejections.size > 0) await localCopy.setRejections(changedRejections);
     for (const { id } of edits) if (!rejections.has(id)) acceptedIds.add(id);
