@@ -28,7 +28,7 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
   const { formatAmount } = useMoney();
   const runAction = useRunAction();
   const showToast = useToast();
-  const isGroup = groupedRecords.length > 0;
+  const isGroup = entity === 'item' && groupedRecords.length > 0;
   const noun = isGroup
     ? `group of ${formatCount(groupedRecords.length + 1, ENTITY_LABELS[entity].noun)}`
     : getRecordNoun(entity, record);

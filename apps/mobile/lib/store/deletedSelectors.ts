@@ -8,8 +8,12 @@ import type { Tables } from './tables';
 
 export const RESTORE_PERIOD_DAYS = 30;
 
-/** Fewer items than this, deleted from a project by one action, are listed one by one. */
-const MIN_GROUP_SIZE = 4;
+/** From this many siblings deleted by one action, they share an entry. Other entities are never grouped. */
+const MIN_GROUP_SIZES: Partial<Record<Entity, number>> = {
+  item: 4,
+  // A project's threads are one conversation.
+  chatThread: 2,
+};
 
 const RESTORABLE_ENTITIES: readonly Entity[] = [
   'home',
@@ -53,7 +57,8 @@ function groupBulkDeletes(deletedRecords: readonly DeletedRecord[]): DeletedReco
     ({ entity, record, deletedAt }) => `${entity}/${getParentId(entity, record)}/${deletedAt}`,
   );
   return Object.values(groups).flatMap((group) => {
-    if (group.length < MIN_GROUP_SIZE || group[0]?.entity !== 'item') return group;
+    const minGroupSize = group[0] && MIN_GROUP_SIZES[group[0].entity];
+    if (!minGroupSize || group.length < minGroupSize) return group;
     const [firstRecord, ...groupedRecords] = group.sort((first, second) =>
       compareRecords(first.entity, first.record, second.record),
     );
