@@ -1,6 +1,8 @@
+import { createCheckpoint } from '@lintel/spreadsheet';
+
 import type { KeyValueStorage } from '../services/services';
 import type { QueuedEdit, Rejection } from '../store/edits';
-import { splitIntoJsonChunks } from './jsonChunks';
+import { splitIntoJsonChunks, type JsonChunk } from './jsonChunks';
 import { readJson } from './keyValueStorage';
 import { KeySequence, type UserKeys } from './storageKeys';
 
@@ -38,10 +40,14 @@ export class QueueStorage {
   }
 
   async appendEdits(edits: readonly QueuedEdit[]): Promise<void> {
-    const chunks = Array.from(splitIntoJsonChunks(edits), (chunk) => ({
-      ...chunk,
-      key: this.keySequence.createKey(),
-    }));
+    const checkpoint = createCheckpoint({});
+    const chunks: (JsonChunk<QueuedEdit> & { key: string })[] = [];
+    let serializedCount = 0;
+    for (const chunk of splitIntoJsonChunks(edits)) {
+      chunks.push({ ...chunk, key: this.keySequence.createKey() });
+      serializedCount += chunk.values.length;
+      if (serializedCount < edits.length) await checkpoint(serializedCount / edits.length);
+    }
     try {
       await this.storage.multiSet(chunks.map(({ key, json }) => [key, json]));
     } catch (error) {

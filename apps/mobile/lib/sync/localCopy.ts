@@ -1,5 +1,7 @@
 import { getCurrencyExponent } from '@lintel/budget';
+import { createCheckpoint } from '@lintel/spreadsheet';
 import { Mutex } from 'async-mutex';
+import chunk from 'lodash/chunk';
 
 import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
 import type { Services } from '../services/services';
@@ -15,6 +17,8 @@ import type { Account, AppStore } from '../store/appStore';
 import type { EditDraft, QueuedEdit, Rejection } from '../store/edits';
 import { ENTITIES } from '../store/entities';
 import { Replica } from './replica';
+
+const EDITS_PER_CHECKPOINT = 200;
 
 export class SessionEndedError extends Error {
   constructor() {
@@ -91,7 +95,13 @@ export class LocalCopy {
     // The amounts were typed in the currency of this moment, even if a pull changes it before the write.
     const currency = this.getCurrency();
     return this.runExclusive(async () => {
-      const edits = this.stampEdits(drafts, currency);
+      // An import queues tens of thousands of edits, which in one task would freeze the screen.
+      const checkpoint = createCheckpoint({});
+      const edits: QueuedEdit[] = [];
+      for (const batch of chunk(drafts, EDITS_PER_CHECKPOINT)) {
+        edits.push(...this.stampEdits(batch, currency));
+        if (edits.length < drafts.length) await checkpoint(edits.length / drafts.length);
+      }
       await this.queueStorage.appendEdits(edits);
       this.queue = this.queue.concat(edits);
       this.showEdits(edits);
