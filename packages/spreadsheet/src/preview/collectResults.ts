@@ -99,12 +99,15 @@ export function* findTotalMismatches(
       .map((role) => ({ row, role, runAmounts: runs.map((sum) => sum.itemAmounts[role]) }));
   });
 
+  // A lone total is the grand total. Among several, each most likely sums the run that is closest to it.
+  const hasSubtotals = rows.filter(({ skipReason }) => skipReason === 'total').length > 1;
   return unmatchedAmounts
     .flat()
     .filter(({ row, role }) => !sums.sheet.matchesAmount(row, role))
     .map(({ row, role, runAmounts }) => {
       const statedMinor = Math.round(row.statedAmounts[role]);
-      const [calculatedMinor = sums.sheet.itemAmounts[role]] = runAmounts.sort(
+      const candidates = hasSubtotals ? runAmounts : runAmounts.slice(-1);
+      const [calculatedMinor = sums.sheet.itemAmounts[role]] = candidates.sort(
         (first, second) => Math.abs(first - statedMinor) - Math.abs(second - statedMinor),
       );
       return { ...toRowReference(row.source), role, text: row.label, statedMinor, calculatedMinor };

@@ -12,20 +12,14 @@ const OUTLINE_NUMBER = /^(?:\d{1,2}(?:\.0+)?|[A-Z])\.?$/i;
 /** Returns whether the row holds nothing but its label. It is then a heading or an item without amounts. */
 export function isLabelOnly(row: ParsedRow): boolean {
   const { source, label, item, issues, hasItemDetails } = row;
-  const hasOnlyText =
-    listStatedRoles(row).length === 0 && item.quantity === null && !hasItemDetails && issues.length === 0;
+  if (label === '' || hasItemDetails || item.quantity || listStatedRoles(row).length > 0) return false;
   // A room's heading may have a remark beside it.
-  if (hasOnlyText && isRoomName(row)) return true;
-  const labelIndex = label === '' ? -1 : source.cells.indexOf(label);
-  return (
-    labelIndex !== -1 &&
-    source.cells.every(
-      (cell, index) =>
-        index === labelIndex ||
-        isBlankValue(cell) ||
-        (index < labelIndex ? OUTLINE_NUMBER : ZERO_AMOUNT).test(String(cell)),
-    )
-  );
+  if (issues.length === 0 && isRoomName(row)) return true;
+  return source.cells
+    .map(String)
+    .every(
+      (cell) => cell === label || isBlankValue(cell) || OUTLINE_NUMBER.test(cell) || ZERO_AMOUNT.test(cell),
+    );
 }
 
 function isUpperCase(text: string): boolean {
@@ -73,6 +67,7 @@ export function* findPlainHeadings(
   hasProjectColumn: boolean,
   progressRange: readonly [number, number],
 ): Steps<Set<ParsedRow>> {
+  const firstTitleIndex = rows.findIndex((row) => row.hasTitle);
   let hasGapBetweenItems = false;
   const results = yield* mapInSteps(rows, progressRange, (row, index) => {
     const previousRow = rows[index - 1];
@@ -89,7 +84,14 @@ export function* findPlainHeadings(
     const precedesAmounts = !isLabelOnly(nextRow) && !isTotal[index + 1];
     if (!isRoom && !precedesAmounts && (!isStyled || isTotal[index + 1])) return [];
     return [
-      { row, isStyled, isRoom, followsGap, isFirst: index === 0, followsTotal: isTotal[index - 1] === true },
+      {
+        row,
+        isStyled,
+        isRoom,
+        followsGap,
+        isFirst: index <= firstTitleIndex,
+        followsTotal: isTotal[index - 1] === true,
+      },
     ];
   });
 

@@ -9,7 +9,7 @@ import { guessColumns } from './guessColumns';
 import { isLabelOnly, isRoomName } from './headingRows';
 import { parseRow, type ParsedRow } from './parseRow';
 import { toSourceRow } from './sourceRow';
-import type { ImportOptions, ImportPreview, RowOverride, SkipReason } from './types';
+import type { ImportOptions, ImportPreview, RowOverride } from './types';
 
 function applyOverride(row: ClassifiedRow, override: RowOverride | undefined): ClassifiedRow {
   if (override === 'item') return { ...row, skipReason: null };

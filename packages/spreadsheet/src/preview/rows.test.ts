@@ -65,6 +65,17 @@ describe('total rows', () => {
     ]);
   });
 
+  it('compares a lone total with the rows of every project', () => {
+    const rows = [
+      ['Project', 'Item', 'Budget'],
+      ['Kitchen', 'Tiles', 500],
+      ['Garden', 'Fence', 490],
+      ['', 'Total', 600],
+    ];
+
+    expect(previewRows(rows).totalMismatches).toMatchObject([{ calculatedMinor: 99_000 }]);
+  });
+
   it('accepts a total of unrounded values', () => {
     expect(
       previewBudget([
