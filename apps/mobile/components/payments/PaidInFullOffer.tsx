@@ -1,28 +1,30 @@
-import { calculateItemForecast } from '@lintel/budget';
+import { calculateFinalBalance } from '@lintel/budget';
 import type { ReactElement } from 'react';
 
 import type { Item } from '../../lib/api/generated/client';
 import { selectItemPayments } from '../../lib/store/paymentSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
+import { useUndoableAction } from '../common/useUndoableAction';
 import { Row, Text, TextButton } from '../ui';
 import { getOutstandingLabel } from './paymentLabels';
-import { useUndoableAction } from './useUndoableAction';
 
-/** One line on a finished task that still has a balance. */
+const DONE_LABELS: Record<Item['kind'], string> = { task: 'Finished', material: 'Bought' };
+
+/** One line on a done item that still has a balance. */
 export function PaidInFullOffer({ item }: { item: Item }): ReactElement | null {
   const payments = useAppStore((state) => selectItemPayments(state, item.id));
   const { payItemInFull } = useActions();
   const money = useMoney();
   const runUndoableAction = useUndoableAction();
-  const { outstandingMinor } = calculateItemForecast(item, payments);
-  if (item.kind !== 'task' || item.status !== 'done' || outstandingMinor <= 0) return null;
+  const balanceMinor = calculateFinalBalance(item, payments);
+  if (balanceMinor === 0) return null;
 
-  const amountText = money.formatAmount(outstandingMinor);
+  const amountText = money.formatAmount(balanceMinor);
   return (
     <Row justify="space-between">
       <Text variant="caption" color="textSecondary">
-        {`Finished, with ${amountText} ${getOutstandingLabel(item, outstandingMinor).toLowerCase()}`}
+        {`${DONE_LABELS[item.kind]}, with ${amountText} ${getOutstandingLabel(item, balanceMinor).toLowerCase()}`}
       </Text>
       <TextButton
         label="Paid in full"

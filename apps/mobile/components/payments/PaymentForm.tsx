@@ -29,7 +29,7 @@ import { getOutstandingLabel, PAYMENT_KIND_LABELS, PAYMENT_STATUS_LABELS } from 
 
 const KINDS = ['payment', 'refund'] as const;
 const STATUSES = ['paid', 'scheduled'] as const;
-const REFUND_HINT = 'Lowers what you’ve paid. The actual cost stays the same.';
+const REFUND_HINT = 'Lowers what you’ve paid. If the price went down too, change it, or this shows as owed.';
 
 function describeBalance(item: Item, payments: readonly Payment[], money: Money): string | undefined {
   if (isImplicitlyPaid(item, payments)) return 'Once you add a payment, only payments count as paid.';

@@ -8,11 +8,11 @@ import { selectProjectPath } from '../../lib/store/projectPathSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
 import { useMoney } from '../common/useMoney';
+import { useUndoableAction } from '../common/useUndoableAction';
 import { useNow } from '../common/useNow';
 import { openItem } from '../navigation/routes';
 import { ListRow, Text, Touchable } from '../ui';
 import { describePaymentDate, PAYMENT_KIND_LABELS, PAYMENT_STATUS_LABELS } from './paymentLabels';
-import { useUndoableAction } from './useUndoableAction';
 
 interface MarkPaidButtonProps {
   payment: Payment;

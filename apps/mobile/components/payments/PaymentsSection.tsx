@@ -1,4 +1,5 @@
 import {
+  calculateExcessRefund,
   calculateExpectedCost,
   calculateItemForecast,
   findRaisedActual,
@@ -11,10 +12,10 @@ import type { Item } from '../../lib/api/generated/client';
 import { selectItemPayments } from '../../lib/store/paymentSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
+import { useUndoableAction } from '../common/useUndoableAction';
 import { Banner, SectionHeader } from '../ui';
 import { PaymentRow } from './PaymentRow';
 import { usePaymentSheet } from './usePaymentSheet';
-import { useUndoableAction } from './useUndoableAction';
 
 function RaiseActualOffer({ item, actualMinor }: { item: Item; actualMinor: number }): ReactElement {
   const { raiseActual } = useActions();
@@ -47,6 +48,7 @@ export function PaymentsSection({ item }: { item: Item }): ReactElement | null {
 
   const { outstandingMinor } = calculateItemForecast(item, payments);
   const raisedActualMinor = findRaisedActual(item, payments);
+  const excessRefundMinor = calculateExcessRefund(payments);
   return (
     <View>
       <SectionHeader
@@ -57,6 +59,13 @@ export function PaymentsSection({ item }: { item: Item }): ReactElement | null {
         onAction={() => addPayment(item)}
       />
       {raisedActualMinor !== null && <RaiseActualOffer item={item} actualMinor={raisedActualMinor} />}
+      {excessRefundMinor > 0 && (
+        <Banner
+          isInline
+          tone="warning"
+          message={`Refunds come to ${money.formatAmount(excessRefundMinor)} more than you paid. Open the wrong one to change or delete it.`}
+        />
+      )}
       {payments.map((payment, index) => (
         <PaymentRow
           key={payment.id}

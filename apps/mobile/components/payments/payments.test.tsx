@@ -129,6 +129,21 @@ describe('Item detail', () => {
     await expectTiles('Actual: $4,000.00');
   });
 
+  it('points out refunds that exceed the payments', async () => {
+    await renderItem([DEPOSIT, { ...REFUND, amountMinor: DEPOSIT.amountMinor }, REFUND]);
+
+    expect(screen.getByText(/^Refunds come to \$20\.00 more than you paid/)).toBeOnTheScreen();
+  });
+
+  it('offers no return on a material that is still to buy', async () => {
+    await renderItem([], { ...BOUGHT_TILE, status: 'todo' });
+
+    await pressButton('More actions');
+
+    await screen.findByRole('button', { name: 'Delete item' });
+    expect(screen.queryByRole('button', { name: 'Record a return' })).toBeNull();
+  });
+
   it('records a return', async () => {
     await renderItem([], BOUGHT_TILE);
 
@@ -178,6 +193,22 @@ describe('completing a task with a balance', () => {
 
     await expectTiles('Paid: $3,850.00');
   });
+
+  it('does not offer "Paid in full" while a refund is expected', async () => {
+    await renderItem([DEPOSIT, { ...REFUND, status: 'scheduled' }], { status: 'done' });
+
+    expect(screen.queryByRole('button', { name: 'Paid in full' })).toBeNull();
+  });
+});
+
+it('offers "Paid in full" when a material with a deposit is bought', async () => {
+  const app = await createPaymentApp([DEPOSIT], { kind: 'material', title: 'Cabinets' });
+  await renderApp(app, '/shopping');
+
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Mark Cabinets as bought' }));
+  await pressButton('Paid in full');
+
+  await expectPayments(app, [DEPOSIT, { amountMinor: 235_000, status: 'paid' }]);
 });
 
 describe('a scheduled payment', () => {
@@ -190,6 +221,15 @@ describe('a scheduled payment', () => {
     await renderApp(await createPaymentApp([DEPOSIT, { ...BALANCE, date }]), '/upcoming');
 
     expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-01-23T09:00', 'Due Jan 22 · $2,350.00 to pay'],
+    ['2027-01-21T09:00', 'Due Thu, Jan 21'],
+  ])('on a task due %s makes Next up say "%s"', async (dueTime, expectedCaption) => {
+    await renderApp(await createPaymentApp([BALANCE], { dueAt: new Date(dueTime).toISOString() }));
+
+    expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
   });
 
   it('is marked paid in one tap, which Undo reverses', async () => {

@@ -1,4 +1,4 @@
-import { calculateItemForecast, hasItemActual } from '@lintel/budget';
+import { calculateFinalBalance, calculateItemForecast, hasItemActual } from '@lintel/budget';
 
 import type { Item } from '../../lib/api/generated/client';
 import { selectHasRecordedPayments, selectItemPayments } from '../../lib/store/paymentSelectors';
@@ -7,8 +7,8 @@ import { useMoney } from '../common/useMoney';
 import { useConfirm } from '../ui';
 
 /**
- * The returned function asks whether a task's balance has been paid. It resolves to false without asking
- * when there is no balance, or when the user does not record payments.
+ * The returned function asks whether a completed item's balance has been paid. It resolves to false
+ * without asking when there is no balance, or when the user does not record payments.
  */
 export function usePaidInFullPrompt(): (item: Item) => Promise<boolean> {
   const { store } = useRuntime();
@@ -17,13 +17,12 @@ export function usePaidInFullPrompt(): (item: Item) => Promise<boolean> {
 
   return async (item) => {
     const state = store.getState();
-    const { outstandingMinor, forecastMinor } = calculateItemForecast(
-      item,
-      selectItemPayments(state, item.id),
-    );
-    if (item.kind !== 'task' || outstandingMinor <= 0 || !selectHasRecordedPayments(state)) return false;
+    const payments = selectItemPayments(state, item.id);
+    const balanceMinor = calculateFinalBalance({ ...item, status: 'done' }, payments);
+    if (balanceMinor === 0 || !selectHasRecordedPayments(state)) return false;
 
-    const balanceText = `“${item.title}” is done, with ${money.formatAmount(outstandingMinor)}`;
+    const { forecastMinor } = calculateItemForecast(item, payments);
+    const balanceText = `“${item.title}” is ${item.kind === 'task' ? 'done' : 'bought'}, with ${money.formatAmount(balanceMinor)}`;
     return confirm({
       title: 'Has it been paid?',
       message: hasItemActual(item)

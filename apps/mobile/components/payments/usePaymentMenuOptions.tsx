@@ -10,9 +10,9 @@ import { formatCount } from '../../lib/format/counts';
 import { selectItemPayments } from '../../lib/store/paymentSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
+import { useUndoableAction } from '../common/useUndoableAction';
 import { useConfirm, useSheet, type MenuOption } from '../ui';
 import { ReturnForm } from './ReturnForm';
-import { useUndoableAction } from './useUndoableAction';
 
 /** Returns "Record a return" and "Cancel job", each where it applies to `item`. */
 export function usePaymentMenuOptions(item: Item): MenuOption[] {
@@ -45,10 +45,12 @@ export function usePaymentMenuOptions(item: Item): MenuOption[] {
   }
 
   const isDone = item.status === 'done';
+  const isOrdered = item.status !== 'todo' || payments.length > 0;
+  const isReturnable = isDone || (isOrdered && hasItemActual(item));
   const options: MenuOption[] = [];
-  if (item.kind === 'material' && (isDone || hasItemActual(item)) && calculateExpectedCost(item) > 0)
+  if (item.kind === 'material' && isReturnable && calculateExpectedCost(item) > 0)
     options.push({ label: 'Record a return', icon: 'return-down-back-outline', onPress: openReturnForm });
-  if (!isDone && (item.kind === 'task' || payments.length > 0))
+  if (!isDone && (item.kind === 'task' || isOrdered))
     options.push({ label: `Cancel ${noun}`, icon: 'close-circle-outline', onPress: confirmCancellation });
   return options;
 }

@@ -5,11 +5,11 @@ import * as z from 'zod';
 
 import { useActions } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
+import { useUndoToast } from '../common/useUndoToast';
 import { createRequiredAmountSchema } from '../forms/fieldSchemas';
 import { FormAmountField } from '../forms/FormAmountField';
 import { SheetForm } from '../forms/SheetForm';
 import { FULL_PRICE_HINT } from './priceLabels';
-import { useUndoToast } from '../common/useUndoToast';
 
 export function FirstCostForm({ itemId, onDone }: { itemId: string; onDone(): void }): ReactElement {
   const { setItemPrices } = useActions();

@@ -6,6 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { Item } from '../../lib/api/generated/client';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
+import { useUndoToast } from '../common/useUndoToast';
 import { FormAmountField } from '../forms/FormAmountField';
 import { FormTextField } from '../forms/FormTextField';
 import { getNextKeyProps } from '../forms/nextKeyProps';
@@ -17,7 +18,6 @@ import {
   type PriceChangeValues,
   type PriceOperation,
 } from './priceChangeSchema';
-import { useUndoToast } from '../common/useUndoToast';
 
 const OPERATION_OPTIONS: SegmentOption<PriceOperation>[] = [
   { value: 'add', label: 'Add' },

@@ -9,8 +9,7 @@ import { useActions, useAppStore, useServices } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
 import { useRunAction } from '../common/useRunAction';
 import { describeVariance, getVarianceTone } from '../common/VarianceBadge';
-import { useSingleFlight } from '../forms/useSingleFlight';
-import { useUndoToast } from '../common/useUndoToast';
+import { useUndoableAction } from '../common/useUndoableAction';
 import { Badge, Card, Row, Stack, Text, TextButton } from '../ui';
 import { QuoteMenuButton } from './QuoteMenuButton';
 
@@ -43,14 +42,8 @@ export function QuoteCard({ item, quote, style }: QuoteCardProps): ReactElement 
   );
   const { acceptQuote } = useActions();
   const money = useMoney();
-  const runAction = useRunAction();
-  const runOnce = useSingleFlight();
-  const showUndoToast = useUndoToast();
+  const runUndoableAction = useUndoableAction();
   const varianceMinor = quote.amountMinor - item.budgetMinor;
-
-  async function saveAcceptance(): Promise<void> {
-    showUndoToast('Quote accepted', await acceptQuote(quote));
-  }
 
   return (
     <Card tone={isAccepted ? 'info' : undefined} style={[styles.card, style]}>
@@ -80,7 +73,7 @@ export function QuoteCard({ item, quote, style }: QuoteCardProps): ReactElement 
           <TextButton
             label="Accept"
             aria-label={`Accept quote from ${quote.supplier}`}
-            onPress={() => runOnce(() => runAction(saveAcceptance))}
+            onPress={() => runUndoableAction('Quote accepted', () => acceptQuote(quote))}
           />
         )}
         <QuoteMenuButton quote={quote} />

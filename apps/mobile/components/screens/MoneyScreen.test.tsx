@@ -52,10 +52,12 @@ async function openSupplierPayment() {
 }
 
 describe('"Heading for"', () => {
-  it('shows on the home card', async () => {
+  it('opens Money from the home card', async () => {
     await renderApp(await createOverBudgetApp());
 
-    expect(await screen.findByText('Heading for $5,500.00 · $500.00 over budget')).toBeOnTheScreen();
+    await pressButton(/^Heading for \$5,500\.00 · \$500\.00 over budget/);
+
+    expect(await screen.findByLabelText('Heading for: $5,500.00')).toBeOnTheScreen();
   });
 
   it.each([

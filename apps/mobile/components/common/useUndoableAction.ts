@@ -1,7 +1,7 @@
 import type { Undo } from '../../lib/actions/reversibleEdits';
-import { useRunAction } from '../common/useRunAction';
-import { useUndoToast } from '../common/useUndoToast';
 import { useSingleFlight } from '../forms/useSingleFlight';
+import { useRunAction } from './useRunAction';
+import { useUndoToast } from './useUndoToast';
 
 /** The returned function runs `action` once, even after a double tap, and offers its Undo. */
 export function useUndoableAction(): (message: string, action: () => Promise<Undo>) => Promise<void> {
