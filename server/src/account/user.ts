@@ -1,7 +1,8 @@
 import { z } from '@hono/zod-openapi';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users, type UserRow } from '../db/accounts';
 import type { Transaction } from '../db/client';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { ApiError } from '../http/errors';
 import { currencySchema } from '../money/currency';
 
@@ -21,9 +22,18 @@ export function serializeUser({ id, email, currency, premium, createdAt }: UserR
   return { id, email, currency, premium, createdAt: createdAt.toISOString() };
 }
 
+const getLockQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update')
+    .prepare('lock_user'),
+);
+
 /** Takes the row lock that serializes an account's writes, and returns the user as of that lock. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
-  const [row] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
+  const [row] = await getLockQuery(transaction).execute({ userId });
   if (!row) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
   return serializeUser(row);
 }
