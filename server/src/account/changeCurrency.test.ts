@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { pushReply } from '../../test/chat';
 import { createTestDatabase } from '../../test/database';
 import { createTestServer } from '../../test/server';
 import { buildUpdate, createSyncFixture } from '../../test/sync';
@@ -51,6 +52,15 @@ it('changes nothing when an amount would exceed the maximum', async () => {
 
   expect(response.body.error.code).toBe('amount_too_large');
   expect(await client.pullPage()).toMatchObject({ user, records });
+});
+
+it('succeeds when only a suggested budget would pass the maximum', async () => {
+  const { client } = await createSyncFixture(server);
+  await pushReply(client, {
+    suggestedTasks: [{ title: 'Roof', kind: 'task', budgetMinor: MAX_AMOUNT_MINOR }],
+  });
+
+  expect(await patchCurrency(client.token, 'KWD')).toMatchObject({ status: 200 });
 });
 
 it('ends the other sessions when the exponent changes', async () => {

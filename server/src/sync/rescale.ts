@@ -85,7 +85,12 @@ export async function rescaleRecords(
     for await (const chunk of readRecordChunks(transaction, ownerId, entity)) {
       const changedRecords = createRecordMaps();
       for (const record of chunk) {
-        const rescaled = { ...record, ...rescaleFields(entity, record, fromCurrency, toCurrency) };
+        const rescaled: StoredRecord = {
+          ...record,
+          ...rescaleFields(entity, record, fromCurrency, toCurrency),
+        };
+        // A user cannot lower a suggested budget, so a list with one past the maximum is dropped instead.
+        if (entity === 'chatMessage' && findRecordError(entity, rescaled)) rescaled.suggestedTasks = null;
         if (findRecordError(entity, rescaled)) {
           throw new ApiError(
             409,
