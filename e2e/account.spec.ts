@@ -6,6 +6,7 @@ import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/s
 import { signIn } from './support/device';
 import { expect, test } from './support/fixtures';
 import { waitForResetCode } from './support/mail';
+import { readDeviceStorage } from './support/storage';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -119,7 +120,7 @@ test('a change of exponent makes a second device sign in again', async ({ accoun
 test('deleting the account erases the local copy and the credentials', async ({ account, openDevice }) => {
   await pushBudget(account, 100_000);
   const page = await openDevice(account);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  const readStorage = async () => JSON.stringify(await readDeviceStorage(page));
   await expect.poll(readStorage).toContain('Cabinets');
 
   await openTab(page, 'Settings');

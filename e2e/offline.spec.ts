@@ -3,16 +3,11 @@ import type { Page } from '@playwright/test';
 import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
 import { goOffline, goOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { waitUntilQueueIsEmpty } from './support/storage';
 
 /** Screens under the current one stay mounted, each with its own banner. */
 function findVisibleText(page: Page, text: string) {
   return page.getByText(text).filter({ visible: true });
-}
-
-async function waitUntilQueueIsEmpty(page: Page) {
-  const listQueueKeys = () =>
-    page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/queue/')));
-  await expect.poll(listQueueKeys).toEqual([]);
 }
 
 test('acceptance check 12: an offline budget edit shows at once and reaches a second device', async ({

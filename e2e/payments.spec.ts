@@ -5,6 +5,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
 import { goOffline, goOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { waitUntilQueueIsEmpty } from './support/storage';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -96,9 +97,7 @@ test('a quote, a deposit, an extra and a scheduled balance agree offline and on 
   await test.step('offline', () => expectEveryScreenToAgree(page));
 
   await goOnline(page);
-  await expect
-    .poll(() => page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/queue/'))))
-    .toEqual([]);
+  await waitUntilQueueIsEmpty(page);
 
   await test.step('synced', () => expectEveryScreenToAgree(page));
   await test.step('second device', () => expectEveryScreenToAgree(secondPage));

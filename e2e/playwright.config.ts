@@ -1,15 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromiumPath() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
+import { findChromiumPath, PHONE_OPTIONS } from './support/browser';
 
 // Playwright empties its output directory at startup, so overlapping runs each need their own.
 // Workers load this file again and inherit the variable.
@@ -25,11 +16,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     launchOptions: { executablePath: findChromiumPath() },
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    locale: 'en-US',
-    timezoneId: 'America/New_York',
+    ...PHONE_OPTIONS,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import sirv from 'sirv';
@@ -11,7 +12,7 @@ import { buildWebApp } from '../../scripts/expoCli';
 async function serveWebBuild(buildDirectory: string) {
   const httpServer = createServer(sirv(buildDirectory, { single: true, dev: true })).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
-  process.env.E2E_APP_URL = `http://127.0.0.1:${httpServer.address().port}`;
+  process.env.E2E_APP_URL = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
   return () => httpServer.close();
 }
 

@@ -3,6 +3,7 @@ import { browserDatePicker } from './browserDatePicker';
 import { browserDocuments } from './browserDocuments';
 import { createBrowserFileStore } from './browserFileStore';
 import { browserPhotoPicker } from './browserPhotoPicker';
+import { createBrowserStorage } from './browserStorage';
 import { browserTokenStore } from './browserTokenStore';
 import { createFakeNotifier } from './fakeNotifier';
 
@@ -18,6 +19,7 @@ export function createBrowserStandIns(): BrowserStandIns {
   return {
     sharedTexts,
     systemSettings,
+    storage: createBrowserStorage(),
     tokenStore: browserTokenStore,
     documentFiles: createBrowserFileStore('lintel-documents'),
     cacheFiles: createBrowserFileStore('lintel-cache'),
