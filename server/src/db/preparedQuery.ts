@@ -1,12 +1,6 @@
 import type { Database, Transaction } from './client';
 
 /**
- * The statement name that makes PostgreSQL plan each execution for its values. Use it for a lookup by a
- * list of ids, where a cached plan could scan a large account to find one row.
- */
-export const UNNAMED_STATEMENT = '';
-
-/**
  * Returns a getter that calls `prepareQuery` once for the pool and once for each connection that runs
  * transactions. Drizzle takes longer to build a short query than PostgreSQL takes to run it.
  */

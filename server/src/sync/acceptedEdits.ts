@@ -1,20 +1,23 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/client';
-import { definePreparedQuery, UNNAMED_STATEMENT } from '../db/preparedQuery';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { acceptedEdits } from '../db/records';
 
-const getSelectQuery = definePreparedQuery((database) =>
-  database
+// The lateral join with a limit makes one index lookup for each id. For `id = any(...)`, PostgreSQL
+// scans the account's whole history whenever its statistics underestimate the account.
+const getSelectQuery = definePreparedQuery((database) => {
+  const match = database
     .select({ id: acceptedEdits.id })
     .from(acceptedEdits)
-    .where(
-      and(
-        eq(acceptedEdits.ownerId, sql.placeholder('ownerId')),
-        sql`${acceptedEdits.id} = any(${sql.placeholder('editIds')})`,
-      ),
-    )
-    .prepare(UNNAMED_STATEMENT),
-);
+    .where(and(eq(acceptedEdits.ownerId, sql.placeholder('ownerId')), eq(acceptedEdits.id, sql`edit_id`)))
+    .limit(1)
+    .as('match');
+  return database
+    .select({ id: match.id })
+    .from(sql`unnest(${sql.placeholder('editIds')}::uuid[]) as edit_id`)
+    .crossJoinLateral(match)
+    .prepare('select_accepted_edits');
+});
 
 const getInsertQuery = definePreparedQuery((database) =>
   database

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/client';
-import { definePreparedQuery, UNNAMED_STATEMENT } from '../db/preparedQuery';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { NEXT_REVISION, syncStates } from '../db/records';
 import { ENTITIES, ENTITY_NAMES, mapEntities, type EntityName, type Fields } from './entities';
 
@@ -16,6 +16,9 @@ export type RecordMaps = Record<EntityName, Map<string, StoredRecord>>;
 export function createRecordMaps(): RecordMaps {
   return mapEntities(() => new Map<string, StoredRecord>());
 }
+
+/** PostgreSQL plans an unnamed statement for each call's values, instead of caching one plan for all. */
+const UNNAMED_STATEMENT = '';
 
 const getSelectQuery = mapEntities((entity) =>
   definePreparedQuery((database) => {
