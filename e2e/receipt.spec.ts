@@ -39,3 +39,20 @@ test('a receipt entered offline after a restart reaches a second device to the c
   const secondPage = await openDevice(account);
   await expect(secondPage.getByLabel('Actual: $65.00', { exact: true })).toBeVisible();
 });
+
+test('Save stays in view on a long receipt', async ({ account, openDevice }) => {
+  const home = buildHomeEdit({ name: 'Main house' });
+  const project = buildProjectEdit(home, { name: 'Kitchen' });
+  const titles = ['Tile', 'Grout', 'Spacers', 'Sealant', 'Primer', 'Paint', 'Tape'];
+  const materials = titles.map((title, sortIndex) =>
+    buildItemEdit(project, { kind: 'material', title, sortIndex }),
+  );
+  await account.pushEdits([home, project, ...materials]);
+  const page = await openDevice(account, { viewport: { width: 320, height: 568 } });
+  await page.goto('/shopping');
+  for (const title of titles) await page.getByRole('checkbox', { name: `Mark ${title} as bought` }).click();
+
+  await page.getByRole('button', { name: 'Enter receipt (7 items)' }).click();
+
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeInViewport({ ratio: 1 });
+});

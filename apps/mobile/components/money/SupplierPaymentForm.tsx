@@ -11,19 +11,18 @@ import { selectSupplierBalance } from '../../lib/store/forecastSelectors';
 import { useActions, useAppStore, useServices } from '../app/runtimeContext';
 import { useMoney, type Money } from '../common/useMoney';
 import { useUndoToast } from '../common/useUndoToast';
-import { createRequiredAmountSchema, type FieldSchema } from '../forms/fieldSchemas';
+import type { FieldSchema } from '../forms/fieldSchemas';
 import { FormAmountField } from '../forms/FormAmountField';
 import { FormDateField } from '../forms/FormDateField';
 import { SheetForm } from '../forms/SheetForm';
+import { createPositiveAmountSchema } from '../payments/paymentFormSchema';
 import { FieldRow } from '../ui';
 import { SplitPreview } from './SplitPreview';
 
 /** Refuses an overpayment, because only the user knows which item's price went up. */
 function createSupplierAmountSchema(payableMinor: number, money: Money): FieldSchema<number> {
   const overpaymentMessage = `You only owe ${money.formatAmount(payableMinor)}. If a price went up, change it on that item first.`;
-  return createRequiredAmountSchema(money).pipe(
-    z.number().positive('Enter an amount above zero.').max(payableMinor, overpaymentMessage),
-  );
+  return createPositiveAmountSchema(money).pipe(z.number().max(payableMinor, overpaymentMessage));
 }
 
 interface SupplierPaymentFormProps {
@@ -67,7 +66,7 @@ export function SupplierPaymentForm({
   }
 
   return (
-    <SheetForm form={form} submitLabel="Save" onSubmit={savePayment} onDone={onDone}>
+    <SheetForm form={form} submitLabel="Save" hasPinnedButton onSubmit={savePayment} onDone={onDone}>
       {() => (
         <>
           <FieldRow>

@@ -30,6 +30,7 @@ export function SupplierRow({
   function openPaymentForm(): void {
     void showSheet((close) => <SupplierPaymentForm home={home} initialSupplier={supplier} onDone={close} />, {
       title: `Payment to ${supplier.name}`,
+      isScrollable: false,
     });
   }
 

@@ -77,7 +77,13 @@ export function ReceiptForm({ items, onSubmit, onDone }: ReceiptFormProps): Reac
   }
 
   return (
-    <SheetForm form={form} submitLabel="Save" onSubmit={({ lines }) => onSubmit(lines)} onDone={onDone}>
+    <SheetForm
+      form={form}
+      submitLabel="Save"
+      hasPinnedButton
+      onSubmit={({ lines }) => onSubmit(lines)}
+      onDone={onDone}
+    >
       {() => (
         <>
           <FormAmountField

@@ -32,6 +32,7 @@ export function ReceiptOffer({ items, addTicks, removeTicks }: JustBought): Reac
   function openReceiptSheet(): void {
     void showSheet((close) => <ReceiptForm items={items} onSubmit={saveReceipt} onDone={close} />, {
       title: 'Receipt',
+      isScrollable: false,
     });
   }
 
