@@ -1,6 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { useTheme, type ColorName, type Theme } from '../../constants/theme';
+import { Ionicons } from './iconSet';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
