@@ -1,4 +1,4 @@
-import { createCheckpoint } from '@lintel/spreadsheet';
+import { createCheckpoint } from '@lintel/slices';
 
 import type { KeyValueStorage } from '../services/services';
 import type { QueuedEdit, Rejection } from '../store/edits';

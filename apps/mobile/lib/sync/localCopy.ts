@@ -1,5 +1,5 @@
 import { getCurrencyExponent } from '@lintel/budget';
-import { createCheckpoint } from '@lintel/spreadsheet';
+import { createCheckpoint } from '@lintel/slices';
 import { Mutex } from 'async-mutex';
 import chunk from 'lodash/chunk';
 
