@@ -11,7 +11,7 @@ import { createLoadClient, type LoadClient } from './faults/loadClient';
 import { buildServer, type ServerBuild } from './support/productionServer';
 
 /** The directory of `initdb` and `pg_ctl`. Setting it adds the tests that restart a temporary cluster. */
-const { POSTGRES_BIN_DIRECTORY } = process.env;
+const POSTGRES_BIN_DIRECTORY = process.env.POSTGRES_BIN_DIRECTORY;
 const CLIENT_COUNT = 16;
 const MIN_EDITS_PER_CLIENT = 10;
 const TIMEOUT_MS = 60_000;
