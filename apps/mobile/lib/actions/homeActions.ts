@@ -1,11 +1,11 @@
-import { buildCreateEdit } from '../store/edits';
+import { buildCreateEdit, type EditDraft } from '../store/edits';
 import type { FieldsOf } from '../store/entities';
 import type { ActionContext } from './actionContext';
 import { getNextSortIndex } from './sortIndexes';
 
 export type ProjectInput = Pick<FieldsOf<'project'>, 'name' | 'startDate'>;
 
-export const HOME_DEFAULTS = { spendingLimitMinor: null, contingencyPercent: null };
+const HOME_DEFAULTS = { spendingLimitMinor: null, contingencyPercent: null };
 
 export interface HomeActions {
   /** Resolves to the new home's id. */
@@ -14,23 +14,41 @@ export interface HomeActions {
   createProject(homeId: string, input: ProjectInput): Promise<string>;
 }
 
-export function createHomeActions({ services, store, saveEdits, getTimestamp }: ActionContext): HomeActions {
+export function buildHomeCreateEdit(
+  { services, store, getTimestamp }: ActionContext,
+  name: string,
+): EditDraft {
+  return buildCreateEdit('home', services.createId(), {
+    ...HOME_DEFAULTS,
+    name,
+    sortIndex: getNextSortIndex(store.getState(), 'home', null),
+    createdAt: getTimestamp(),
+  });
+}
+
+/** `sortOffset` orders projects that are created in one write. */
+export function buildProjectCreateEdit(
+  { services, store, getTimestamp }: ActionContext,
+  homeId: string,
+  input: ProjectInput,
+  sortOffset = 0,
+): EditDraft {
+  return buildCreateEdit('project', services.createId(), {
+    ...input,
+    homeId,
+    sortIndex: getNextSortIndex(store.getState(), 'project', homeId) + sortOffset,
+    createdAt: getTimestamp(),
+  });
+}
+
+export function createHomeActions(context: ActionContext): HomeActions {
+  async function saveCreateEdit(edit: EditDraft): Promise<string> {
+    await context.saveEdits([edit]);
+    return edit.recordId;
+  }
+
   return {
-    async createHome(name) {
-      const id = services.createId();
-      const sortIndex = getNextSortIndex(store.getState(), 'home', null);
-      await saveEdits([
-        buildCreateEdit('home', id, { ...HOME_DEFAULTS, name, sortIndex, createdAt: getTimestamp() }),
-      ]);
-      return id;
-    },
-    async createProject(homeId, input) {
-      const id = services.createId();
-      const sortIndex = getNextSortIndex(store.getState(), 'project', homeId);
-      await saveEdits([
-        buildCreateEdit('project', id, { ...input, homeId, sortIndex, createdAt: getTimestamp() }),
-      ]);
-      return id;
-    },
+    createHome: (name) => saveCreateEdit(buildHomeCreateEdit(context, name)),
+    createProject: (homeId, input) => saveCreateEdit(buildProjectCreateEdit(context, homeId, input)),
   };
 }

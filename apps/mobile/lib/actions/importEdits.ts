@@ -5,7 +5,7 @@ import { toIsoDate } from '../format/dates';
 import type { ImportPlan } from '../import/importPlan';
 import { buildCreateEdit, type EditDraft } from '../store/edits';
 import type { ActionContext } from './actionContext';
-import { HOME_DEFAULTS } from './homeActions';
+import { buildHomeCreateEdit, buildProjectCreateEdit } from './homeActions';
 import { buildPaymentCreateEdit } from './paymentEdits';
 import { getNextSortIndex } from './sortIndexes';
 
@@ -53,29 +53,21 @@ export async function buildImportEdits(
   { home, projects }: ImportPlan,
   options: SliceOptions,
 ): Promise<{ homeId: string; edits: EditDraft[] }> {
-  const { services, store, getTimestamp } = context;
-  const state = store.getState();
-  const createdAt = getTimestamp();
+  const state = context.store.getState();
   const checkpoint = createCheckpoint(options);
   const itemCount = sumBy(projects, (project) => project.items.length);
   const edits: EditDraft[] = [];
 
-  const homeId = home.id ?? services.createId();
-  if (home.id === null) {
-    const sortIndex = getNextSortIndex(state, 'home', null);
-    edits.push(buildCreateEdit('home', homeId, { ...HOME_DEFAULTS, name: home.name, sortIndex, createdAt }));
+  function addCreateEdit(edit: EditDraft): string {
+    edits.push(edit);
+    return edit.recordId;
   }
 
-  const firstProjectSortIndex = getNextSortIndex(state, 'project', homeId);
+  const homeId = home.id ?? addCreateEdit(buildHomeCreateEdit(context, home.name));
   let builtItemCount = 0;
   for (const [projectIndex, { id, name, items }] of projects.entries()) {
-    const projectId = id ?? services.createId();
-    if (id === null) {
-      const sortIndex = firstProjectSortIndex + projectIndex;
-      edits.push(
-        buildCreateEdit('project', projectId, { homeId, name, startDate: null, sortIndex, createdAt }),
-      );
-    }
+    const projectId =
+      id ?? addCreateEdit(buildProjectCreateEdit(context, homeId, { name, startDate: null }, projectIndex));
     const firstSortIndex = getNextSortIndex(state, 'item', projectId);
     for (const [itemIndex, item] of items.entries()) {
       edits.push(

@@ -2,9 +2,8 @@ import type { BudgetedTemplateItem } from '@lintel/budget';
 
 import { buildCreateEdit } from '../store/edits';
 import type { ActionContext } from './actionContext';
-import type { ProjectInput } from './homeActions';
+import { buildProjectCreateEdit, type ProjectInput } from './homeActions';
 import { buildItemCreateEdits } from './itemActions';
-import { getNextSortIndex } from './sortIndexes';
 
 export interface TemplateActions {
   /** Saves the project, `items` and their checklists in one write. Resolves to the new project's id. */
@@ -16,16 +15,11 @@ export interface TemplateActions {
 }
 
 export function createTemplateActions(context: ActionContext): TemplateActions {
-  const { services, store, saveEdits, getTimestamp } = context;
+  const { services, saveEdits } = context;
   return {
     async createProjectFromTemplate(homeId, input, items) {
-      const projectId = services.createId();
-      const projectEdit = buildCreateEdit('project', projectId, {
-        ...input,
-        homeId,
-        sortIndex: getNextSortIndex(store.getState(), 'project', homeId),
-        createdAt: getTimestamp(),
-      });
+      const projectEdit = buildProjectCreateEdit(context, homeId, input);
+      const projectId = projectEdit.recordId;
       const itemInputs = items.map(({ kind, title, budgetMinor }) => ({ kind, title, budgetMinor }));
       const itemEdits = buildItemCreateEdits(context, projectId, itemInputs);
       const checklistEdits = itemEdits.flatMap(({ recordId: itemId }, itemIndex) =>
