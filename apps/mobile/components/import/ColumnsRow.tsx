@@ -3,8 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import type { OverrideAction } from '../../lib/import/importOverrides';
-import { Badge, BottomSheet, Button, ListRow, useMenu } from '../ui';
+import { Badge, BottomSheet, Button, ListRow, useMenu, type MenuOption } from '../ui';
 import { describeUnmappedColumn, getColumnName, quoteCell, ROLE_LABELS } from './importLabels';
+
+const SUMMABLE_ROLES = ['budget', 'actual', 'paid'] as const;
 
 interface ColumnsRowProps {
   columns: readonly ImportColumn[];
@@ -18,20 +20,24 @@ export function ColumnsRow({ columns, onOverride }: ColumnsRowProps): ReactEleme
   const roleLabels = columns.flatMap(({ role }) => (role ? [ROLE_LABELS[role]] : []));
 
   function showRoleMenu(column: ImportColumn): void {
-    const roles: (ColumnRole | null)[] = [null, ...COLUMN_ROLES];
+    const { columnIndex } = column;
+    const createOption = (label: string, role: ColumnRole | null, isSummed = false): MenuOption => ({
+      label,
+      isSelected: role === column.role,
+      onPress: () => onOverride({ type: 'setColumnRole', columnIndex, role, isSummed, columns }),
+    });
+    const canAddTo = (role: ColumnRole): boolean =>
+      column.contentType === 'number' && role !== column.role && columns.some((other) => other.role === role);
     showMenu({
       title: `What is in “${getColumnName(column)}”?`,
-      options: roles.map((role) => ({
-        label: role ? ROLE_LABELS[role] : 'Something else',
-        isSelected: role === column.role,
-        onPress: () =>
-          onOverride({
-            type: 'setColumnRole',
-            columnIndex: column.columnIndex,
-            role,
-            columns,
-          }),
-      })),
+      options: [
+        createOption('Something else', null),
+        ...SUMMABLE_ROLES.filter(canAddTo).map((role) =>
+          createOption(`Add to ${ROLE_LABELS[role]}`, role, true),
+        ),
+        // Choosing the current role again keeps the columns that it is summed with.
+        ...COLUMN_ROLES.map((role) => createOption(ROLE_LABELS[role], role, role === column.role)),
+      ],
     });
   }
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../lib/format/counts';
 import { useMoney } from '../common/useMoney';
 import { Banner } from '../ui';
-import { describeMismatch, isUnreadableRow } from './importLabels';
+import { describeMismatch, describeUncountedColumns, isUnreadableRow } from './importLabels';
 import type { ImportPlanState } from './useImportPlan';
 
 /** The rest are on their rows under "To check". */
@@ -18,6 +18,14 @@ interface PreviewNoticesProps {
   onSkipDuplicates(): void;
 }
 
+/** With a quantity but no per-unit column, a sheet does not say whether "Cost" is for one or for all. */
+function hasUnmultipliedQuantity({ columnIndexes, items }: ImportPreview): boolean {
+  if ('unitPrice' in columnIndexes || 'unitBudget' in columnIndexes) return false;
+  return items.some(
+    (item) => (item.quantity ?? 1) !== 1 && (item.budgetMinor > 0 || item.actualMinor !== null),
+  );
+}
+
 export function PreviewNotices({
   preview,
   planState: { plan, duplicateRowIndexes },
@@ -28,6 +36,7 @@ export function PreviewNotices({
   const { formatAmount } = useMoney();
   const unreadableCount = preview.skippedRows.filter(isUnreadableRow).length;
   const homeCount = new Set(preview.items.flatMap((item) => item.homeName ?? [])).size;
+  const uncountedColumnsMessage = describeUncountedColumns(preview);
   const hasUnlistedFlags =
     unreadableCount > 0 ||
     preview.cellIssues.length > 0 ||
@@ -63,6 +72,13 @@ export function PreviewNotices({
           }
           actionLabel="Show"
           onAction={onShowFlaggedRows}
+        />
+      )}
+      {uncountedColumnsMessage && <Banner isInline tone="warning" message={uncountedColumnsMessage} />}
+      {!uncountedColumnsMessage && hasUnmultipliedQuantity(preview) && (
+        <Banner
+          isInline
+          message="Each amount is read as the total for its row. If it’s the price of one, change that in Check columns."
         />
       )}
       {homeCount > 1 && (

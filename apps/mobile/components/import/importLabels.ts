@@ -2,6 +2,7 @@ import type {
   CellIssue,
   ColumnRole,
   ImportColumn,
+  ImportPreview,
   SkippedRow,
   SkipReason,
   TotalMismatch,
@@ -10,6 +11,7 @@ import type {
 import { truncateText } from '../../lib/format/truncateText';
 
 const MAX_QUOTED_LENGTH = 40;
+const MAX_NAMED_COLUMN_COUNT = 3;
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export const ROLE_LABELS: Record<ColumnRole, string> = {
@@ -78,6 +80,19 @@ export function describeUnmappedColumn({ isDerived }: ImportColumn): string {
   return isDerived ? 'Not needed: Lintel works this out' : 'Goes in each item’s notes';
 }
 
+/** Names the unmapped number columns after the title, which may be costs. Returns null if there are none. */
+export function describeUncountedColumns({ columns, columnIndexes }: ImportPreview): string | null {
+  const names = columns
+    .filter(({ role, isDerived, contentType }) => role === null && !isDerived && contentType === 'number')
+    .filter(({ columnIndex }) => columnIndex > (columnIndexes.title ?? -1))
+    .map((column) => `“${getColumnName(column)}”`);
+  if (names.length === 0) return null;
+  const unnamedCount = names.length - MAX_NAMED_COLUMN_COUNT;
+  const nameList =
+    names.slice(0, MAX_NAMED_COLUMN_COUNT).join(', ') + (unnamedCount > 0 ? ` and ${unnamedCount} more` : '');
+  return `The numbers under ${nameList} go in the notes and aren’t counted. Check columns to change that.`;
+}
+
 export function describeCellIssue({ role, reason, text }: CellIssue): string {
   const cell = `${ROLE_LABELS[role]} ${quoteCell(text)}`;
   switch (reason) {
@@ -99,6 +114,8 @@ export function describeCellIssue({ role, reason, text }: CellIssue): string {
       return `${cell} is in another currency. The number isn’t converted.`;
     case 'possible_total':
       return 'This may be a total of the rows above. If so, leave it out.';
+    case 'possible_item':
+      return 'It equals the sum of the rows above. If it’s a cost of its own, import it as an item.';
   }
 }
 

@@ -338,3 +338,27 @@ it('restores an undone import from one row of Recently deleted', async () => {
 
   expect(listTitlesByProject(app)).toEqual({ Kitchen: titles });
 });
+
+describe('amounts that may be miscounted', () => {
+  const TWO_PAYERS = 'Item,Cost,Paid Anna,Paid Ben\nSofa,1000,600,300';
+
+  it('names a number column that the totals leave out', async () => {
+    await renderPreview(TWO_PAYERS);
+
+    expect(screen.getByText(/numbers under “Paid Ben” go in the notes/)).toBeOnTheScreen();
+  });
+
+  it('adds a second column to an amount', async () => {
+    await renderPreview(TWO_PAYERS);
+
+    await pressButtons(/Check columns/, /“300”/, 'Add to Paid', 'Done');
+
+    expect(screen.getByLabelText('Paid: $900.00')).toBeOnTheScreen();
+  });
+
+  it('says that a lone amount beside a quantity is not multiplied', async () => {
+    await renderPreview('Item,Qty,Cost\nStuds,20,4.25');
+
+    expect(screen.getByText(/read as the total for its row/)).toBeOnTheScreen();
+  });
+});

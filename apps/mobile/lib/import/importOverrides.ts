@@ -8,17 +8,21 @@ import {
 } from '@lintel/spreadsheet';
 import omit from 'lodash/omit';
 
-/** What the user has decided instead of the guesses. */
-export type ImportOverrides = Pick<
-  ImportOptions,
-  'columnIndexes' | 'headerRowIndex' | 'formatAnswers' | 'rowOverrides'
->;
+type FixedIndexes = Partial<Record<ColumnRole, readonly number[]>>;
 
-type FixedIndexes = NonNullable<ImportOptions['columnIndexes']>;
+/** What the user has decided instead of the guesses. */
+export interface ImportOverrides extends Pick<
+  ImportOptions,
+  'headerRowIndex' | 'formatAnswers' | 'rowOverrides'
+> {
+  columnIndexes?: FixedIndexes;
+}
 
 interface RoleAssignment {
   columnIndex: number;
   role: ColumnRole | null;
+  /** Whether the column is summed with those that have `role`, instead of replacing them. */
+  isSummed?: boolean;
   /** The preview's columns before the change. */
   columns: readonly ImportColumn[];
 }
@@ -30,18 +34,19 @@ export type OverrideAction =
   | ({ type: 'setColumnRole' } & RoleAssignment);
 
 /** Also fixes the other roles, so that a change to one column does not move the guess for another. */
-function assignColumnRole(fixedIndexes: FixedIndexes, assignment: RoleAssignment): FixedIndexes {
+function assignColumnRole(
+  fixedIndexes: FixedIndexes,
+  { columnIndex, role: newRole, isSummed, columns }: RoleAssignment,
+): FixedIndexes {
   const columnIndexes: FixedIndexes = {};
   for (const role of COLUMN_ROLES) {
+    // `columns` lacks the previous change until its preview has been calculated.
     const indexes =
-      role in fixedIndexes
-        ? [fixedIndexes[role]]
-        : assignment.columns.filter((column) => column.role === role).map((column) => column.columnIndex);
-    const remainingIndexes = indexes.filter((index) => index !== assignment.columnIndex);
-    // Only the guess can sum several columns, such as Labour and Materials, into one role.
-    const isIntactSum = indexes.length > 1 && remainingIndexes.length === indexes.length;
-    if (role === assignment.role) columnIndexes[role] = assignment.columnIndex;
-    else if (!isIntactSum) columnIndexes[role] = remainingIndexes[0] ?? null;
+      fixedIndexes[role] ??
+      columns.filter((column) => column.role === role).map((column) => column.columnIndex);
+    const otherIndexes = indexes.filter((index) => index !== columnIndex);
+    if (role !== newRole) columnIndexes[role] = otherIndexes;
+    else columnIndexes[role] = isSummed ? [...otherIndexes, columnIndex] : [columnIndex];
   }
   return columnIndexes;
 }

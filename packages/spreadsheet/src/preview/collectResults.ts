@@ -1,6 +1,7 @@
 import { calculateItemActual, calculateItemForecast } from '@lintel/budget';
 
 import { mapInSteps, type Steps } from '../slices';
+import { TOTAL_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
 import type { ClassifiedRow } from './classifyRows';
 import { RowReader, type SheetLayout } from './rowReader';
@@ -41,6 +42,16 @@ function createCurrencyCheck({ columnIndexes }: SheetLayout): (row: ClassifiedRo
     });
 }
 
+/** A titled row that is known as a total only by its amounts may be an item that equals their sum by chance. */
+function listSkippedRowIssues(row: ClassifiedRow, { columnIndexes }: SheetLayout): CellIssue[] {
+  if (row.skipReason !== 'total' || !row.hasTitle || TOTAL_PATTERN.test(normalizePhrase(row.label)))
+    return [];
+  const columnIndex = columnIndexes.title ?? null;
+  return [
+    { ...toRowReference(row.source), columnIndex, role: 'title', reason: 'possible_item', text: row.label },
+  ];
+}
+
 export function* collectResults(
   rows: readonly ClassifiedRow[],
   layout: SheetLayout,
@@ -67,6 +78,7 @@ export function* collectResults(
     if (row.skipReason !== null) {
       const text = listFilledCells(row.source).join(' · ');
       results.skippedRows.push({ ...toRowReference(row.source), reason: row.skipReason, text });
+      results.cellIssues.push(...listSkippedRowIssues(row, layout));
       return;
     }
     if (projectName !== null) {

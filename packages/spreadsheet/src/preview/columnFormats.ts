@@ -11,7 +11,7 @@ export type ColumnFormats = Partial<Record<ColumnRole, FormatAnswer>>;
 interface ColumnEvidence extends Pick<FormatQuestion, 'type' | 'role' | 'columnIndex'> {
   /** Every column that has the role; `columnIndex` is the first. */
   columnIndexes: number[];
-  examinedCells: Set<string>;
+  examinedKeys: Set<string>;
   /** The formats that some cell needs, because it has no other reading. */
   provenAnswers: Set<FormatAnswer>;
   /** The first cell that has two readings. */
@@ -34,8 +34,11 @@ function listChoices(cell: string, { type, role }: ColumnEvidence): FormatQuesti
 }
 
 function addEvidence(evidence: ColumnEvidence, cell: CellValue): void {
-  if (typeof cell === 'number' || evidence.examinedCells.has(cell)) return;
-  evidence.examinedCells.add(cell);
+  if (typeof cell === 'number') return;
+  // `23.45` and `67.89` prove the same separator, so one of them is parsed.
+  const key = evidence.type === 'date_order' ? cell : cell.replace(/[2-9]/g, '1');
+  if (evidence.examinedKeys.has(key)) return;
+  evidence.examinedKeys.add(key);
   const choices = listChoices(cell, evidence);
   const [first, second] = choices;
   if (first && !second) evidence.provenAnswers.add(first.answer);
@@ -81,7 +84,7 @@ export function* decideColumnFormats(
       .map((column) => column.columnIndex);
     const [columnIndex] = columnIndexes;
     if (columnIndex === undefined) return [];
-    return [{ type, role, columnIndex, columnIndexes, examinedCells: new Set(), provenAnswers: new Set() }];
+    return [{ type, role, columnIndex, columnIndexes, examinedKeys: new Set(), provenAnswers: new Set() }];
   };
   const evidenceList = [
     ...NUMBER_ROLES.flatMap((role) => createEvidence(role, 'decimal_separator')),

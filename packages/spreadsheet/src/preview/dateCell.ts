@@ -15,6 +15,9 @@ const UNIX_EPOCH_SERIAL = 25_569;
 const TIME_SUFFIX =
   /(?:T|,?\s(?:at\s)?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s?(?:([ap])\.?m\.?)?\s?(Z|UTC|GMT|[+-]\d\d(?::?\d\d)?)?$/i;
 
+/** `March 5-12`, whose second number is no year. */
+const DAY_RANGE = /(?:^|\s)\d{1,2}\.? ?[-–] ?\d{1,2}\.?(?:\s|$)/;
+
 const MONTH_PATTERNS = [
   'jan*, ene*, gen*',
   'feb*, fev*',
@@ -30,11 +33,16 @@ const MONTH_PATTERNS = [
   'dec*, dez*, dic*, des*',
 ].map(createExactPattern);
 
+function toTwoDigits(numeral: string): string {
+  return String(Number(numeral)).padStart(2, '0');
+}
+
 function toIsoDate(yearText: string, monthText: string, dayText: string): string | null {
   const year = Number(yearText.length === 2 ? `20${yearText}` : yearText);
   const date = new Date(Date.UTC(year, Number(monthText) - 1, Number(dayText)));
   const isValid = date.getUTCMonth() + 1 === Number(monthText) && date.getUTCDate() === Number(dayText);
-  return isValid && year >= MIN_YEAR && year <= MAX_YEAR ? date.toISOString().slice(0, 10) : null;
+  if (!isValid || year < MIN_YEAR || year > MAX_YEAR) return null;
+  return `${year}-${toTwoDigits(monthText)}-${toTwoDigits(dayText)}`;
 }
 
 function toSingleReading(isoDate: string | null): DateReadings {
@@ -65,7 +73,9 @@ export function listDateReadings(cell: CellValue): DateReadings {
   const monthNumber = findMonthNumber(text);
   if (monthNumber !== undefined) {
     const [year, day] = isYearFirst ? [first, second] : [second, first];
-    return toSingleReading(third === '' ? toIsoDate(year, String(monthNumber), day) : null);
+    return toSingleReading(
+      third === '' && !DAY_RANGE.test(text) ? toIsoDate(year, String(monthNumber), day) : null,
+    );
   }
   if (isYearFirst) return toSingleReading(toIsoDate(first, second, third));
   return { day_first: toIsoDate(third, second, first), month_first: toIsoDate(third, first, second) };

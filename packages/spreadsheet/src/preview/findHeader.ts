@@ -20,6 +20,10 @@ function countMeanings(row: SourceRow): number {
   return new Set(row.cells.flatMap((cell) => listHeaderMeanings(String(cell)).slice(0, 1))).size;
 }
 
+function findFirstColumnIndex(row: SourceRow): number {
+  return row.cells.findIndex((cell) => cell !== '');
+}
+
 /** Returns the row that names the most kinds of column. */
 function findKnownHeaderRow(rows: readonly SourceRow[]): SourceRow | undefined {
   const scores = rows.map(
@@ -52,14 +56,29 @@ function findForeignHeaderRow(rows: readonly SourceRow[]): SourceRow | undefined
 }
 
 /** A second header row splits a merged cell, as "Estimated" and "Actual" do below "Cost". */
+function splitsMergedCell(upperRow: SourceRow, lowerRow: SourceRow): boolean {
+  return (
+    getCell(lowerRow, findFirstColumnIndex(upperRow)) === '' &&
+    lowerRow.cells.some((cell, index) => cell !== '' && getCell(upperRow, index) === '') &&
+    countMeanings(upperRow) >= 2 &&
+    countMeanings(lowerRow) >= 2
+  );
+}
+
+/** Group labels tell repeated labels apart, as "Estimated" and "Actual" do above two "Labour" columns. */
+function groupsRepeatedLabels(upperRow: SourceRow, lowerRow: SourceRow): boolean {
+  const labels = listFilledCells(lowerRow);
+  return (
+    new Set(labels).size < labels.length &&
+    countMeanings(lowerRow) >= 2 &&
+    listFilledCells(upperRow).length >= 2 &&
+    findFirstColumnIndex(upperRow) > findFirstColumnIndex(lowerRow)
+  );
+}
+
 function joinHeaderRows(upperRow: SourceRow | undefined, lowerRow: SourceRow | undefined): Header | null {
   if (!upperRow || !lowerRow || countValues(upperRow) + countValues(lowerRow) > 0) return null;
-  const firstColumnIndex = upperRow.cells.findIndex((cell) => cell !== '');
-  const splitsMergedCell = lowerRow.cells.some(
-    (cell, index) => cell !== '' && getCell(upperRow, index) === '',
-  );
-  if (!splitsMergedCell || getCell(lowerRow, firstColumnIndex) !== '') return null;
-  if (countMeanings(upperRow) < 2 || countMeanings(lowerRow) < 2) return null;
+  if (!splitsMergedCell(upperRow, lowerRow) && !groupsRepeatedLabels(upperRow, lowerRow)) return null;
 
   const length = Math.max(upperRow.cells.length, lowerRow.cells.length);
   let groupLabel = '';

@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy';
+
 import { EXPORT_COLUMNS } from '../export/columns';
 import {
   hasBooleanValues,
@@ -9,18 +11,12 @@ import {
   type ColumnProfile,
 } from './columnProfiles';
 import { isExportHeader } from './findHeader';
-import { hasConcept, listHeaderMeanings, type HeaderMeaning } from './headerMeaning';
+import { getHeaderMultiplier, hasConcept, listHeaderMeanings, type HeaderMeaning } from './headerMeaning';
 import { isNumberCell } from './numberCell';
 import { findProductColumns } from './productColumns';
 import { RoleAssignment, type Column } from './roleAssignment';
 import type { SourceRow } from './sourceRow';
-import {
-  COLUMN_ROLES,
-  type ColumnIndexes,
-  type ColumnRole,
-  type ImportColumn,
-  type ImportOptions,
-} from './types';
+import { COLUMN_ROLES, type ColumnIndexes, type ImportColumn, type ImportOptions } from './types';
 
 const DISPLAYED_SAMPLE_COUNT = 3;
 const AMOUNT_MEANINGS = [
@@ -58,51 +54,63 @@ function findMeaning(header: string, profile: ColumnProfile): HeaderMeaning | nu
   return hasDigits ? (meanings.find((candidate) => AMOUNT_MEANINGS.includes(candidate)) ?? null) : null;
 }
 
-/** Among like-named columns, the one with values, with tax included or with a total is the one to import. */
+/** Among like-named columns, the one with values, revised, with tax included or with a total is the one to import. */
 function pickColumn(columns: readonly Column[]): Column | undefined {
   const filledColumns = columns.filter(({ contentType }) => contentType !== 'empty');
   return (
+    filledColumns.find(({ header }) => hasConcept(header, 'revised')) ??
     filledColumns.find(({ header }) => hasConcept(header, 'withTax')) ??
-    filledColumns.find(({ header }) => hasConcept(header, 'total')) ??
+    filledColumns.find(({ header }) => hasConcept(header, 'total') && !hasConcept(header, 'subtotal')) ??
     filledColumns[0] ??
     columns[0]
   );
+}
+
+function isTextColumn({ contentType }: Column): boolean {
+  return contentType === 'text';
 }
 
 function isCostComponent({ header, contentType }: Column): boolean {
   return contentType === 'number' && hasConcept(header, 'costComponent');
 }
 
-/** Returns the role that `column` adds to, as "Materials" does when "Labour" was guessed to be the budget. */
-function findSummedRole(
-  column: Column,
-  columns: readonly Column[],
-  assignment: RoleAssignment,
-): ColumnRole | undefined {
-  if (!isCostComponent(column)) return undefined;
-  return (['budget', 'actual'] as const).find((role) => {
-    const firstColumn = columns[assignment.columnIndexes[role] ?? -1];
-    return (
-      !assignment.isOverridden(role) &&
-      firstColumn?.meaning === column.meaning &&
-      isCostComponent(firstColumn)
-    );
-  });
+function isInstalment({ header, contentType }: Column): boolean {
+  return contentType === 'number' && hasConcept(header, 'instalment') && !hasConcept(header, 'total');
 }
 
-function assignNamedRoles(assignment: RoleAssignment): void {
-  assignment.assignRole('title', pickColumn(assignment.listUnassigned('title', 'description')));
+function assignTitleRole(assignment: RoleAssignment): void {
+  const namedColumns = assignment.listUnassigned('title', 'description');
+  const fullestColumn = maxBy(assignment.listUnassigned('title'), ({ values }) => values.length);
+  assignment.assignRole('title', fullestColumn?.values.length ? fullestColumn : pickColumn(namedColumns));
+  if (!assignment.listUnassigned(null, 'section', 'project').some(isTextColumn)) {
+    assignment.assignRole(
+      'title',
+      assignment
+        .listUnassigned('notes')
+        .find((column) => isTextColumn(column) && hasConcept(column.header, 'details')),
+    );
+  }
   const countDistinct = ({ values }: Column) => new Set(values).size;
   for (const meaning of [null, 'section', 'project', 'supplier', 'notes'] as const) {
-    const textColumns = assignment
-      .listUnassigned(meaning)
-      .filter(({ contentType }) => contentType === 'text');
+    const textColumns = assignment.listUnassigned(meaning).filter(isTextColumn);
     const maxCount = Math.max(...textColumns.map(countDistinct));
     assignment.assignRole(
       'title',
       textColumns.find((column) => countDistinct(column) >= maxCount * 0.8),
     );
   }
+}
+
+function assignNamedRoles(assignment: RoleAssignment): void {
+  // "Paid" beside "Deposit" includes the deposit.
+  assignment.assignRole(
+    'paid',
+    pickColumn(
+      assignment
+        .listUnassigned('paid')
+        .filter((column) => column.contentType === 'number' && !isInstalment(column)),
+    ),
+  );
   for (const role of COLUMN_ROLES) assignment.assignRole(role, pickColumn(assignment.listUnassigned(role)));
   assignment.assignRole('project', pickColumn(assignment.listUnassigned('section')));
   assignment.assignRole('notes', pickColumn(assignment.listUnassigned('description')));
@@ -132,11 +140,17 @@ function assignAmountRoles(assignment: RoleAssignment, rows: readonly SourceRow[
     pickColumn(assignment.listUnassigned('total', 'cost', 'price')),
   );
   if (assignment.hasRole('budget', 'unitBudget', 'unitPrice', 'actual')) return;
-  const [firstAmount, secondAmount] = assignment
-    .listUnassigned(null)
+  const numberColumns = assignment
+    .listUnassigned(null, 'derived')
     .filter((column) => column.contentType === 'number' && !isRowCounter(column));
+  // Numbers before the title are cost codes, unless the sheet has no others.
+  const trailingColumns = numberColumns.filter(
+    ({ columnIndex }) => columnIndex > (assignment.columnIndexes.title ?? -1),
+  );
+  const [firstAmount, secondAmount] = trailingColumns.length > 0 ? trailingColumns : numberColumns;
   assignment.assignRole('budget', firstAmount);
-  if (secondAmount && !isCostComponent(secondAmount)) assignment.assignRole('actual', secondAmount);
+  if (secondAmount?.meaning === null && !isCostComponent(secondAmount))
+    assignment.assignRole('actual', secondAmount);
 }
 
 function assignDateRoles(assignment: RoleAssignment): void {
@@ -145,10 +159,10 @@ function assignDateRoles(assignment: RoleAssignment): void {
     .filter(
       ({ contentType, meaning, header }) => contentType === 'date' && (meaning === 'date' || header === ''),
     );
-  assignment.assignRole(
-    assignment.hasRole('paid') && !assignment.hasRole('paidDate') ? 'paidDate' : 'dueDate',
-    column,
-  );
+  if (!column) return;
+  const isPaidDate =
+    assignment.hasRole('paid') && !assignment.hasRole('paidDate') && !hasConcept(column.header, 'schedule');
+  assignment.assignRole(isPaidDate ? 'paidDate' : 'dueDate', column);
 }
 
 export function guessColumns(
@@ -166,8 +180,12 @@ export function guessColumns(
     for (const role of COLUMN_ROLES)
       assignment.assignRole(role, columns[EXPORT_COLUMNS.findIndex(({ key }) => key === role)]);
   } else {
+    assignTitleRole(assignment);
     assignNamedRoles(assignment);
     assignAmountRoles(assignment, rows);
+    assignment.assignOtherParts('budget', isCostComponent);
+    assignment.assignOtherParts('actual', isCostComponent);
+    assignment.assignOtherParts('paid', isInstalment);
     assignDateRoles(assignment);
   }
 
@@ -177,13 +195,18 @@ export function guessColumns(
     columnIndexes,
     columns: visibleColumns.map((column) => {
       const { columnIndex, header, meaning, contentType, values } = column;
-      const role =
-        COLUMN_ROLES.find((candidate) => columnIndexes[candidate] === columnIndex) ??
-        findSummedRole(column, columns, assignment) ??
-        null;
+      const role = assignment.rolesByColumnIndex.get(columnIndex) ?? null;
       const samples = [...new Set(values.map(String))].slice(0, DISPLAYED_SAMPLE_COUNT);
       const isDerived = role === null && meaning === 'derived' && contentType === 'number';
-      return { columnIndex, header, role, isDerived, contentType, samples };
+      return {
+        columnIndex,
+        header,
+        role,
+        isDerived,
+        contentType,
+        multiplier: getHeaderMultiplier(header),
+        samples,
+      };
     }),
   };
 }

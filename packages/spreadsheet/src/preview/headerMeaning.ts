@@ -11,6 +11,7 @@ const MAX_HEADER_LENGTH = 60;
 /** The first rule whose concepts all occur in the header wins. */
 const MEANING_RULES: readonly [HeaderMeaning, ...HeaderConcept[]][] = [
   ['ancillary', 'ancillary'],
+  ['paid', 'paidBalance'],
   ['derived', 'derived'],
   ['notes', 'notes'],
   ['dueDate', 'due', 'date'],
@@ -43,6 +44,16 @@ const MEANING_RULES: readonly [HeaderMeaning, ...HeaderConcept[]][] = [
   ['project', 'project'],
   ['description', 'description'],
 ];
+
+const THOUSANDS_LABEL =
+  /(?:^|[\s([])(?:[kt][€$£]|[€$£]k|[kt]eur|tchf|tkr|[€$£]'?000s?|in thousands)(?:$|[\s)\]])|千[円元]/i;
+const TEN_THOUSANDS_LABEL = /[万萬][円元]|만 ?원/;
+
+/** Returns the factor that a header such as "Budget (k€)" applies to the amounts below it. */
+export function getHeaderMultiplier(header: string): number {
+  if (TEN_THOUSANDS_LABEL.test(header)) return 10_000;
+  return THOUSANDS_LABEL.test(header) ? 1000 : 1;
+}
 
 export function hasConcept(header: string, concept: HeaderConcept): boolean {
   return HEADER_PATTERNS[concept].test(normalizePhrase(header));

@@ -8,7 +8,7 @@ import {
   type ItemStatus,
 } from '@lintel/budget';
 
-import { NO_PATTERN, YES_PATTERN } from '../vocabulary/cellPhrases';
+import { NO_PATTERN, PAID_PATTERN, YES_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
 import type { RowReader, SheetLayout } from './rowReader';
 import type { ImportedPayment, TotalRole } from './types';
@@ -85,7 +85,9 @@ export function readItemAmounts(
 
   const costs = { kind, status, budgetMinor, actualMinor, quantity, unitPriceMinor };
   const paidDate = reader.readDate('paidDate');
-  const isPaidInFull = paidFlag ?? (paidDate !== null && columnIndexes.paid === undefined ? true : null);
+  const isMarkedPaid =
+    paidDate !== null || PAID_PATTERN.test(normalizePhrase(String(reader.getCell('status'))));
+  const isPaidInFull = paidFlag ?? (isMarkedPaid && columnIndexes.paid === undefined ? true : null);
   let paidMinor = reader.roundValue('paid', exact.paid);
   if (isPaidInFull !== null) paidMinor = isPaidInFull ? calculateExpectedCost(costs) : 0;
   const payments = buildPayments(costs, paidMinor, paidDate);

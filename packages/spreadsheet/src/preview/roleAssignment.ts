@@ -7,17 +7,18 @@ export interface Column extends ColumnProfile {
   meaning: HeaderMeaning | null;
 }
 
-/** Gives each role at most one column and each column at most one role. The first assignment wins. */
+/** Gives each column at most one role. The first assignment wins. */
 export class RoleAssignment {
+  /** The first column of each role. */
   readonly columnIndexes: ColumnIndexes = {};
+  readonly rolesByColumnIndex = new Map<number, ColumnRole>();
 
   constructor(
     private readonly columns: readonly Column[],
     private readonly overrides: NonNullable<ImportOptions['columnIndexes']> = {},
   ) {
     for (const role of COLUMN_ROLES) {
-      const columnIndex = overrides[role];
-      if (typeof columnIndex === 'number') this.columnIndexes[role] = columnIndex;
+      for (const columnIndex of [overrides[role] ?? []].flat()) this.addColumn(role, columnIndex);
     }
   }
 
@@ -25,18 +26,26 @@ export class RoleAssignment {
     return roles.some((role) => role in this.columnIndexes);
   }
 
-  isOverridden(role: ColumnRole): boolean {
-    return this.overrides[role] !== undefined;
-  }
-
   listUnassigned(...meanings: (HeaderMeaning | null)[]): Column[] {
-    const assignedIndexes = Object.values(this.columnIndexes);
-    const columns = this.columns.filter(({ columnIndex }) => !assignedIndexes.includes(columnIndex));
+    const columns = this.columns.filter(({ columnIndex }) => !this.rolesByColumnIndex.has(columnIndex));
     return meanings.flatMap((meaning) => columns.filter((column) => column.meaning === meaning));
   }
 
   assignRole(role: ColumnRole, column: Column | undefined): void {
-    if (column && !this.hasRole(role) && this.overrides[role] !== null)
-      this.columnIndexes[role] = column.columnIndex;
+    if (column && !this.hasRole(role) && this.overrides[role] === undefined)
+      this.addColumn(role, column.columnIndex);
+  }
+
+  /** If the guessed column of `role` is one part of an amount, gives the role to the other parts too. */
+  assignOtherParts(role: ColumnRole, isPart: (column: Column) => boolean): void {
+    const firstColumn = this.columns[this.columnIndexes[role] ?? -1];
+    if (!firstColumn || !isPart(firstColumn) || this.overrides[role] !== undefined) return;
+    for (const { columnIndex } of this.listUnassigned(firstColumn.meaning).filter(isPart))
+      this.addColumn(role, columnIndex);
+  }
+
+  private addColumn(role: ColumnRole, columnIndex: number): void {
+    this.columnIndexes[role] ??= columnIndex;
+    this.rolesByColumnIndex.set(columnIndex, role);
   }
 }

@@ -69,12 +69,12 @@ export class RowReader {
   /** Returns the sum of the columns that have `role`: usually one, but labour and materials may be apart. */
   readSignedNumber(role: NumberRole): Big | null {
     const values: Big[] = [];
-    for (const { columnIndex, role: columnRole } of this.layout.columns) {
+    for (const { columnIndex, role: columnRole, multiplier } of this.layout.columns) {
       if (columnRole !== role) continue;
       const cell = getCell(this.row, columnIndex);
       if (isBlankValue(cell)) continue;
       const value = readNumber(splitUnit(cell, role).numeral, this.layout.formats[role] === ',' ? ',' : '.');
-      if (value) values.push(value);
+      if (value) values.push(value.times(multiplier));
       else this.reportIssue(role, 'not_a_number', String(cell), columnIndex);
     }
     return values.length === 0 ? null : values.reduce((sum, value) => sum.plus(value));

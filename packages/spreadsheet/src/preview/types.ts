@@ -38,8 +38,8 @@ export type FieldLimits = Partial<
 >;
 
 export interface ImportOptions extends MoneyFormat {
-  /** Overrides the guess for each role given; null means that no column has the role. */
-  columnIndexes?: Partial<Record<ColumnRole, number | null>>;
+  /** Overrides the guess for each role given; null means that no column has the role. Several amount columns are summed. */
+  columnIndexes?: Partial<Record<ColumnRole, number | readonly number[] | null>>;
   /** Overrides the guess; null means that the sheet has no header row. */
   headerRowIndex?: number | null;
   /** Answers to `formatQuestions`, by column index. */
@@ -122,9 +122,11 @@ export type CellIssueReason =
   | 'notes_too_long'
   // The value is imported as it stands.
   | 'other_currency'
-  | 'possible_total';
+  | 'possible_total'
+  // The row is skipped as a total because of its amounts, although its label does not say so.
+  | 'possible_item';
 
-/** A cell of an imported item that the user should check. */
+/** A cell that the user should check. */
 export interface CellIssue extends RowReference {
   /** Null if the text comes from no single column. */
   columnIndex: number | null;
@@ -144,6 +146,8 @@ export interface ImportColumn {
   /** An unmapped column that the app calculates itself, such as a balance or a variance. It is left out. */
   isDerived: boolean;
   contentType: ContentType;
+  /** 1, or the factor that the header states: 1,000 for "Budget (k€)". */
+  multiplier: number;
   /** Up to three distinct values. */
   samples: string[];
 }

@@ -11,6 +11,7 @@ const ERROR_MESSAGES = {
   file_too_large: `the input exceeds ${MAX_FILE_BYTES / MEGABYTE} MB`,
   unpacked_too_large: `the workbook unpacks to more than ${MAX_UNPACKED_BYTES / MEGABYTE} MB`,
   too_many_rows: `a sheet has more than ${MAX_ROW_COUNT} rows`,
+  row_number_too_large: 'a sheet exceeds the largest supported row number',
   too_many_columns: `a sheet has more than ${MAX_COLUMN_COUNT} columns`,
   empty_file: 'the input has no non-empty cell',
   undecodable_text: 'the file is not UTF-8 text; save it as CSV UTF-8 or XLSX',
@@ -26,7 +27,7 @@ export type ImportErrorCode = keyof typeof ERROR_MESSAGES;
 
 export class ImportError extends Error {
   readonly code: ImportErrorCode;
-  /** One-based. Set for `malformed_quotes`. */
+  /** One-based. Set for `malformed_quotes` and `row_number_too_large`. */
   readonly rowNumber: number | undefined;
 
   constructor(code: ImportErrorCode, { rowNumber, cause }: { rowNumber?: number; cause?: unknown } = {}) {

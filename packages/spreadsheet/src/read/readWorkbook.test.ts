@@ -138,6 +138,11 @@ describe('readWorkbook', () => {
     ['file_too_large', 'a.csv', () => new Uint8Array(MAX_FILE_BYTES + 1)],
     ['too_many_rows', 'a.csv', () => toCsvBytes(buildRows(MAX_ROW_COUNT + 1))],
     ['too_many_rows', 'a.xlsx', () => buildXlsx(buildRows(MAX_ROW_COUNT + 1))],
+    [
+      'row_number_too_large',
+      'a.xlsx',
+      () => buildXlsxFromXml('<row r="1000000"><c r="A1000000"><v>1</v></c></row>'),
+    ],
     ['too_many_columns', 'a.csv', () => strToU8('x,'.repeat(800))],
     ['too_many_columns', 'a.xlsx', () => buildXlsxFromXml('<row r="1"><c r="XFD1"><v>1</v></c></row>')],
     ['unpacked_too_large', 'declared.xlsx', () => oversizedWorkbook],

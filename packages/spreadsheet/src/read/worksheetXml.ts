@@ -40,7 +40,8 @@ export function* iterateElements(xml: string, tagName: string): Generator<XmlEle
  * result become text, because read-excel-file would return them as empty cells.
  */
 function rewriteRow(xml: string, sharedStrings: readonly string[]): string {
-  if (Number(/ r="[A-Z]*(\d+)"/.exec(xml)?.[1]) > MAX_ROW_NUMBER) throw new ImportError('too_many_rows');
+  const rowNumber = Number(/ r="[A-Z]*(\d+)"/.exec(xml)?.[1]);
+  if (rowNumber > MAX_ROW_NUMBER) throw new ImportError('row_number_too_large', { rowNumber });
   const rowXml = xml.replace(EMPTY_CELL, '');
   if (THREE_LETTER_COLUMN_CELL.test(rowXml)) throw new ImportError('too_many_columns');
   return rowXml

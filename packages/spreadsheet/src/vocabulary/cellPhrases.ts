@@ -33,9 +33,13 @@ export const PLACEHOLDER_PATTERN = createExactPattern(
   'tbd, tbc, tba, n/a, na, unknown, pending, free, included, offen',
 );
 
+const PAID_PHRASES = 'paid, paid in full, bezahlt, payé, pagado, pagato, pago, betaald';
+
+export const PAID_PATTERN = createExactPattern(PAID_PHRASES);
+
 export const YES_PATTERN =
   createExactPattern(`yes, y, x, true, ✓, ✔, ✅, ☑, ja, wahr, oui, vrai, sí, sim, tak, ano,
-  kyllä, evet, да, paid, paid in full, bezahlt, payé, pagado, pagato, pago, betaald`);
+  kyllä, evet, да, ${PAID_PHRASES}`);
 
 export const NO_PATTERN = createExactPattern(
   'no, n, false, ☐, nein, falsch, non, faux, não, nee, nej, nie, нет, unpaid, not paid',

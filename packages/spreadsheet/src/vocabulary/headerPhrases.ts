@@ -32,11 +32,13 @@ export const HEADER_PATTERNS = {
     p.u., stukprijs, eenheidsprijs, à-pris, styckpris, enhetspris, stykpris, yksikköhinta, egységár, 単価, 单价, 단가`),
   budget:
     createSearchPattern(`*budget*, estimat*, est, planned, plan, projected, expected, allowance, *schätzung,
-    geschätzt*, geplant*, plankosten, soll, prévu, prévision*, estimé, presupuest*, previsto, preventivo, orçamento,
+    geschätzt*, geplant*, plankosten, soll, *voranschlag, kv,
+    prévu, prévision*, estimé, presupuest*, previsto, preventivo, orçamento,
     orçado, begroot, begroting, raming, budsjett, budjetti, budżet, planowan*, rozpočet, bütçe, бюджет, смета, план,
     προϋπολογισμός, 予算, 見積, 预算, 예산`),
   actual: createSearchPattern(`actual*, agreed, final, spent, spend, invoiced, contract, real, ist, istkosten,
-    tatsächlich*, rechnung, rechnungsbetrag, réel, réalisé, dépensé, facturé, gastado, gasto, realizado, effettiv*,
+    tatsächlich*, rechnung, abrechnung, rechnungsbetrag,
+    réel, réalisé, dépensé, facturé, gastado, gasto, realizado, effettiv*,
     consuntivo, speso, werkelijk*, utfall, faktisk*, toteutunut, rzeczywist*, skutečn*, gerçek*, факт*, 実績, 实际, 실제`),
   price: createSearchPattern(
     'price, *preis, prix, precio, prezzo, preço, prijs, pris, hinta, cena, ár, fiyat, цена, τιμή',
@@ -48,19 +50,33 @@ export const HEADER_PATTERNS = {
     createSearchPattern(`total*, subtotal, extended, sum, gesamt*, summe, gp, totaal, summa, yhteensä, wartość,
     razem, celkem, összesen, toplam, сумма, итого, σύνολο, 合計, 合计, 总价, 합계`),
   costComponent: createSearchPattern(
-    'labour, labor, material*, parts, lohn*, arbeit*, main d’œuvre, fourniture*, mano de obra',
+    'labour, labor, material*, parts, equipment, plant, lohn*, arbeit*, main d’œuvre, fourniture*, mano de obra',
   ),
-  withTax: createSearchPattern('inc, incl, including, gross, brutto, inkl, ttc, con iva'),
-  paid: createSearchPattern(`paid, payment, payments, deposit, bezahlt, gezahlt, anzahlung, zahl*datum, payé, réglé,
+  instalment:
+    createSearchPattern(`deposit, advance, first, second, third, interim, final, balance, 1, 2, 3, 4, 5,
+    1st, 2nd, 3rd, 4th, 5th, anzahlung, abschlag*, schlusszahlung, acompte, acconto, anticipo`),
+  paidBalance: createExactPattern('balance paid'),
+  details: createExactPattern('details'),
+  withTax: createSearchPattern(
+    'inc, incl, including, gross, brutto, inkl, ttc, con iva, with vat, with tax, with gst',
+  ),
+  revised: createSearchPattern('revised, updated, adjusted'),
+  subtotal: createSearchPattern('subtotal, sub total, zwischensumme, sous total'),
+  paid: createSearchPattern(`paid, payment, payments, deposit, advance, bezahlt, gezahlt, anzahlung,
+    abschlag*, schlusszahlung, zahl*datum, payé, réglé, anticipo,
     acompte, paiement, pagado, pago, pagamento, pagato, acconto, betaald, betalt, maksettu, zapłacon*, zaplaceno,
     ödenen, оплачено, оплаты, 支払, 已付`),
   date: createSearchPattern(`date, on, when, *datum, am, le, fecha, data, dato, päivä*, tarih*, дата, ημερομηνία,
     日付, 日期, 払日, 날짜`),
   due: createSearchPattern(`due, duedate, deadline, finish, end, fällig*, termin, frist, échéance, vencimiento,
     límite, scadenza, prazo, срок, 期限, 期日`),
+  schedule: createSearchPattern(
+    'start*, begin*, install*, deliver*, target, liefer*, début, livraison, inicio, inizio',
+  ),
   supplier:
     createSearchPattern(`supplier, vendor, contractor, subcontractor, store, shop, retailer, company, payee,
-    paid to, source, who, lieferant, firma, händler, handwerker, anbieter, fournisseur, artisan, entreprise, magasin,
+    paid to, source, who, lieferant, firma, händler, handwerker, unternehmer,
+    anbieter, fournisseur, artisan, entreprise, magasin,
     proveedor, tienda, fornitore, fornecedor, loja, leverancier, winkel, leverantör, leverandør, toimittaja,
     dostawca, wykonawca, sklep, dodavatel, поставщик, магазин, 業者, 供应商`),
   notes: createSearchPattern(`note, notes, comment*, remarks, details, memo, notiz*, bemerkung*, anmerkung*,
@@ -69,11 +85,12 @@ export const HEADER_PATTERNS = {
   checklist: createExactPattern('checklist'),
   derived:
     createSearchPattern(`balance, variance, difference, diff, remaining, outstanding, owed, unpaid, left,
-    over/under, under/over, over budget, to pay, amount due, differenz, abweichung, offen, rest, restbetrag, écart,
+    over/under, under/over, over budget, to pay, amount due, cost to complete,
+    differenz, abweichung, offen, rest, restbetrag, écart,
     reste, solde, diferencia, saldo, pendiente, differenza, diferença, verschil, różnica, остаток, разница, 差額, 差额`),
   ancillary:
     createExactPattern(`no, nr, id, pos, ref, sku, code, item no, item number, item code, product code,
-    vat, vat rate, vat amount, tax, tax rate, tax amount, payment method, payment terms, paid by`),
+    cost code, vat, vat rate, vat amount, tax, tax rate, tax amount, payment method, payment terms, paid by`),
 };
 
 export type HeaderConcept = keyof typeof HEADER_PATTERNS;
