@@ -6,6 +6,7 @@ import * as z from 'zod';
 
 import { MAX_PAYMENT_NOTE_LENGTH, MAX_PRICE_REASON_LENGTH } from '../../lib/api/fieldLimits';
 import type { Item } from '../../lib/api/generated/client';
+import { RETURN_REASON_PREFIX } from '../../lib/store/priceHistory';
 import { useActions } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
 import { useUndoToast } from '../common/useUndoToast';
@@ -16,7 +17,8 @@ import { SheetForm } from '../forms/SheetForm';
 import { createPositiveAmountSchema } from './paymentFormSchema';
 
 /** The note is saved on both the price change and the refund. */
-const MAX_NOTE_LENGTH = Math.min(MAX_PAYMENT_NOTE_LENGTH, MAX_PRICE_REASON_LENGTH);
+const MAX_NOTE_LENGTH =
+  Math.min(MAX_PAYMENT_NOTE_LENGTH, MAX_PRICE_REASON_LENGTH) - RETURN_REASON_PREFIX.length;
 
 export function ReturnForm({ item, onDone }: { item: Item; onDone(): void }): ReactElement {
   const { recordReturn } = useActions();
@@ -38,7 +40,7 @@ export function ReturnForm({ item, onDone }: { item: Item; onDone(): void }): Re
   }
 
   return (
-    <SheetForm form={form} submitLabel="Save" onSubmit={saveReturn} onDone={onDone}>
+    <SheetForm form={form} submitLabel="Save" hasPinnedButton onSubmit={saveReturn} onDone={onDone}>
       {(submit) => (
         <>
           <FormAmountField

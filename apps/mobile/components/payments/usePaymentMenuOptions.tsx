@@ -25,7 +25,10 @@ export function usePaymentMenuOptions(item: Item): MenuOption[] {
   const noun = item.kind === 'task' ? 'job' : 'order';
 
   function openReturnForm(): void {
-    void showSheet((close) => <ReturnForm item={item} onDone={close} />, { title: 'Record a return' });
+    void showSheet((close) => <ReturnForm item={item} onDone={close} />, {
+      title: 'Record a return',
+      isScrollable: false,
+    });
   }
 
   async function confirmCancellation(): Promise<void> {

@@ -15,6 +15,7 @@ import {
 import type { Item, Payment } from '../api/generated/client';
 import { toIsoDate } from '../format/dates';
 import { buildDeleteEdit, buildUpdateEdit, type EditDraft } from '../store/edits';
+import { buildReturnReason } from '../store/priceHistory';
 import type { ActionContext } from './actionContext';
 import {
   buildOverlappingPaymentEdits,
@@ -105,7 +106,7 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
         payments,
         valueMinor,
       );
-      const note = reason || 'Return';
+      const note = buildReturnReason(reason);
       return saveReversibleEdits(context, [
         ...buildPriceEdits(context, item, actualMinor, note),
         // Of two concurrent returns the later one sets the actual, so it must also set the refund.

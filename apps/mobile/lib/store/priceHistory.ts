@@ -65,3 +65,25 @@ export function buildPriceHistory(actualMinor: number, changes: readonly PriceCh
   }
   return { originalMinor: priceMinor, entries: entries.reverse() };
 }
+
+/** A price change has no kind, so a return is recognized by the start of its reason. */
+const RETURN_REASON = 'Return';
+export const RETURN_REASON_PREFIX = `${RETURN_REASON}: `;
+
+export function buildReturnReason(note: string): string {
+  return note === '' ? RETURN_REASON : RETURN_REASON_PREFIX + note;
+}
+
+function isReturn({ reason }: PriceChange): boolean {
+  return reason === RETURN_REASON || reason.startsWith(RETURN_REASON_PREFIX);
+}
+
+/** Returns the value of the returns that led to `actualMinor` since the price was last set in another way. */
+export function sumLatestReturns(actualMinor: number, changes: readonly PriceChange[]): number {
+  return buildPriceHistory(actualMinor, changes)
+    .entries.filter(({ isSuperseded }) => !isSuperseded)
+    .reduce(
+      (sum, { change, differenceMinor }) => (change && isReturn(change) ? sum - differenceMinor : 0),
+      0,
+    );
+}

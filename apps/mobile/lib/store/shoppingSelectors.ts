@@ -1,8 +1,14 @@
-import { calculateShoppingTotals, isImplicitlyPaid, type ShoppingTotals } from '@lintel/budget';
+import {
+  calculateItemActual,
+  calculateShoppingTotals,
+  isImplicitlyPaid,
+  type ShoppingTotals,
+} from '@lintel/budget';
 import { weakMapMemoize } from 'reselect';
 
-import type { Item, Project } from '../api/generated/client';
+import type { Item, PriceChange, Project } from '../api/generated/client';
 import type { AppState } from './appStore';
+import { sumLatestReturns } from './priceHistory';
 import { selectChildren, selectVisibleRecord } from './recordSelectors';
 import type { Tables } from './tables';
 
@@ -38,12 +44,28 @@ export function selectShoppingList({ tables }: AppState, homeId: string): Shoppi
   return buildShoppingList(tables.project.listChildren(homeId), tables.item);
 }
 
+/** A material at the price on its receipt, which includes what has been returned since. */
+export interface BoughtMaterial extends Item {
+  returnedMinor: number;
+}
+
+const toBoughtMaterial = weakMapMemoize((item: Item, changes: readonly PriceChange[]): BoughtMaterial => {
+  const actualMinor = calculateItemActual(item);
+  const returnedMinor = sumLatestReturns(actualMinor, changes);
+  return {
+    ...item,
+    returnedMinor,
+    actualMinor: returnedMinor > 0 ? actualMinor + returnedMinor : item.actualMinor,
+  };
+});
+
 /**
  * Returns those of `itemIds` that are visible, bought materials without payment records. After a
  * deposit, a share of a receipt is not the material's full price.
  */
-export function selectBoughtMaterials(state: AppState, itemIds: readonly string[]): Item[] {
+export function selectBoughtMaterials(state: AppState, itemIds: readonly string[]): BoughtMaterial[] {
   return itemIds
     .flatMap((id) => selectVisibleRecord(state, 'item', id) ?? [])
-    .filter((item) => isImplicitlyPaid(item, selectChildren(state, 'payment', item.id)));
+    .filter((item) => isImplicitlyPaid(item, selectChildren(state, 'payment', item.id)))
+    .map((item) => toBoughtMaterial(item, selectChildren(state, 'priceChange', item.id)));
 }
