@@ -12,5 +12,3 @@ export type { ImportErrorCode } from './read/importError';
 export { readPastedText, readWorkbook } from './read/readWorkbook';
 export { countNonEmptyRows } from './sheet';
 export type { Cell, Row, Sheet } from './sheet';
-export { createCheckpoint } from './slices';
-export type { Checkpoint, SliceOptions } from './slices';

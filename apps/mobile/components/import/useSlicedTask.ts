@@ -1,4 +1,4 @@
-import type { SliceOptions } from '@lintel/spreadsheet';
+import type { SliceOptions } from '@lintel/slices';
 import { useEffect, useRef, useState } from 'react';
 
 interface SlicedTask {

@@ -1,4 +1,4 @@
-import { createCheckpoint, type SliceOptions } from '@lintel/spreadsheet';
+import { createCheckpoint, type SliceOptions } from '@lintel/slices';
 
 import type { ImportPlan } from '../import/importPlan';
 import { buildUndoEdits, type SavedImport } from '../import/savedImport';

@@ -1,4 +1,5 @@
-import { createCheckpoint, type ImportedItem, type SliceOptions } from '@lintel/spreadsheet';
+import { createCheckpoint, type SliceOptions } from '@lintel/slices';
+import type { ImportedItem } from '@lintel/spreadsheet';
 import sumBy from 'lodash/sumBy';
 
 import { toIsoDate } from '../format/dates';

@@ -1,11 +1,5 @@
-import {
-  ImportError,
-  MAX_FILE_BYTES,
-  readPastedText,
-  readWorkbook,
-  type Sheet,
-  type SliceOptions,
-} from '@lintel/spreadsheet';
+import type { SliceOptions } from '@lintel/slices';
+import { ImportError, MAX_FILE_BYTES, readPastedText, readWorkbook, type Sheet } from '@lintel/spreadsheet';
 
 import type { PickedDocument } from '../services/documents';
 

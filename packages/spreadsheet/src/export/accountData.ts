@@ -1,7 +1,7 @@
+import { createCheckpoint, type Checkpoint, type SliceOptions } from '@lintel/slices';
 import { strToU8 } from 'fflate';
 import sumBy from 'lodash/sumBy';
 
-import { createCheckpoint, type Checkpoint, type SliceOptions } from '../slices';
 import { forEachBatch, scaleCheckpoint } from './batches';
 import { ZipWriter } from './zipWriter';
 

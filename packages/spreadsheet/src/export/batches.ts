@@ -1,6 +1,5 @@
+import type { Checkpoint } from '@lintel/slices';
 import chunk from 'lodash/chunk';
-
-import type { Checkpoint } from '../slices';
 
 /** Small enough that a batch of long rows takes only a few frames on Hermes. */
 const BATCH_SIZE = 50;

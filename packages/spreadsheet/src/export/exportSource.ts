@@ -1,6 +1,5 @@
 import type { MoneyFormat, RecordedPayment, SpendingSettings, SupplierItem } from '@lintel/budget';
-
-import type { SliceOptions } from '../slices';
+import type { SliceOptions } from '@lintel/slices';
 
 export type ReminderOffsetMin = 0 | 60 | 1440 | 10080;
 

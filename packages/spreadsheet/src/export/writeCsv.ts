@@ -1,9 +1,9 @@
 import { formatAmountInput, formatQuantity, type MoneyFormat } from '@lintel/budget';
+import { createCheckpoint } from '@lintel/slices';
 import { lightFormat } from 'date-fns/lightFormat';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 
-import { createCheckpoint } from '../slices';
 import { forEachBatch } from './batches';
 import { concatenateBytes } from './bytes';
 import { escapeCsvText, EXPORT_COLUMNS, type ExportColumn, type ExportRow } from './columns';

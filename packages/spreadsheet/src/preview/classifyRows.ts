@@ -1,4 +1,5 @@
-import { mapInSteps, type Steps } from '../slices';
+import { mapInSteps, type Steps } from '@lintel/slices';
+
 import { findPlainHeadings, findSummingHeadings, isLabelOnly } from './headingRows';
 import { findRepeatedHeader, isLaterHeader, renamesColumn } from './laterHeaders';
 import type { ParsedRow } from './parseRow';

@@ -1,6 +1,6 @@
 import { calculateItemActual, calculateItemForecast } from '@lintel/budget';
+import { mapInSteps, type Steps } from '@lintel/slices';
 
-import { mapInSteps, type Steps } from '../slices';
 import { TOTAL_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
 import type { ClassifiedRow } from './classifyRows';

@@ -1,6 +1,6 @@
 import { formatQuantity, getCurrencyExponent, type DecimalSeparator } from '@lintel/budget';
+import { mapInSteps, type Steps } from '@lintel/slices';
 
-import { mapInSteps, type Steps } from '../slices';
 import { getLocaleDateOrder, listDateReadings } from './dateCell';
 import { listNumberReadings, splitUnit } from './numberCell';
 import { getCell, type CellValue, type SourceRow } from './sourceRow';

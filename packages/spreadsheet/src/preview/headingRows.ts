@@ -1,4 +1,5 @@
-import { mapInSteps, type Steps } from '../slices';
+import { mapInSteps, type Steps } from '@lintel/slices';
+
 import { ROOM_PATTERN, TOTAL_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
 import { isBlankValue } from './numberCell';

@@ -1,6 +1,7 @@
+import { mapInSteps, runSteps, runStepsInSlices, type SliceOptions, type Steps } from '@lintel/slices';
+
 import { assertRowCount } from '../read/importError';
 import type { Row } from '../sheet';
-import { mapInSteps, runSteps, runStepsInSlices, type SliceOptions, type Steps } from '../slices';
 import { classifyRows, type ClassifiedRow } from './classifyRows';
 import { collectResults, findTotalMismatches } from './collectResults';
 import { decideColumnFormats } from './columnFormats';

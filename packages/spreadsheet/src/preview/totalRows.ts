@@ -1,4 +1,5 @@
-import { mapInSteps, type Steps } from '../slices';
+import { mapInSteps, type Steps } from '@lintel/slices';
+
 import {
   ROOM_PATTERN,
   SUMMARY_PATTERN,

@@ -1,8 +1,8 @@
+import type { Checkpoint } from '@lintel/slices';
 import { parse, type ParseResult } from 'papaparse';
 
 import { unescapeCsvText } from '../export/columns';
 import { countNonEmptyRows, type Row } from '../sheet';
-import type { Checkpoint } from '../slices';
 import { assertRowCount, ImportError, MAX_COLUMN_COUNT } from './importError';
 
 /** In order of preference. The comma is last because it also occurs in numbers and prose. */

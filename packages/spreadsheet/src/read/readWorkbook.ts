@@ -1,5 +1,6 @@
+import { createCheckpoint, type SliceOptions } from '@lintel/slices';
+
 import { isEmptyCell, type Sheet } from '../sheet';
-import { createCheckpoint, type SliceOptions } from '../slices';
 import { ImportError, MAX_FILE_BYTES } from './importError';
 import { readDelimitedText } from './readDelimitedText';
 import { readXlsx } from './readXlsx';

@@ -1,8 +1,8 @@
+import type { Checkpoint } from '@lintel/slices';
 import { strToU8, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 
 import { countNonEmptyRows, type Cell, type Sheet } from '../sheet';
-import type { Checkpoint } from '../slices';
 import { assertRowCount } from './importError';
 import { unpackWorkbook } from './unpackWorkbook';
 import { buildWorksheetXml, iterateElements, iterateRowBatches } from './worksheetXml';

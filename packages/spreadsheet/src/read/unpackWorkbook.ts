@@ -1,6 +1,6 @@
+import type { Checkpoint } from '@lintel/slices';
 import { DecodeUTF8, Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
 
-import type { Checkpoint } from '../slices';
 import { ImportError, MAX_UNPACKED_BYTES } from './importError';
 
 const PACKED_BYTES_PER_STEP = 8 * 1024;

@@ -4,10 +4,10 @@ import {
   calculateProjectTotals,
   sumTotals,
 } from '@lintel/budget';
+import { createCheckpoint, type Checkpoint } from '@lintel/slices';
 import { lightFormat } from 'date-fns/lightFormat';
 import sumBy from 'lodash/sumBy';
 
-import { createCheckpoint, type Checkpoint } from '../../slices';
 import { forEachBatch, scaleCheckpoint } from '../batches';
 import { getExportTitle, type ExportOptions, type ExportSource } from '../exportSource';
 import { buildItemsTable, buildProjectsTable, type ProjectFigures } from './costTables';

@@ -1,6 +1,6 @@
 import { getCurrencyExponent } from '@lintel/budget';
+import { createCheckpoint, type Checkpoint } from '@lintel/slices';
 
-import { createCheckpoint, type Checkpoint } from '../../slices';
 import { forEachBatch, scaleCheckpoint } from '../batches';
 import type { ExportRow } from '../columns';
 import { listExportRows } from '../exportRows';
