@@ -46,10 +46,12 @@ export function calculateSupplierBalances<Item extends SupplierItem>(
   getPayments: (item: Item) => readonly PaymentFields[],
 ): SupplierBalance<Item>[] {
   const suppliersByKey = new Map<string, SupplierBalance<Item>>();
+  const keysByName = new Map<string, string>();
   for (const item of items.filter(hasItemActual)) {
     const owedMinor = calculateItemForecast(item, getPayments(item)).outstandingMinor;
     if (owedMinor === 0) continue;
-    const key = getSupplierKey(item.supplier);
+    const key = keysByName.get(item.supplier) ?? getSupplierKey(item.supplier);
+    keysByName.set(item.supplier, key);
     let supplier = suppliersByKey.get(key);
     if (!supplier) {
       supplier = { key, name: item.supplier.trim(), owedMinor: 0, payableMinor: 0, balances: [] };

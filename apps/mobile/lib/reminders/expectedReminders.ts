@@ -2,9 +2,10 @@ import { formatAmount } from '@lintel/budget';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
+import memoize from 'lodash/memoize';
 import { weakMapMemoize } from 'reselect';
 
-import type { Item } from '../api/generated/client';
+import type { Item, Payment } from '../api/generated/client';
 import type { Reminder } from '../services/notifier';
 import type { AppState } from '../store/appStore';
 import { selectScheduledPayments } from '../store/paymentSelectors';
@@ -13,7 +14,9 @@ import { selectChildren, selectVisibleProjects } from '../store/recordSelectors'
 /** In the device's time zone, on the payment's date. */
 const PAYMENT_REMINDER_HOUR = 9;
 
-const DUE_TEXT_BY_OFFSET: Record<NonNullable<Item['reminderOffsetMin']>, string> = {
+type ReminderOffset = NonNullable<Item['reminderOffsetMin']>;
+
+const DUE_TEXT_BY_OFFSET: Record<ReminderOffset, string> = {
   0: 'Due now',
   60: 'Due in 1 hour',
   1440: 'Due in 1 day',
@@ -25,33 +28,42 @@ export function calculateReminderTime(dueAt: string, offsetMin: number): number 
   return Date.parse(dueAt) - minutesToMilliseconds(offsetMin);
 }
 
+function hasReminder(item: Item): item is Item & { dueAt: string; reminderOffsetMin: ReminderOffset } {
+  return item.status !== 'done' && item.dueAt !== null && item.reminderOffsetMin !== null;
+}
+
 const listItemReminders = weakMapMemoize((items: readonly Item[], projectName: string): Reminder[] =>
-  items.flatMap(({ id, title, status, dueAt, reminderOffsetMin }) => {
-    if (status === 'done' || dueAt === null || reminderOffsetMin === null) return [];
-    return {
-      id,
-      itemId: id,
-      title,
-      body: `${DUE_TEXT_BY_OFFSET[reminderOffsetMin]} · ${projectName}`,
-      fireAt: calculateReminderTime(dueAt, reminderOffsetMin),
-    };
-  }),
+  items.filter(hasReminder).map(({ id, title, dueAt, reminderOffsetMin }) => ({
+    id,
+    itemId: id,
+    title,
+    body: `${DUE_TEXT_BY_OFFSET[reminderOffsetMin]} · ${projectName}`,
+    fireAt: calculateReminderTime(dueAt, reminderOffsetMin),
+  })),
+);
+
+const describePayment = weakMapMemoize(
+  ({ kind, amountMinor, note }: Payment, supplier: string, currency: string, locale: string) => {
+    const amountText = formatAmount(amountMinor, { currency, locale });
+    const dueText = kind === 'refund' ? `${amountText} refund expected today` : `${amountText} due today`;
+    return [dueText, supplier, note].filter(Boolean).join(' · ');
+  },
 );
 
 function listPaymentReminders(state: AppState, locale: string): Reminder[] {
   if (state.account === null) return [];
   const { currency } = state.account.user;
-  return selectScheduledPayments(state).flatMap(({ id, itemId, kind, amountMinor, date, note }) => {
-    const item = state.tables.item.getRecord(itemId);
+  // Cached for this call only, because the time zone can change between calls.
+  const getFireTime = memoize((date: string) => setHours(parseISO(date), PAYMENT_REMINDER_HOUR).getTime());
+  return selectScheduledPayments(state).flatMap((payment) => {
+    const item = state.tables.item.getRecord(payment.itemId);
     if (!item) return [];
-    const amountText = formatAmount(amountMinor, { currency, locale });
-    const dueText = kind === 'refund' ? `${amountText} refund expected today` : `${amountText} due today`;
     return {
-      id,
-      itemId,
+      id: payment.id,
+      itemId: item.id,
       title: item.title,
-      body: [dueText, item.supplier, note].filter(Boolean).join(' · '),
-      fireAt: setHours(parseISO(date), PAYMENT_REMINDER_HOUR).getTime(),
+      body: describePayment(payment, item.supplier, currency, locale),
+      fireAt: getFireTime(payment.date),
     };
   });
 }

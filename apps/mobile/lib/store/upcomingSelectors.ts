@@ -2,6 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
+import memoize from 'lodash/memoize';
+import minBy from 'lodash/minBy';
 import { weakMapMemoize } from 'reselect';
 
 import type { Item, Payment, Project } from '../api/generated/client';
@@ -50,13 +52,12 @@ export function selectDueItems(state: AppState): readonly DueItem[] {
   return listDueItems(selectVisibleProjects(state), state.tables.item);
 }
 
-function toDuePayment(payment: Payment): DuePayment {
-  return { id: payment.id, dueAt: endOfDay(parseISO(payment.date)).toISOString(), payment };
-}
-
-const listDuePayments = weakMapMemoize((payments: readonly Payment[]) =>
-  payments.map(toDuePayment).sort(compareDueTimes),
-);
+const listDuePayments = weakMapMemoize((payments: readonly Payment[]): DuePayment[] => {
+  const getDayEnd = memoize((date: string) => endOfDay(parseISO(date)).toISOString());
+  return payments
+    .map((payment) => ({ id: payment.id, dueAt: getDayEnd(payment.date), payment }))
+    .sort(compareDueTimes);
+});
 
 const mergeUpcomingRows = weakMapMemoize((items: readonly DueItem[], payments: readonly Payment[]) =>
   [...items, ...listDuePayments(payments)].sort(compareDueTimes),
@@ -67,12 +68,17 @@ export function selectUpcomingRows(state: AppState): readonly UpcomingRow[] {
   return mergeUpcomingRows(selectDueItems(state), selectScheduledPayments(state));
 }
 
+const listFirstDuePayment = weakMapMemoize((payments: readonly Payment[]) => {
+  const payment = minBy(payments, ({ date }) => date);
+  return payment ? listDuePayments([payment]) : [];
+});
+
 /** Returns the first of `selectUpcomingRows` without merging the projects' items. */
 export function selectNextUpcomingRow(state: AppState): UpcomingRow | undefined {
   const firstItems = selectVisibleProjects(state).flatMap((project) =>
     listProjectDueItems(state.tables.item.listChildren(project.id)).slice(0, 1),
   );
-  const firstPayments = listDuePayments(selectScheduledPayments(state)).slice(0, 1);
+  const firstPayments = listFirstDuePayment(selectScheduledPayments(state));
   return [...firstItems, ...firstPayments].sort(compareDueTimes)[0];
 }
 
@@ -84,16 +90,17 @@ export function groupByDuePeriod<Row extends { dueAt: string }>(
   rows: readonly Row[],
   now: number,
 ): DueSection<Row>[] {
-  const todayEndTime = startOfDay(addDays(now, 1)).getTime();
-  const weekEndTime = startOfDay(addDays(now, 7)).getTime();
+  const nowTimestamp = new Date(now).toISOString();
+  const todayEndTimestamp = startOfDay(addDays(now, 1)).toISOString();
+  const weekEndTimestamp = startOfDay(addDays(now, 7)).toISOString();
 
-  function getPeriod(dueTime: number): DuePeriod {
-    if (dueTime < now) return 'overdue';
-    if (dueTime < todayEndTime) return 'today';
-    return dueTime < weekEndTime ? 'thisWeek' : 'later';
+  function getPeriod(dueAt: string): DuePeriod {
+    if (dueAt < nowTimestamp) return 'overdue';
+    if (dueAt < todayEndTimestamp) return 'today';
+    return dueAt < weekEndTimestamp ? 'thisWeek' : 'later';
   }
 
   const rowsByPeriod: Record<DuePeriod, Row[]> = { overdue: [], today: [], thisWeek: [], later: [] };
-  for (const row of rows) rowsByPeriod[getPeriod(Date.parse(row.dueAt))].push(row);
+  for (const row of rows) rowsByPeriod[getPeriod(row.dueAt)].push(row);
   return DUE_PERIODS.map((key) => ({ key, data: rowsByPeriod[key] })).filter(({ data }) => data.length > 0);
 }
