@@ -3,6 +3,7 @@ import { SectionList, StyleSheet, View, type SectionListProps } from 'react-nati
 
 import { spacing } from '../../constants/theme';
 import { contentStyles, Divider, SectionHeader } from '../ui';
+import { LIST_WINDOW_SIZE } from './listWindowSize';
 import { useSyncRefresh } from './useSyncRefresh';
 
 type GroupedListProps<Row, Section> = Pick<
@@ -21,6 +22,7 @@ export function GroupedList<Row extends { id: string }, Section extends object>(
     <SectionList<Row, Section>
       contentContainerStyle={[contentStyles.list, contentContainerStyle]}
       keyExtractor={(row) => row.id}
+      windowSize={LIST_WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       ItemSeparatorComponent={Divider}
       renderSectionHeader={({ section }) => <SectionHeader title={getSectionTitle(section)} />}

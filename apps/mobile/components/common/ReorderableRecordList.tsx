@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { OrderedEntity, RecordOf } from '../../lib/store/entities';
 import { contentStyles, playHaptic, type MenuOption } from '../ui';
+import { LIST_WINDOW_SIZE } from './listWindowSize';
 import { DROP_ANIMATION_MS, useDropHandlers } from './useDropHandlers';
 import { useOptimisticOrder } from './useOptimisticOrder';
 import { buildMoveOptions, RowPositionContext, type RowPosition } from './useReorderableRow';
@@ -17,8 +18,6 @@ import { useSyncRefresh } from './useSyncRefresh';
 /** Just after Pressable's 500 ms long press. Until then a touch is free to scroll, swipe, refresh or go back. */
 const PAN_ACTIVATION_DELAY_MS = 520;
 const PAN_ACTIVATION_DISTANCE = 10;
-/** In screen heights. Rows with gestures are costly to mount, so this is below FlatList's 21. */
-const WINDOW_SIZE = 7;
 /** A lifted row stays opaque, so that the text of the rows under it does not show through. */
 const CELL_ANIMATIONS = { opacity: 1 };
 
@@ -119,9 +118,11 @@ export function ReorderableRecordList<E extends OrderedEntity>({
           onReorder={moveRecord}
         />
       )}
+      // Without it, FlatList wraps `renderItem` anew at each render, which re-renders every cell.
+      strictMode
       animationDuration={DROP_ANIMATION_MS}
       cellAnimations={CELL_ANIMATIONS}
-      windowSize={WINDOW_SIZE}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={contentStyles.list}
       refreshControl={hasDragHandles ? undefined : refreshControl}
       // @ts-expect-error The list's types predate gesture-handler 3, which renamed this type LegacyPanGesture.

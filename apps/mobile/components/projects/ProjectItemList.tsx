@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { ITEM_FILTERS, selectItemsByFilter, type ItemFilter } from '../../lib/store/itemSelectors';
-import { useAppStore } from '../app/runtimeContext';
 import { ReorderableRecordList } from '../common/ReorderableRecordList';
+import { useFocusedAppStore } from '../common/useFocusedAppStore';
 import { useNow } from '../common/useNow';
 import { openNewItemForm } from '../items/itemRoutes';
 import { ItemRow } from '../items/ItemRow';
@@ -23,7 +23,7 @@ const FILTER_LABELS: Record<ItemFilter, string> = {
 /** A project's items under its totals and its filter. */
 export function ProjectItemList({ projectId }: { projectId: string }): ReactElement {
   const [filter, setFilter] = useState<ItemFilter>('all');
-  const itemsByFilter = useAppStore((state) => selectItemsByFilter(state, projectId));
+  const itemsByFilter = useFocusedAppStore((state) => selectItemsByFilter(state, projectId));
   const now = useNow();
   const buildCommands = useItemCommands();
   const showMenu = useMenu();

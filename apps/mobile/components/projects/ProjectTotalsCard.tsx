@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { selectProjectTotals } from '../../lib/store/totalsSelectors';
-import { useAppStore } from '../app/runtimeContext';
 import { openChat } from '../chat/chatRoutes';
+import { useFocusedAppStore } from '../common/useFocusedAppStore';
 import { useMoney } from '../common/useMoney';
 import { VarianceBadge } from '../common/VarianceBadge';
 import { ProjectForecastBanner } from '../money/ProjectForecastBanner';
 import { Button, Card, ProgressBar, Row, StatGrid, StatTile, Text } from '../ui';
 
 export function ProjectTotalsCard({ projectId }: { projectId: string }): ReactElement {
-  const totals = useAppStore((state) => selectProjectTotals(state, projectId));
+  const totals = useFocusedAppStore((state) => selectProjectTotals(state, projectId));
   const money = useMoney();
   return (
     <Card>
