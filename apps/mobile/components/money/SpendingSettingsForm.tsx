@@ -51,6 +51,7 @@ export function SpendingSettingsForm({ home, totals, onDone }: SpendingSettingsF
     <SheetForm
       form={form}
       submitLabel="Save"
+      hasPinnedButton
       onSubmit={(settings) => updateRecord('home', home.id, pickChangedFields(home, settings))}
       onDone={onDone}
     >

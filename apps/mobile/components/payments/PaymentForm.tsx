@@ -23,7 +23,7 @@ import { FormAmountField } from '../forms/FormAmountField';
 import { FormDateField } from '../forms/FormDateField';
 import { FormTextField } from '../forms/FormTextField';
 import { SheetForm } from '../forms/SheetForm';
-import { Checkbox, FieldRow, SegmentedControl } from '../ui';
+import { Checkbox, FieldRow, SegmentedControl, TextButton } from '../ui';
 import { createPaymentFormSchema, resolvePaymentStatus, type PaymentFormValues } from './paymentFormSchema';
 import { getOutstandingLabel, PAYMENT_KIND_LABELS, PAYMENT_STATUS_LABELS } from './paymentLabels';
 
@@ -59,10 +59,12 @@ interface PaymentFormProps {
   /** Omitted for a new payment. */
   payment?: Payment;
   onSubmit(input: PaymentInput, options: { keepsSchedule: boolean }): Promise<unknown>;
+  /** Deletes `payment`. */
+  onDelete?(): void;
   onDone(): void;
 }
 
-export function PaymentForm({ item, payment, onSubmit, onDone }: PaymentFormProps): ReactElement {
+export function PaymentForm({ item, payment, onSubmit, onDelete, onDone }: PaymentFormProps): ReactElement {
   const payments = useAppStore((state) => selectItemPayments(state, item.id));
   const money = useMoney();
   const today = toIsoDate(useNow());
@@ -99,6 +101,7 @@ export function PaymentForm({ item, payment, onSubmit, onDone }: PaymentFormProp
     <SheetForm
       form={form}
       submitLabel="Save"
+      hasPinnedButton
       onSubmit={(input) => onSubmit(input, { keepsSchedule })}
       onDone={onDone}
     >
@@ -145,6 +148,7 @@ export function PaymentForm({ item, payment, onSubmit, onDone }: PaymentFormProp
             returnKeyType="done"
             onSubmitEditing={submit}
           />
+          {payment && <TextButton label={`Delete ${payment.kind}`} color="danger" onPress={onDelete} />}
         </>
       )}
     </SheetForm>

@@ -9,7 +9,7 @@ import { useDeleteRecord } from '../common/useDeleteRecord';
 import { useMoney } from '../common/useMoney';
 import { useRunAction } from '../common/useRunAction';
 import { useUndoToast } from '../common/useUndoToast';
-import { Stack, TextButton, useSheet, useToast } from '../ui';
+import { useSheet, useToast } from '../ui';
 import { PaymentForm } from './PaymentForm';
 import { EXCESS_REFUND_MESSAGE, PAYMENT_KIND_LABELS } from './paymentLabels';
 
@@ -70,26 +70,20 @@ export function usePaymentSheet(): PaymentSheet {
             onDone={close}
           />
         ),
-        { title: 'New payment' },
+        { title: 'New payment', isScrollable: false },
       ),
     editPayment: (item, payment) =>
       showSheet(
         (close) => (
-          <Stack gap="xs">
-            <PaymentForm
-              item={item}
-              payment={payment}
-              onSubmit={(input) => updatePayment(payment, input)}
-              onDone={close}
-            />
-            <TextButton
-              label={`Delete ${payment.kind}`}
-              color="danger"
-              onPress={() => deletePayment(payment, close)}
-            />
-          </Stack>
+          <PaymentForm
+            item={item}
+            payment={payment}
+            onSubmit={(input) => updatePayment(payment, input)}
+            onDelete={() => deletePayment(payment, close)}
+            onDone={close}
+          />
         ),
-        { title: `Edit ${payment.kind}` },
+        { title: `Edit ${payment.kind}`, isScrollable: false },
       ),
   };
 }

@@ -61,7 +61,7 @@ export function PriceChangeForm({ item, onDone }: { item: Item; onDone(): void }
   }
 
   return (
-    <SheetForm form={form} submitLabel="Save" onSubmit={savePrice} onDone={onDone}>
+    <SheetForm form={form} submitLabel="Save" hasPinnedButton onSubmit={savePrice} onDone={onDone}>
       {(submit) => (
         <>
           <SegmentedControl

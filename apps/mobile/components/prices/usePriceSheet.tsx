@@ -9,6 +9,9 @@ export function usePriceSheet(): (item: Item) => Promise<void> {
   const showSheet = useSheet();
   return (item) =>
     hasAgreedPrice(item)
-      ? showSheet((close) => <PriceChangeForm item={item} onDone={close} />, { title: 'Change price' })
+      ? showSheet((close) => <PriceChangeForm item={item} onDone={close} />, {
+          title: 'Change price',
+          isScrollable: false,
+        })
       : showSheet((close) => <FirstCostForm itemId={item.id} onDone={close} />, { title: 'Record cost' });
 }

@@ -46,7 +46,7 @@ export function QuoteForm({ initialInput, onSubmit, onDone }: QuoteFormProps): R
   const { control } = form;
 
   return (
-    <SheetForm form={form} submitLabel="Save" onSubmit={onSubmit} onDone={onDone}>
+    <SheetForm form={form} submitLabel="Save" hasPinnedButton onSubmit={onSubmit} onDone={onDone}>
       {(submit) => (
         <>
           <FormSupplierField

@@ -22,7 +22,7 @@ export function QuoteMenuButton({ quote }: { quote: Quote }): ReactElement {
           onDone={close}
         />
       ),
-      { title: 'Edit quote' },
+      { title: 'Edit quote', isScrollable: false },
     );
   }
 

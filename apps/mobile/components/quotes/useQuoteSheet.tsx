@@ -10,5 +10,6 @@ export function useQuoteSheet(): (item: Item) => Promise<void> {
   return (item) =>
     showSheet((close) => <QuoteForm onSubmit={(input) => createQuote(item.id, input)} onDone={close} />, {
       title: 'New quote',
+      isScrollable: false,
     });
 }

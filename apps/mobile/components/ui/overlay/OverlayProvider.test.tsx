@@ -221,6 +221,14 @@ describe('useToast', () => {
     expect(onAction).toHaveBeenCalledTimes(1);
   });
 
+  it('hides an earlier toast when a sheet opens', async () => {
+    const { confirm } = await renderOverlay(({ showToast }) => showToast('Grout bought'));
+
+    await act(() => void confirm(DELETE_CONFIRMATION));
+
+    expect(screen.queryByText('Grout bought')).toBeNull();
+  });
+
   it('announces the message to screen readers', async () => {
     await renderOverlay(({ showToast }) => showToast('Project saved'));
 

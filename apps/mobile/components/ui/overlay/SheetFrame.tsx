@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStyles, spacing } from '../../../constants/theme';
+import { createStyles, sizes, spacing } from '../../../constants/theme';
 import { DoubleTapGuard } from '../DoubleTapGuard';
 import { MAX_TITLE_FONT_SCALE } from '../fontScale';
 import { Text } from '../Text';
@@ -76,7 +76,7 @@ export function SheetFrame({
           role="button"
           aria-label="Dismiss"
           onPress={onRequestDismiss}
-          style={[styles.fill, { minHeight: insets.top + spacing.xxxl }]}
+          style={[styles.fill, { minHeight: insets.top + sizes.touchTarget }]}
         />
         <Animated.View
           role="dialog"
@@ -90,7 +90,7 @@ export function SheetFrame({
                 <Text
                   role="heading"
                   variant="title"
-                  numberOfLines={4}
+                  numberOfLines={3}
                   maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                 >
                   {title}

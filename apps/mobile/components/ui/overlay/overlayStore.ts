@@ -63,7 +63,8 @@ export function createOverlayStore(): OverlayStore {
       }
       // Otherwise a field behind the sheet would keep the focus and receive keystrokes.
       Keyboard.dismiss();
-      set({ sheets: [...sheets, entry] });
+      // An earlier toast's Undo could change the record that the new sheet has already read.
+      set({ sheets: [...sheets, entry], toast: null });
     },
     closeSheet(id) {
       Keyboard.dismiss();
