@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 
+import { truncateText } from '../../lib/format/truncateText';
 import { selectSupplierNames, suggestSuppliers } from '../../lib/store/supplierSuggestions';
 import { useAppStore } from '../app/runtimeContext';
 import { Chip, Row, Stack, TextField, type TextFieldProps } from '../ui';
+
+/** A longer label would hide the next suggestion, and with it the cue that the row scrolls. */
+const MAX_CHIP_LABEL_LENGTH = 28;
 
 type FormSupplierFieldProps<Input extends FieldValues, Output> = Omit<TextFieldProps, 'label'> & {
   control: Control<Input, unknown, Output>;
@@ -41,7 +45,7 @@ export function FormSupplierField<Input extends FieldValues, Output>({
             {suggestions.map((supplier) => (
               <Chip
                 key={supplier}
-                label={supplier}
+                label={truncateText(supplier, MAX_CHIP_LABEL_LENGTH)}
                 aria-label={`Use ${supplier}`}
                 onPress={() => onChange(supplier)}
               />

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
-import { Card, Icon, Stack, Text } from '../ui';
+import { Card, Icon, Stack, Text, useIsLargeText } from '../ui';
 import { openMoney } from './moneyRoutes';
 import type { ForecastNotice } from './useForecastNotice';
 
 export function ForecastBanner({ homeId, notice }: { homeId: string; notice: ForecastNotice }): ReactElement {
   const { title, status, outstandingText } = notice;
+  const isLargeText = useIsLargeText();
   return (
     <Card tone={status.tone} style={styles.banner} onPress={() => openMoney(homeId)}>
       <Stack fill gap="xxs">
@@ -18,7 +19,7 @@ export function ForecastBanner({ homeId, notice }: { homeId: string; notice: For
           {`${status.text} · ${outstandingText}`}
         </Text>
       </Stack>
-      <Icon name="chevron-forward" size="sm" color={status.tone} />
+      {!isLargeText && <Icon name="chevron-forward" size="sm" color={status.tone} />}
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import { isOverBudget } from '@lintel/budget';
 import type { ReactElement } from 'react';
 
+import { spacing } from '../../constants/theme';
 import type { Home } from '../../lib/api/generated/client';
 import type { HomeMoneySummary } from '../../lib/store/forecastSelectors';
 import { useMoney } from '../common/useMoney';
-import { Button, Card, Icon, Row, Stack, Text, useSheet } from '../ui';
+import { Button, Card, FittedAmount, Icon, Row, Stack, Text, useSheet } from '../ui';
 import { ForecastBreakdown } from './ForecastBreakdown';
 import { describeComparison, describeContingency, type ForecastStatus } from './forecastLabels';
 import { SpendingSettingsForm } from './SpendingSettingsForm';
@@ -18,6 +19,7 @@ export function MoneySummaryCard({ home, summary }: { home: Home; summary: HomeM
   function openSettings(): void {
     void showSheet((close) => <SpendingSettingsForm home={home} totals={totals} onDone={close} />, {
       title: 'Limit and contingency',
+      isScrollable: false,
     });
   }
 
@@ -32,9 +34,11 @@ export function MoneySummaryCard({ home, summary }: { home: Home; summary: HomeM
         <Text variant="section" color="textSecondary">
           Heading for
         </Text>
-        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-          {money.formatAmount(totals.forecastMinor)}
-        </Text>
+        <FittedAmount
+          value={money.formatAmount(totals.forecastMinor)}
+          variant="display"
+          inset={spacing.lg + spacing.md}
+        />
       </Stack>
       <Stack gap="xs">
         <StatusLine

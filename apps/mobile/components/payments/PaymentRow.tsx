@@ -11,7 +11,7 @@ import { useMoney } from '../common/useMoney';
 import { useUndoableAction } from '../common/useUndoableAction';
 import { useNow } from '../common/useNow';
 import { openItem } from '../navigation/routes';
-import { ListRow, Text, Touchable } from '../ui';
+import { ListRow, Text, Touchable, useIsLargeText } from '../ui';
 import { describePaymentDate, PAYMENT_KIND_LABELS, PAYMENT_STATUS_LABELS } from './paymentLabels';
 
 interface MarkPaidButtonProps {
@@ -54,6 +54,7 @@ export function PaymentRow({ payment, hasDivider = false, onEdit }: PaymentRowPr
   const item = useAppStore((state) => state.tables.item.getRecord(payment.itemId));
   const projectPath = useAppStore((state) => item && selectProjectPath(state, item.projectId));
   const money = useMoney();
+  const isLargeText = useIsLargeText();
   const dateCaption = describePaymentDate(payment, toIsoDate(useNow()), useFormatDate());
 
   const isScheduled = payment.status === 'scheduled';
@@ -71,11 +72,12 @@ export function PaymentRow({ payment, hasDivider = false, onEdit }: PaymentRowPr
       icon={onEdit ? undefined : 'cash-outline'}
       title={title}
       titleLines={onEdit ? undefined : 3}
-      captions={[dateCaption, contextText]}
+      captions={[dateCaption, contextText && { text: contextText, maxLineCount: 3 }]}
       value={isScheduled ? undefined : amountText}
       trailingAction={
         isScheduled && <MarkPaidButton payment={payment} title={title} amountText={amountText} />
       }
+      isActionBelow={isLargeText}
       hasDivider={hasDivider}
       onPress={onEdit ?? (() => openItem(payment.itemId))}
     />

@@ -10,6 +10,8 @@ export type ListRowProps = ListRowContentProps &
     leading?: ReactNode;
     /** A control rendered after the row's button and outside it. */
     trailingAction?: ReactNode;
+    /** Moves `trailingAction` to its own line. Not for a row with `leading`. */
+    isActionBelow?: boolean;
     hasDivider?: boolean;
     isDisabled?: boolean;
     onPress?: () => void;
@@ -19,6 +21,7 @@ export type ListRowProps = ListRowContentProps &
 export function ListRow({
   leading,
   trailingAction,
+  isActionBelow = false,
   hasDivider = true,
   isDisabled,
   onPress,
@@ -35,11 +38,11 @@ export function ListRow({
     accessibilityHint,
     accessibilityActions,
     onAccessibilityAction,
-    style: styles.body,
+    style: [styles.body, !isActionBelow && styles.fill],
   };
   const content = <ListRowContent {...contentProps} />;
   return (
-    <View style={[styles.row, hasDivider && styles.divider]}>
+    <View style={[!isActionBelow && styles.row, hasDivider && styles.divider]}>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       {onPress || onLongPress ? (
         <Touchable disabled={isDisabled} onPress={onPress} onLongPress={onLongPress} {...bodyProps}>
@@ -50,7 +53,9 @@ export function ListRow({
           {content}
         </View>
       )}
-      {trailingAction ? <View style={styles.trailingAction}>{trailingAction}</View> : null}
+      {trailingAction ? (
+        <View style={isActionBelow ? styles.actionBelow : styles.trailingAction}>{trailingAction}</View>
+      ) : null}
     </View>
   );
 }
@@ -60,6 +65,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   // Aligns the control's glyph, rather than its touch target, with the content edge.
   leading: { marginLeft: -(spacing.sm + spacing.xxs), marginRight: spacing.xxs },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  fill: { flex: 1 },
+  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   trailingAction: { maxWidth: '40%', marginLeft: spacing.sm },
+  actionBelow: { paddingBottom: spacing.md },
 }));

@@ -7,10 +7,11 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** A longer title takes the row's full width, and the trailing content moves below it. */
-const MAX_INLINE_TITLE_LENGTH = 60;
+const MAX_INLINE_TITLE_LENGTH = 48;
 
 /** Falsy captions are skipped, so a caller can write `isOverdue && {...}`. */
-export type ListRowCaption = string | { text: string; tone?: Tone } | false | null | undefined;
+export type ListRowCaption =
+  string | { text: string; tone?: Tone; maxLineCount?: number } | false | null | undefined;
 
 export interface ListRowContentProps {
   title: string;
@@ -70,9 +71,14 @@ export function ListRowContent({
 
 function renderCaption(caption: ListRowCaption, index: number): ReactElement | null {
   if (!caption) return null;
-  const { text, tone } = typeof caption === 'string' ? { text: caption, tone: undefined } : caption;
+  const { text, tone, maxLineCount } = typeof caption === 'string' ? { text: caption } : caption;
   return (
-    <Text key={index} variant={tone ? 'captionStrong' : 'caption'} color={tone ?? 'textSecondary'}>
+    <Text
+      key={index}
+      variant={tone ? 'captionStrong' : 'caption'}
+      color={tone ?? 'textSecondary'}
+      numberOfLines={maxLineCount}
+    >
       {text}
     </Text>
   );

@@ -1,22 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from './fontScale';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 interface SectionHeaderProps {
   title: string;
   actionLabel?: string;
+  actionAriaLabel?: string;
   onAction?: () => void;
 }
 
-export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  actionLabel,
+  actionAriaLabel,
+  onAction,
+}: SectionHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrapped]}>
       <Text role="heading" variant="section" color="textSecondary">
         {title}
       </Text>
-      {actionLabel ? <TextButton label={actionLabel} onPress={onAction} style={styles.action} /> : null}
+      {actionLabel ? (
+        <TextButton label={actionLabel} aria-label={actionAriaLabel} onPress={onAction} />
+      ) : null}
     </View>
   );
 }
@@ -27,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
-  action: { maxWidth: '45%' },
+  wrapped: { flexWrap: 'wrap' },
 });

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { createStyles, spacing, typography, type ColorName } from '../../constants/theme';
+import { createStyles, spacing, type ColorName } from '../../constants/theme';
+import { FittedAmount } from './FittedAmount';
+import { estimateAmountWidth } from './fontScale';
 import { Text } from './Text';
 
-const AVERAGE_CHARACTER_WIDTH = typography.amount.fontSize * 0.6;
+/** Screen padding, card padding and the tile's padding. */
+const FULL_ROW_INSET = spacing.lg + 2 * spacing.md;
 /** Screen padding, card padding, half of the grid gap, and the tile's padding on both sides. */
 const HALF_ROW_INSET = spacing.lg + spacing.md + spacing.xs + 2 * spacing.md;
 
@@ -17,7 +20,7 @@ interface StatTileProps {
 export function StatTile({ label, value, color }: StatTileProps): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const needsFullRow = value.length * AVERAGE_CHARACTER_WIDTH * fontScale > width / 2 - HALF_ROW_INSET;
+  const needsFullRow = estimateAmountWidth(value, 'amount') * fontScale > width / 2 - HALF_ROW_INSET;
   return (
     <View
       accessible
@@ -28,9 +31,7 @@ export function StatTile({ label, value, color }: StatTileProps): ReactElement {
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="amount" color={color} numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </Text>
+      <FittedAmount value={value} variant="amount" color={color} inset={FULL_ROW_INSET} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { FieldRow } from './FieldRow';
 export { FLOATING_BUTTON_LIST_PADDING, FloatingAddButton } from './FloatingAddButton';
+export { FittedAmount } from './FittedAmount';
 export { useIsLargeText } from './fontScale';
 export { FormScrollView } from './FormScrollView';
 export { playHaptic } from './haptics';
