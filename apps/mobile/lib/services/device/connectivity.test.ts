@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { addConnectivityListener } from './connectivity';
 
@@ -38,4 +39,26 @@ it.each([
   emitState(state);
 
   expect(listener).toHaveBeenLastCalledWith(expected);
+});
+
+it('reads the network state again when the app returns to the foreground', () => {
+  subscribeListener();
+  const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  emitAppState('background');
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
+it('reports online when the server answers on a network that Android calls unreachable', async () => {
+  const { listener, configuration, emitState } = subscribeListener();
+  emitState({ isConnected: true, isInternetReachable: false });
+
+  await configuration.reachabilityTest({
+    ok: true,
+    headers: new Map([['content-type', 'application/json']]),
+  });
+
+  expect(listener).toHaveBeenLastCalledWith(true);
 });
