@@ -56,3 +56,19 @@ test('Save stays in view on a long receipt', async ({ account, openDevice }) => 
 
   await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeInViewport({ ratio: 1 });
 });
+
+test('the first tick does not move the rows above it', async ({ account, openDevice }) => {
+  const home = buildHomeEdit();
+  const project = buildProjectEdit(home);
+  const materials = MATERIAL_TITLES.map((title) => buildItemEdit(project, { kind: 'material', title }));
+  await account.pushEdits([home, project, ...materials]);
+  const page = await openDevice(account, { viewport: { width: 320, height: 568 } });
+  await page.goto('/shopping');
+  const tileCheckbox = page.getByRole('checkbox', { name: 'Mark Tile as bought' });
+  const initialBox = await tileCheckbox.boundingBox();
+
+  await page.getByRole('checkbox', { name: 'Mark Grout as bought' }).click();
+
+  await expect(page.getByRole('button', { name: 'Enter receipt (1 item)' })).toBeVisible();
+  expect(await tileCheckbox.boundingBox()).toEqual(initialBox);
+});

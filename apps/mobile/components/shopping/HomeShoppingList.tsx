@@ -63,7 +63,7 @@ export function HomeShoppingList({ home }: { home: Home }): ReactElement {
           onDone={close}
         />
       ),
-      { title: 'New material' },
+      { title: 'New material', isScrollable: false },
     );
   }
 
@@ -88,11 +88,15 @@ export function HomeShoppingList({ home }: { home: Home }): ReactElement {
   return (
     <AppScreen
       title="Shopping"
-      actions={hasMaterials && <IconButton icon="share-outline" label="Share list" onPress={shareList} />}
+      actions={
+        <>
+          {boughtItems.length > 0 && (
+            <ReceiptOffer items={boughtItems} addTicks={addTicks} removeTicks={removeTicks} />
+          )}
+          {hasMaterials && <IconButton icon="share-outline" label="Share list" onPress={shareList} />}
+        </>
+      }
     >
-      {boughtItems.length > 0 && (
-        <ReceiptOffer items={boughtItems} addTicks={addTicks} removeTicks={removeTicks} />
-      )}
       <GroupedList<Item, ShoppingSection>
         sections={list.sections}
         getSectionTitle={({ project }) => project.name}

@@ -44,7 +44,7 @@ export function NewMaterialForm({
   }
 
   return (
-    <SheetForm form={form} submitLabel="Save" onSubmit={createMaterial} onDone={onDone}>
+    <SheetForm form={form} submitLabel="Save" hasPinnedButton onSubmit={createMaterial} onDone={onDone}>
       {(submit) => (
         <>
           <FormTextField

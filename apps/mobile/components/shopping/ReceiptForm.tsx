@@ -2,16 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { spreadReceiptTotal, type MoneyFormat, type ReceiptLine } from '@lintel/budget';
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod';
 
-import type { Item } from '../../lib/api/generated/client';
+import type { BoughtMaterial } from '../../lib/store/shoppingSelectors';
 import { useMoney } from '../common/useMoney';
 import { createRequiredAmountSchema } from '../forms/fieldSchemas';
 import { FormAmountField } from '../forms/FormAmountField';
 import { SheetForm } from '../forms/SheetForm';
-import { Checkbox, Field, ListRow } from '../ui';
+import { Checkbox, Field, ListRow, TextButton, useConfirmDiscard } from '../ui';
 import { describeExpectedCost, describeReceipt } from './shoppingText';
 
 interface ReceiptValues {
@@ -20,9 +20,9 @@ interface ReceiptValues {
 }
 
 function createReceiptSchema(
-  items: readonly Item[],
+  items: readonly BoughtMaterial[],
   format: MoneyFormat,
-): z.ZodType<{ lines: ReceiptLine<Item>[] }, ReceiptValues> {
+): z.ZodType<{ lines: ReceiptLine<BoughtMaterial>[] }, ReceiptValues> {
   return z
     .object({
       totalMinor: createRequiredAmountSchema(format),
@@ -35,24 +35,33 @@ function createReceiptSchema(
 }
 
 interface ReceiptFormProps {
-  items: readonly Item[];
-  onSubmit(lines: readonly ReceiptLine<Item>[]): Promise<void>;
+  items: readonly BoughtMaterial[];
+  onSubmit(lines: readonly ReceiptLine<BoughtMaterial>[]): Promise<void>;
+  onSkip(): void;
   onDone(): void;
 }
 
-export function ReceiptForm({ items, onSubmit, onDone }: ReceiptFormProps): ReactElement {
+export function ReceiptForm({ items, onSubmit, onSkip, onDone }: ReceiptFormProps): ReactElement {
   const money = useMoney();
+  const confirmDiscard = useConfirmDiscard();
   const schema = createReceiptSchema(items, money);
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { totalMinor: '', itemIds: items.map(({ id }) => id) },
   });
   const { control } = form;
+  const { isDirty } = useFormState({ control });
   const { field, fieldState } = useController({ control, name: 'itemIds' });
   const { value: selectedIds, onChange: setSelectedIds } = field;
   const previewLines = schema.safeParse(useWatch({ control })).data?.lines ?? [];
 
-  function renderItem(item: Item): ReactElement {
+  async function handleSkip(): Promise<void> {
+    if (isDirty && !(await confirmDiscard())) return;
+    onDone();
+    onSkip();
+  }
+
+  function renderItem(item: BoughtMaterial): ReactElement {
     const line = previewLines.find((candidate) => candidate.item.id === item.id);
     const priceText = describeExpectedCost(item, money);
     const amountText = line ? money.formatAmount(line.amountMinor) : priceText;
@@ -70,7 +79,11 @@ export function ReceiptForm({ items, onSubmit, onDone }: ReceiptFormProps): Reac
         title={item.title}
         titleLines={2}
         titleColor={isSelected ? undefined : 'placeholder'}
-        captions={[priceText === null ? 'No price yet' : priceText !== amountText && `Was ${priceText}`]}
+        captions={[
+          priceText === null ? 'No price yet' : priceText !== amountText && `Was ${priceText}`,
+          item.returnedMinor > 0 &&
+            `Your return of ${money.formatAmount(item.returnedMinor)} still comes off`,
+        ]}
         value={isSelected ? (amountText ?? undefined) : undefined}
       />
     );
@@ -96,6 +109,7 @@ export function ReceiptForm({ items, onSubmit, onDone }: ReceiptFormProps): Reac
           <Field label="On this receipt" error={fieldState.error?.message}>
             <View>{items.map(renderItem)}</View>
           </Field>
+          <TextButton label="Skip receipt" color="textSecondary" onPress={handleSkip} />
         </>
       )}
     </SheetForm>

@@ -108,6 +108,16 @@ it('leaves out a material that has a deposit', async () => {
   expect(screen.getByRole('button', { name: 'Enter receipt (1 item)' })).toBeOnTheScreen();
 });
 
+it('keeps a return that was recorded before the receipt', async () => {
+  const app = await buyMaterials();
+  await act(() => app.actions.recordReturn(app.itemIds[0], 2_500, 'Spare box'));
+
+  await enterReceiptTotal('162');
+  await pressButton('Save');
+
+  expect(app.listActuals()).toEqual([8_300, 5_400]);
+});
+
 it('keeps the offer after a restart', async () => {
   const app = await buyMaterials();
   await screen.unmount();
@@ -119,6 +129,7 @@ it('keeps the offer after a restart', async () => {
 
 it('withdraws the offer when it is skipped', async () => {
   await buyMaterials();
+  await pressButton(/^Enter receipt/);
 
   await pressButton('Skip receipt');
 

@@ -2,19 +2,18 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Item } from '../../lib/api/generated/client';
 import {
   createTickedItemsStore,
   omitExpiredTicks,
   type TickedItemsState,
 } from '../../lib/storage/tickedItems';
-import { selectBoughtMaterials } from '../../lib/store/shoppingSelectors';
+import { selectBoughtMaterials, type BoughtMaterial } from '../../lib/store/shoppingSelectors';
 import { useAppStore, useServices } from '../app/runtimeContext';
 import { useRunAction } from '../common/useRunAction';
 
 export interface JustBought extends Pick<TickedItemsState, 'addTicks' | 'removeTicks'> {
   /** In the order in which they were ticked. One receipt can cover several homes. */
-  items: readonly Item[];
+  items: readonly BoughtMaterial[];
 }
 
 /** Returns the bought materials that a receipt total can be spread over. */
