@@ -43,6 +43,15 @@ it('shows the checklist entry that matched', async () => {
   expect(await screen.findByText('Checklist: Book the inspection')).toBeOnTheScreen();
 });
 
+it('finds an item by its supplier', async () => {
+  const app = await createKitchenApp();
+  await app.addItem({ title: 'Wiring', supplier: 'Bright Electric' });
+
+  await searchItems(app, 'bright');
+
+  expect(await screen.findByText('Supplier: Bright Electric')).toBeOnTheScreen();
+});
+
 it('lists title matches first', async () => {
   const app = await createKitchenApp();
   await app.addItem({ title: 'Grout', notes: 'For the tile' });

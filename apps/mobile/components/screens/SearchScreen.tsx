@@ -36,7 +36,7 @@ export function SearchScreen(): ReactElement {
           <EmptyState
             icon="search-outline"
             title="Find any task or material"
-            message="Search titles, notes and checklists in all your homes."
+            message="Search titles, suppliers, notes and checklists in all your homes."
           />
         </ScreenScrollView>
       )}

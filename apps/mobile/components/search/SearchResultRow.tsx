@@ -8,7 +8,11 @@ import { KIND_ICONS, STATUS_LABELS } from '../items/itemLabels';
 import { openItem } from '../navigation/routes';
 import { Badge, ListRow } from '../ui';
 
-const FIELD_LABELS: Record<SearchMatch['field'], string> = { notes: 'Notes', checklistEntry: 'Checklist' };
+const FIELD_LABELS: Record<SearchMatch['field'], string> = {
+  supplier: 'Supplier',
+  notes: 'Notes',
+  checklistEntry: 'Checklist',
+};
 
 interface SearchResultRowProps {
   result: SearchDocument;

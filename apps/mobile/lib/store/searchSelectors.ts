@@ -10,12 +10,12 @@ export interface SearchDocument {
   item: Item;
   entries: readonly ChecklistEntry[];
   normalizedTitle: string;
-  /** The title, the notes and the checklist entries. */
+  /** The title, the supplier, the notes and the checklist entries. */
   normalizedText: string;
 }
 
 export interface SearchMatch {
-  field: 'notes' | 'checklistEntry';
+  field: 'supplier' | 'notes' | 'checklistEntry';
   excerpt: string;
 }
 
@@ -25,7 +25,7 @@ const getSearchDocument = weakMapMemoize(
     entries,
     normalizedTitle: normalizeSearchText(item.title),
     normalizedText: normalizeSearchText(
-      [item.title, item.notes, ...entries.map((entry) => entry.text)].join('\n'),
+      [item.title, item.supplier, item.notes, ...entries.map((entry) => entry.text)].join('\n'),
     ),
   }),
 );
@@ -56,12 +56,13 @@ export function filterDocuments(
   ];
 }
 
-/** Returns the first occurrence, in the notes or the checklist, of each term that the title lacks. */
+/** Returns the first occurrence, in the other fields, of each term that the title lacks. */
 export function listMatches(
   { item, entries, normalizedTitle }: SearchDocument,
   terms: readonly string[],
 ): SearchMatch[] {
   const sources = [
+    { field: 'supplier' as const, text: item.supplier },
     { field: 'notes' as const, text: item.notes },
     ...entries.map(({ text }) => ({ field: 'checklistEntry' as const, text })),
   ];
