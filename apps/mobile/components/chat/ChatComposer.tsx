@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { sizes, spacing } from '../../constants/theme';
 import { MAX_CHAT_MESSAGE_LENGTH } from '../../lib/api/fieldLimits';
@@ -20,6 +21,8 @@ export function ChatComposer({ projectId }: { projectId: string | null }): React
   const { createChatMessage, requestChatReply } = useActions();
   const { createId } = useServices();
   const { fontScale } = useWindowDimensions();
+  // On a small phone, the keyboard and a composer of three rows would leave no room for the messages.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const runAction = useRunAction();
   const runSingleFlight = useSingleFlight();
   const canSend = useAppStore((state) => state.isOnline && !selectIsReplyPending(state, projectId));
@@ -39,7 +42,7 @@ export function ChatComposer({ projectId }: { projectId: string | null }): React
 
   return (
     <>
-      {draft === '' && (
+      {draft === '' && !isKeyboardVisible && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -81,7 +84,7 @@ export function ChatComposer({ projectId }: { projectId: string | null }): React
           onPress={() => sendMessage(draftText, () => setDraft(''))}
         />
       </Row>
-      <ChatAvailability />
+      {!isKeyboardVisible && <ChatAvailability />}
     </>
   );
 }

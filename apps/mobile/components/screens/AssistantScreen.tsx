@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -33,8 +34,10 @@ export function AssistantScreen(): ReactElement {
           <FirstDownloadGate>
             <EmptyState
               icon="chatbubbles-outline"
-              title="Advice for your own projects"
-              message="Add a project under Homes, and it gets a conversation here that knows its items and budget."
+              title="Advice for your projects"
+              message="Each project gets a conversation that knows its items and budget."
+              actionLabel="Go to your homes"
+              onAction={() => router.navigate('/')}
             />
           </FirstDownloadGate>
         }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { launchApp } from '../../test/appFixture';
 import { createChatApp, TASK_LIST_REPLY } from '../../test/chatFixture';
@@ -19,6 +20,17 @@ async function sendMessage(text: string) {
 async function selectSuggestion(title: string) {
   await fireEvent.press(await screen.findByRole('checkbox', { name: new RegExp(`^${title}`) }));
 }
+
+it('hides the quick prompts while the keyboard is open', async () => {
+  const keyboardState = jest.mocked(useKeyboardState)();
+  const keyboardVisibility = jest.replaceProperty(keyboardState, 'isVisible', true);
+
+  await renderChat(await createChatApp());
+  keyboardVisibility.restore();
+
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Design ideas' })).toBeNull();
+});
 
 describe('suggestions', () => {
   it('acceptance check 9: saves the 3 selected suggestions and no others', async () => {
