@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { CurrencyList } from '../account/CurrencyList';
@@ -16,7 +16,11 @@ export function CurrencyScreen(): ReactElement {
   return (
     <AppScreen title="Currency" onBack={goBack} resizesForKeyboard>
       <View style={styles.content}>
-        {errorMessage !== null && <Banner isInline tone="danger" message={errorMessage} />}
+        {errorMessage !== null && (
+          <ScrollView alwaysBounceVertical={false} style={styles.error}>
+            <Banner isInline tone="danger" message={errorMessage} />
+          </ScrollView>
+        )}
         {isChanging ? (
           <LoadingState label="Changing currency…" />
         ) : (
@@ -29,4 +33,6 @@ export function CurrencyScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  // In large text, a long message would push the list off a small screen.
+  error: { flexGrow: 0, maxHeight: '50%' },
 });

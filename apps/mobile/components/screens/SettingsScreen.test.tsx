@@ -71,14 +71,16 @@ describe('currency', () => {
     expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
   });
 
-  it('names the maximum when the server refuses an amount', async () => {
+  it('names the maximum and the possible causes when the server refuses an amount', async () => {
     const { server } = await renderCurrencyScreen();
     server.routes['PATCH /account'] = () => createErrorResponse(409, 'amount_too_large');
 
     await selectCurrency('KWD');
     await pressButton('Change currency');
 
-    expect(await screen.findByText(/Nothing was changed.+KWD\s999,999\.999/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Nothing was changed.+KWD\s999,999\.999.+deleted.+price history/),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -39,7 +39,8 @@ export function describeCurrencyChange(oldCurrency: string, newCurrency: string,
   ].join('\n\n');
 }
 
+/** The server also rescales deleted records and price changes, which the user may not think of. */
 export function describeAmountTooLarge(format: MoneyFormat): string {
   const maximum = formatAmount(MAX_AMOUNT_MINOR, format);
-  return `Nothing was changed. One of your amounts would be over the limit of ${maximum}. Lower it or split it into smaller items, then try again.`;
+  return `Nothing was changed. One of your amounts would be over the limit of ${maximum}. It may be a current amount, one in something you deleted, or an earlier price in an item’s price history.`;
 }
