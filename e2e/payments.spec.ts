@@ -65,6 +65,22 @@ async function expectEveryScreenToAgree(page: Page) {
   });
 }
 
+test('Save stays in view on the payment sheet in the room that a keyboard leaves', async ({
+  account,
+  openDevice,
+}) => {
+  const home = buildHomeEdit();
+  const project = buildProjectEdit(home);
+  const item = buildItemEdit(project);
+  await account.pushEdits([home, project, item]);
+  const page = await openDevice(account, { viewport: { width: 320, height: 315 } });
+  await page.goto(`/items/${item.recordId}`);
+
+  await pressButton(page, 'Add payment');
+
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeInViewport({ ratio: 1 });
+});
+
 test('a quote, a deposit, an extra and a scheduled balance agree offline and on a second device', async ({
   account,
   openDevice,

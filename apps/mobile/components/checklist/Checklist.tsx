@@ -44,4 +44,4 @@ export function Checklist({ itemId, header, footer }: ChecklistProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({ footer: { paddingTop: spacing.lg } });

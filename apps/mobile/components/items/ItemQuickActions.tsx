@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { createStyles } from '../../constants/theme';
 import type { Item } from '../../lib/api/generated/client';
 import { hasAgreedPrice } from '../../lib/store/priceHistory';
-import { selectChildren } from '../../lib/store/recordSelectors';
-import { useAppStore } from '../app/runtimeContext';
 import { usePaymentSheet } from '../payments/usePaymentSheet';
 import { useAddPhoto } from '../photos/useAddPhoto';
 import { usePriceSheet } from '../prices/usePriceSheet';
@@ -35,11 +33,8 @@ function QuickAction({ label, icon, onPress }: QuickActionProps): ReactElement {
   );
 }
 
-/** The ways to start each optional section. A section that has records has its own button instead. */
+/** The ways to start each optional section. They stay in place as the sections fill. */
 export function ItemQuickActions({ item }: { item: Item }): ReactElement {
-  const hasPayments = useAppStore((state) => selectChildren(state, 'payment', item.id).length > 0);
-  const hasQuotes = useAppStore((state) => selectChildren(state, 'quote', item.id).length > 0);
-  const hasPhotos = useAppStore((state) => selectChildren(state, 'photo', item.id).length > 0);
   const { addPayment } = usePaymentSheet();
   const addPhoto = useAddPhoto();
   const openPriceSheet = usePriceSheet();
@@ -51,13 +46,9 @@ export function ItemQuickActions({ item }: { item: Item }): ReactElement {
         icon="pricetag-outline"
         onPress={() => openPriceSheet(item)}
       />
-      {!hasPayments && (
-        <QuickAction label="Add payment" icon="cash-outline" onPress={() => addPayment(item)} />
-      )}
-      {!hasQuotes && (
-        <QuickAction label="Add quote" icon="document-text-outline" onPress={() => openQuoteSheet(item)} />
-      )}
-      {!hasPhotos && <QuickAction label="Add photo" icon="camera-outline" onPress={() => addPhoto(item)} />}
+      <QuickAction label="Add payment" icon="cash-outline" onPress={() => addPayment(item)} />
+      <QuickAction label="Add quote" icon="document-text-outline" onPress={() => openQuoteSheet(item)} />
+      <QuickAction label="Add photo" icon="camera-outline" onPress={() => addPhoto(item)} />
     </Row>
   );
 }
@@ -65,7 +56,6 @@ export function ItemQuickActions({ item }: { item: Item }): ReactElement {
 const useStyles = createStyles(({ spacing }) => ({
   action: {
     flexGrow: 1,
-    flexBasis: '20%',
     alignItems: 'center',
     gap: spacing.xxs,
     paddingVertical: spacing.sm,

@@ -1,4 +1,4 @@
-import { calculateItemActual, calculateItemVariance } from '@lintel/budget';
+import { calculateItemActual, calculateItemVariance, hasItemActual } from '@lintel/budget';
 import { useState, type ReactElement } from 'react';
 
 import type { Item } from '../../lib/api/generated/client';
@@ -32,7 +32,10 @@ export function ItemRow({ item, now }: ItemRowProps): ReactElement {
   const { statusOption, deleteOption, menuOptions } = buildCommands(item, moveOptions);
 
   const varianceMinor = calculateItemVariance(item);
-  const costText = `${money.formatAmount(calculateItemActual(item))} of ${money.formatAmount(item.budgetMinor)}`;
+  const hasAmounts = item.budgetMinor > 0 || hasItemActual(item);
+  const costText = hasAmounts
+    ? `${money.formatAmount(calculateItemActual(item))} of ${money.formatAmount(item.budgetMinor)}`
+    : 'No budget or cost yet';
   const dueDate = describeDueDate(item, now, formatDate);
   const checklistText = describeChecklist(entries);
   const progressText = checklistText ?? (item.status === 'in_progress' && STATUS_LABELS.in_progress);
@@ -42,7 +45,7 @@ export function ItemRow({ item, now }: ItemRowProps): ReactElement {
     KIND_LABELS[item.kind],
     STATUS_LABELS[item.status],
     costText,
-    describeVariance(varianceMinor, money),
+    hasAmounts && describeVariance(varianceMinor, money),
     dueDate?.text,
     checklistText,
   ];
@@ -59,7 +62,7 @@ export function ItemRow({ item, now }: ItemRowProps): ReactElement {
         title={item.title}
         titleAccessory={item.status === 'done' && <Icon name="checkmark-circle" size="sm" color="success" />}
         captions={[costText, scheduleText && { text: scheduleText, tone: dueDate?.tone }]}
-        trailing={<VarianceBadge varianceMinor={varianceMinor} />}
+        trailing={hasAmounts && <VarianceBadge varianceMinor={varianceMinor} />}
         hasDivider={!isLast}
         onPress={isSwiping ? undefined : () => openItem(item.id)}
         onLongPress={startDrag}

@@ -2,6 +2,7 @@ import {
   calculateItemActual,
   calculateItemProgress,
   calculateItemVariance,
+  hasItemActual,
   toProgressPercent,
 } from '@lintel/budget';
 import type { ReactElement } from 'react';
@@ -57,13 +58,14 @@ export function ItemSummaryCard({ item }: { item: Item }): ReactElement {
   const money = useMoney();
   const progress = calculateItemProgress(item.status, entries);
   const quantityText = item.kind === 'material' ? describeQuantity(item, money) : null;
+  const isEstimate = item.budgetMinor > 0 && item.status !== 'done' && !hasItemActual(item);
 
   return (
     <Card>
       {item.title.length > MAX_HEADER_TITLE_LENGTH && <Text variant="cardTitle">{item.title}</Text>}
       <Row wrap>
         <Badge label={STATUS_LABELS[item.status]} tone={item.status === 'done' ? 'success' : 'info'} />
-        <Text variant="caption" color="textSecondary" style={styles.kind}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.kind}>
           {KIND_LABELS[item.kind]} · {projectName}
         </Text>
         <VarianceBadge varianceMinor={calculateItemVariance(item)} />
@@ -79,6 +81,9 @@ export function ItemSummaryCard({ item }: { item: Item }): ReactElement {
           {toProgressPercent(progress)}%
         </Text>
       </Row>
+      {isEstimate && (
+        <DetailLine icon="calculator-outline" text="No cost yet, so the budget is an estimate" />
+      )}
       {quantityText !== null && <DetailLine icon="pricetag-outline" text={quantityText} />}
       {item.supplier !== '' && <DetailLine icon="storefront-outline" text={item.supplier} />}
       <DueDateLine item={item} />

@@ -55,7 +55,8 @@ export function PaymentsSection({ item }: { item: Item }): ReactElement | null {
         title={
           outstandingMinor > 0 ? `Payments · ${money.formatAmount(outstandingMinor)} to pay` : 'Payments'
         }
-        actionLabel="Add payment"
+        actionLabel="Add another"
+        actionAriaLabel="Add another payment"
         onAction={() => addPayment(item)}
       />
       {raisedActualMinor !== null && <RaiseActualOffer item={item} actualMinor={raisedActualMinor} />}

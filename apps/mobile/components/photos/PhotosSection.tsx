@@ -16,7 +16,12 @@ export function PhotosSection({ item }: { item: RecordOf<'item'> }): ReactElemen
 
   return (
     <View>
-      <SectionHeader title="Photos" actionLabel="Add photo" onAction={() => addPhoto(item)} />
+      <SectionHeader
+        title="Photos"
+        actionLabel="Add another"
+        actionAriaLabel="Add another photo"
+        onAction={() => addPhoto(item)}
+      />
       {/* Mounting a thumbnail downloads its photo, so the window is small. */}
       <FlatList
         horizontal

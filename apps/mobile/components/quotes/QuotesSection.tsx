@@ -24,7 +24,12 @@ export function QuotesSection({ item }: { item: Item }): ReactElement | null {
   );
   return (
     <View>
-      <SectionHeader title="Quotes" actionLabel="Add quote" onAction={() => openQuoteSheet(item)} />
+      <SectionHeader
+        title="Quotes"
+        actionLabel="Add another"
+        actionAriaLabel="Add another quote"
+        onAction={() => openQuoteSheet(item)}
+      />
       <Row wrap align="stretch">
         {quotes.map((quote) => (
           <QuoteCard

@@ -5,7 +5,7 @@ export const MAX_FONT_SCALE = 2;
 /** Header and sheet titles do not scroll, so larger ones would leave little room for content. */
 export const MAX_TITLE_FONT_SCALE = 1.3;
 const LARGE_FONT_SCALE = 1.3;
-const DIGIT_WIDTH_EM = 0.67;
+const DIGIT_WIDTH_EM = 0.69;
 const SEPARATOR_WIDTH_EM = 0.35;
 
 /** True when the system text size is too large for side-by-side layouts. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sum from 'lodash/sum';
 
-import { buildPriceHistory } from './priceHistory';
+import { buildPriceHistory, buildReturnReason, sumLatestReturns } from './priceHistory';
 
 function summarizeHistory(actualMinor, steps) {
   const changes = steps.map(([previousMinor, amountMinor]) => ({ previousMinor, amountMinor }));
@@ -57,4 +57,20 @@ it('sums to the actual for any changes', () => {
       expect(originalMinor + sum(counted)).toBe(actualMinor);
     }),
   );
+});
+
+describe('sumLatestReturns', () => {
+  const firstReturn = { previousMinor: 100, amountMinor: 75, reason: buildReturnReason('') };
+
+  it('adds up returns with and without a note', () => {
+    const secondReturn = { previousMinor: 75, amountMinor: 65, reason: buildReturnReason('Spare box') };
+
+    expect(sumLatestReturns(65, [firstReturn, secondReturn])).toBe(35);
+  });
+
+  it('leaves out a return that precedes another price change', () => {
+    const correction = { previousMinor: 75, amountMinor: 60, reason: 'Discount' };
+
+    expect(sumLatestReturns(60, [firstReturn, correction])).toBe(0);
+  });
 });
