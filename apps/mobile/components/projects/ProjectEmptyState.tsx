@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { ItemFilter } from '../../lib/store/itemSelectors';
+import { openChat } from '../chat/chatRoutes';
 import { FirstDownloadGate } from '../common/FirstDownloadGate';
 import { KIND_ICONS } from '../items/itemLabels';
-import { EmptyState } from '../ui';
+import { EmptyState, TextButton } from '../ui';
 
 const EMPTY_STATES: Record<ItemFilter, ComponentProps<typeof EmptyState>> = {
   all: {
@@ -31,16 +32,18 @@ const EMPTY_STATES: Record<ItemFilter, ComponentProps<typeof EmptyState>> = {
   },
 };
 
-export function ProjectEmptyState({
-  filter,
-  onAddItem,
-}: {
+interface ProjectEmptyStateProps {
+  projectId: string;
   filter: ItemFilter;
   onAddItem(): void;
-}): ReactElement {
+}
+
+export function ProjectEmptyState({ projectId, filter, onAddItem }: ProjectEmptyStateProps): ReactElement {
   return (
     <FirstDownloadGate>
-      <EmptyState {...EMPTY_STATES[filter]} onAction={onAddItem} />
+      <EmptyState {...EMPTY_STATES[filter]} onAction={onAddItem}>
+        {filter === 'all' && <TextButton label="Ask assistant" onPress={() => openChat(projectId)} />}
+      </EmptyState>
     </FirstDownloadGate>
   );
 }

@@ -27,14 +27,15 @@ export function ProjectItemList({ projectId }: { projectId: string }): ReactElem
   const now = useNow();
   const buildCommands = useItemCommands();
   const showMenu = useMenu();
+  const hasItems = itemsByFilter.all.length > 0;
   const filterOptions = ITEM_FILTERS.map((value) => ({
     value,
     label: `${FILTER_LABELS[value]} ${itemsByFilter[value].length}`,
   }));
 
   function addItem(): void {
-    // A new item is open, so this filter would hide it and the save would seem to have failed.
-    if (filter === 'done') setFilter('all');
+    // The filter could hide the new item, and the save would seem to have failed.
+    if (filter === 'done' || !hasItems) setFilter('all');
     openNewItemForm(projectId, filter === 'material' ? 'material' : 'task');
   }
 
@@ -49,15 +50,19 @@ export function ProjectItemList({ projectId }: { projectId: string }): ReactElem
           showMenu({ title: item.title, options: buildCommands(item, moveOptions).menuOptions })
         }
         ListHeaderComponent={
-          <Stack style={styles.header}>
-            <ProjectTotalsCard projectId={projectId} />
-            <SegmentedControl label="Show" options={filterOptions} value={filter} onChange={setFilter} />
-          </Stack>
+          hasItems ? (
+            <Stack style={styles.header}>
+              <ProjectTotalsCard projectId={projectId} />
+              <SegmentedControl label="Show" options={filterOptions} value={filter} onChange={setFilter} />
+            </Stack>
+          ) : undefined
         }
-        ListEmptyComponent={<ProjectEmptyState filter={filter} onAddItem={addItem} />}
+        ListEmptyComponent={
+          <ProjectEmptyState projectId={projectId} filter={hasItems ? filter : 'all'} onAddItem={addItem} />
+        }
         contentContainerStyle={styles.content}
       />
-      <FloatingAddButton label="Add item" onPress={addItem} />
+      {hasItems && <FloatingAddButton label="Add item" onPress={addItem} />}
     </>
   );
 }

@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppScreen } from '../common/AppScreen';
 import { FirstDownloadGate } from '../common/FirstDownloadGate';
 import { goBack } from '../navigation/routes';
-import { EmptyState, ScreenScrollView } from '../ui';
+import { EmptyState, ScreenScrollView, TextButton } from '../ui';
 
 /** Stands in for a screen whose record is not visible. */
 export function MissingRecordScreen({ noun }: { noun: string }): ReactElement {
@@ -14,10 +15,12 @@ export function MissingRecordScreen({ noun }: { noun: string }): ReactElement {
           <EmptyState
             icon="trash-outline"
             title={`This ${noun} was deleted`}
-            message="You can restore anything from the last 30 days in Settings, under Recently deleted."
+            message="You can restore anything from the last 30 days."
             actionLabel="Go back"
             onAction={goBack}
-          />
+          >
+            <TextButton label="Open Recently deleted" onPress={() => router.navigate('/recently-deleted')} />
+          </EmptyState>
         </FirstDownloadGate>
       </ScreenScrollView>
     </AppScreen>

@@ -123,13 +123,25 @@ describe('filter', () => {
     await expectTitles(expectedTitles);
   });
 
-  it.each([
-    ['All 0', 'Nothing planned yet'],
-    ['Tasks 0', 'No tasks yet'],
-    ['Materials 0', 'No materials yet'],
-    ['Done 0', 'Nothing done yet'],
-  ])('has an empty state for "%s"', async (name, expectedHeading) => {
+  it('shows no totals or filter before the first item', async () => {
     await renderProject([]);
+
+    expect(screen.getByRole('button', { name: 'Add your first item' })).toBeVisible();
+    expect(screen.queryByLabelText(/^(Budget:|All 0)/)).toBeNull();
+  });
+
+  it('shows no figures for an item without a budget or a cost', async () => {
+    await renderProject([{ title: 'Deep clean' }]);
+
+    expect(getRow('Deep clean')).toHaveAccessibleName('Deep clean, Task, To do, No budget or cost yet');
+  });
+
+  it.each([
+    ['Tasks 0', 'No tasks yet', 'material'],
+    ['Materials 0', 'No materials yet', 'task'],
+    ['Done 0', 'Nothing done yet', 'task'],
+  ])('has an empty state for "%s"', async (name, expectedHeading, kind) => {
+    await renderProject([{ title: 'Tile', kind }]);
 
     await selectFilter(name);
 
@@ -137,7 +149,7 @@ describe('filter', () => {
   });
 
   it('starts a new item as a material under Materials', async () => {
-    await renderProject([]);
+    await renderProject([{ title: 'Demolition' }]);
     await selectFilter('Materials 0');
 
     await pressButton('Add item');

@@ -27,7 +27,7 @@ it('acceptance check 2: a task’s budget shows in the project, home and list to
   await screen.findByText('New project');
   await fillField('Name', 'Kitchen');
   await pressButton('Save');
-  await pressButton('Add item');
+  await pressButton('Add your first item');
   await fillField('Title', 'Demolition');
   await fillField('Budget', '1,000.00');
   await pressButton('Save');
@@ -62,7 +62,7 @@ it('acceptance check 4: an overrun shows as +150 in red, and at once in the home
   app.device.setOnline(false);
   await openKitchen(app);
 
-  await pressButton('Add item');
+  await pressButton('Add your first item');
   await fillField('Title', 'Wiring');
   await fillField('Budget', '500');
   await fillField('Actual cost', '650');
