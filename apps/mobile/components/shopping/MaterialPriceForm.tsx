@@ -11,7 +11,7 @@ import { createItemSchema, type ItemFormResult } from '../itemForm/itemFormSchem
 import { buildFormValues, pickItemChanges } from '../itemForm/itemFormValues';
 import { PriceReasonField } from '../itemForm/PriceReasonField';
 import { openItem } from '../navigation/routes';
-import { Button, Stack, useConfirmDiscard } from '../ui';
+import { TextButton, useConfirmDiscard } from '../ui';
 import { applyDefaultQuantity } from './defaultQuantity';
 import { QuantityFields } from './QuantityFields';
 
@@ -38,17 +38,15 @@ export function MaterialPriceForm({ item, onDone }: { item: Item; onDone(): void
   }
 
   return (
-    <Stack gap="xs">
-      <SheetForm form={form} submitLabel="Save" onSubmit={savePrice} onDone={onDone}>
-        {(submit) => (
-          <>
-            <QuantityFields form={form} onSubmit={submit} />
-            <ActualCostField form={form} />
-            <PriceReasonField form={form} initialInput={item} />
-          </>
-        )}
-      </SheetForm>
-      <Button variant="ghost" label="Open details" onPress={openDetails} />
-    </Stack>
+    <SheetForm form={form} submitLabel="Save" hasPinnedButton onSubmit={savePrice} onDone={onDone}>
+      {(submit) => (
+        <>
+          <QuantityFields form={form} onSubmit={submit} />
+          <ActualCostField form={form} />
+          <PriceReasonField form={form} initialInput={item} />
+          <TextButton label="Open details" onPress={openDetails} />
+        </>
+      )}
+    </SheetForm>
   );
 }

@@ -44,6 +44,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item, now, onTick }: Shop
       onPress={() =>
         showSheet((close) => <MaterialPriceForm item={item} onDone={close} />, {
           title: truncateText(item.title, MAX_SHEET_TITLE_LENGTH),
+          isScrollable: false,
         })
       }
     />
