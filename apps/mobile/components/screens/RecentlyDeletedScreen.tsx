@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { RESTORE_PERIOD_DAYS, selectRecentlyDeleted } from '../../lib/store/deletedSelectors';
 import { AppScreen } from '../common/AppScreen';
 import { FirstDownloadGate } from '../common/FirstDownloadGate';
@@ -27,7 +28,11 @@ export function RecentlyDeletedScreen(): ReactElement {
         renderItem={({ item }) => <DeletedRecordRow deletedRecord={item} />}
         contentContainerStyle={contentStyles.list}
         ListHeaderComponent={
-          deletedRecords.length > 0 ? <Text color="textSecondary">{HELP_TEXT}</Text> : undefined
+          deletedRecords.length > 0 ? (
+            <Text color="textSecondary" style={styles.help}>
+              {HELP_TEXT}
+            </Text>
+          ) : undefined
         }
         ListEmptyComponent={
           <FirstDownloadGate>
@@ -38,3 +43,5 @@ export function RecentlyDeletedScreen(): ReactElement {
     </AppScreen>
   );
 }
+
+const styles = StyleSheet.create({ help: { paddingBottom: spacing.sm } });

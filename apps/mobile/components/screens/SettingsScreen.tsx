@@ -43,13 +43,19 @@ export function SettingsScreen(): ReactElement | null {
           <SyncStatusRows />
         </SettingsSection>
         <SettingsSection title="Your data">
+          <ListRow
+            icon="trash-outline"
+            title="Recently deleted"
+            hasChevron
+            onPress={() => router.navigate('/recently-deleted')}
+          />
           <ExportAccountRow />
         </SettingsSection>
         <SettingsSection title="About">
           <ListRow
             icon="shield-checkmark-outline"
             title="Privacy policy"
-            trailing={<Icon name="open-outline" size="sm" color="placeholder" />}
+            titleAccessory={<Icon name="open-outline" size="sm" color="placeholder" />}
             onPress={openPrivacyPolicy}
           />
           <ListRow

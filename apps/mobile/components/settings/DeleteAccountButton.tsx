@@ -47,8 +47,8 @@ function DeleteAccountForm({ onCancel }: { onCancel(): void }): ReactElement {
   return (
     <Stack gap="lg">
       <Text color="textSecondary">
-        This erases all your homes, projects, items and chats from every device, and cancels your reminders.
-        It can’t be undone.
+        This erases all your homes, projects, items, payments, photos and conversations from every device, and
+        cancels your reminders. It can’t be undone.
       </Text>
       {isPremium && (
         <Text color="textSecondary">

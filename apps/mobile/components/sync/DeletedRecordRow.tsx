@@ -8,7 +8,7 @@ import { useActions, useAppStore } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
 import { useMoney } from '../common/useMoney';
 import { useRunAction } from '../common/useRunAction';
-import { ListRow, TextButton, useConfirm, useToast } from '../ui';
+import { ListRow, TextButton, useConfirm, useIsLargeText, useToast } from '../ui';
 import { capitalizeText, ENTITY_LABELS, getRecordName, getRecordNoun } from './recordLabels';
 
 const MAX_PARENT_NAME_LENGTH = 40;
@@ -26,6 +26,7 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
   const confirm = useConfirm();
   const formatDate = useFormatDate();
   const { formatAmount } = useMoney();
+  const isLargeText = useIsLargeText();
   const runAction = useRunAction();
   const showToast = useToast();
   const isGroup = entity === 'item' && groupedRecords.length > 0;
@@ -68,6 +69,7 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
         `${capitalizeText(noun)}${amount}${location}`,
         `Deleted ${formatDate(deletedAt, 'dateTime')}`,
       ]}
+      isActionBelow={isLargeText}
       trailingAction={
         <TextButton label="Restore" aria-label={`Restore ${name}`} onPress={() => void handleRestore()} />
       }

@@ -6,7 +6,7 @@ import { selectUnsentPhotoCount } from '../../lib/store/photoSelectors';
 import { selectRejectedChangeCount, selectWaitingEditCount } from '../../lib/store/queueSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
-import { Badge, ListRow, TextButton, useToast } from '../ui';
+import { Badge, ListRow, TextButton, useIsLargeText, useToast } from '../ui';
 import { describeWaitingEdits, selectSyncProblem, SYNC_PROBLEM_LABELS } from './syncStatus';
 
 function SyncNowButton(): ReactElement {
@@ -27,6 +27,7 @@ function SyncNowButton(): ReactElement {
 /** The sync section of Settings. */
 export function SyncStatusRows(): ReactElement {
   const formatDate = useFormatDate();
+  const isLargeText = useIsLargeText();
   const problem = useAppStore(selectSyncProblem);
   const waitingCount = useAppStore(selectWaitingEditCount);
   const rejectedCount = useAppStore(selectRejectedChangeCount);
@@ -50,6 +51,7 @@ export function SyncStatusRows(): ReactElement {
           lastSyncedAt ? `Last synced ${formatDate(lastSyncedAt, 'dateTime')}` : 'Not synced yet',
         ]}
         trailingAction={<SyncNowButton />}
+        isActionBelow={isLargeText}
       />
       {rejectedCount > 0 && (
         <ListRow
@@ -60,12 +62,6 @@ export function SyncStatusRows(): ReactElement {
           onPress={() => router.navigate('/rejected-changes')}
         />
       )}
-      <ListRow
-        icon="trash-outline"
-        title="Recently deleted"
-        hasChevron
-        onPress={() => router.navigate('/recently-deleted')}
-      />
     </>
   );
 }
