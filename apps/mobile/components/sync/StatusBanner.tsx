@@ -41,7 +41,9 @@ function useRejectionBanner(): BannerProps | null {
 function useSyncProblemBanner(): BannerProps | null {
   const problem = useAppStore(selectSyncProblem);
   const waitingCount = useAppStore((state) => (problem ? selectWaitingEditCount(state) : 0));
-  if (!problem) return null;
+  // Before the first download there is nothing to keep working on, and `FirstDownloadGate` says why.
+  const hasSynced = useAppStore((state) => state.lastSyncedAt !== null);
+  if (!problem || (!hasSynced && waitingCount === 0)) return null;
   const detail = waitingCount > 0 ? describeWaitingEdits(waitingCount) : 'You can keep working';
   return {
     tone: problem === 'offline' ? 'info' : 'warning',

@@ -222,3 +222,14 @@ describe('Recently deleted', () => {
     expect(screen.queryAllByRole('button', { name: 'Restore Tiles' })).toHaveLength(expectedCount);
   });
 });
+
+it('does not say "You can keep working" when the first download has failed', async () => {
+  const app = await createSignedOutApp();
+  app.server.routes['GET /sync'] = () => createErrorResponse(503, 'unavailable');
+  await app.actions.signUp({ ...CREDENTIALS, currency: 'USD' });
+
+  await renderApp(app);
+
+  expect(await screen.findByText('Your plans haven’t loaded yet')).toBeOnTheScreen();
+  expect(screen.queryByText(/You can keep working/)).toBeNull();
+});
