@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { RecordsByEntity } from '../storage/recordStorage';
 import { addMissingFields } from '../storage/schemaChanges';
 import type { QueuedEdit } from '../store/edits';
@@ -72,15 +74,20 @@ export class Replica {
     }
   }
 
-  /** Brings the tables up to date. A table with no stale record keeps its identity. */
+  /**
+   * Brings the tables up to date. An unchanged record or table keeps its identity, so the sync that
+   * confirms an edit does not render it a second time.
+   */
   refreshTables(): Tables {
     for (const entity of ENTITIES) {
       const { serverRecords, editsByRecordId, staleIds, index } = this.entities[entity];
       if (staleIds.length === 0) continue;
       const changes = new Map<string, AnyRecord | undefined>();
       for (const id of staleIds.splice(0)) {
-        changes.set(id, applyQueuedEdits(serverRecords.get(id), editsByRecordId.get(id) ?? []));
+        const record = applyQueuedEdits(serverRecords.get(id), editsByRecordId.get(id) ?? []);
+        if (!shallow(record, this.tables[entity].getRecord(id))) changes.set(id, record);
       }
+      if (changes.size === 0) continue;
       index.applyChanges(changes);
       this.tables = { ...this.tables, [entity]: index.createView() };
     }

@@ -6,6 +6,18 @@ import { selectRejectedChanges, selectWaitingEditCount } from '../store/queueSel
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
+it('keeps the identity of the tables when a sync only confirms an edit', async () => {
+  const { actions, getState, itemId } = await createSyncedApp();
+  await jest.advanceTimersByTimeAsync(1_000);
+  await actions.updateItem(itemId, { budgetMinor: 200 });
+  const { tables } = getState();
+
+  await actions.requestSync();
+
+  expect(getState().queue).toEqual([]);
+  expect(getState().tables).toBe(tables);
+});
+
 describe('network faults', () => {
   it.each(['unreachable', 'portal', 'lostResponse', 'hang'])(
     'keeps and shows the queued edit after the fault "%s"',
