@@ -50,8 +50,9 @@ export function SheetForm<Input extends FieldValues, Output>({
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
+          contentContainerStyle={styles.fields}
         >
-          <Stack gap="lg">{children(submit)}</Stack>
+          {children(submit)}
         </ScrollView>
       ) : (
         children(submit)
@@ -63,5 +64,7 @@ export function SheetForm<Input extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   pinnedForm: { flexShrink: 1, paddingBottom: spacing.md },
-  scrollView: { flexGrow: 0 },
+  // Spans the sheet's padding, which keeps the focus ring unclipped.
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.xl },
+  fields: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xxs },
 });

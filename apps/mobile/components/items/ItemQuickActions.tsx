@@ -56,6 +56,7 @@ export function ItemQuickActions({ item }: { item: Item }): ReactElement {
 const useStyles = createStyles(({ spacing }) => ({
   action: {
     flexGrow: 1,
+    flexBasis: '20%',
     alignItems: 'center',
     gap: spacing.xxs,
     paddingVertical: spacing.sm,

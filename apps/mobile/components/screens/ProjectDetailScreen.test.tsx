@@ -240,10 +240,10 @@ describe('swipes', () => {
   });
 
   it.each([
-    ['Delete', []],
-    ['Cancel', ['Wiring']],
+    ['Delete', ['Paint']],
+    ['Cancel', ['Wiring', 'Paint']],
   ])('asks after a left swipe, and obeys "%s"', async (buttonName, expectedTitles) => {
-    await renderProject([{ title: 'Wiring' }]);
+    await renderProject([{ title: 'Wiring' }, { title: 'Paint' }]);
     await swipeRow(getRow('Wiring'), 'left');
 
     await pressButton(buttonName);

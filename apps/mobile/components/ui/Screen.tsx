@@ -1,5 +1,5 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, sizes, spacing } from '../../constants/theme';
@@ -12,6 +12,7 @@ export interface ScreenProps extends Partial<ScreenHeaderProps> {
   footer?: ReactNode;
   /** Shrinks the content for the keyboard, as a chat or search list needs. Not for `FormScrollView`. */
   resizesForKeyboard?: boolean;
+  onFooterHeightChange?: (footerHeight: number) => void;
   children?: ReactNode;
 }
 
@@ -21,6 +22,7 @@ export function Screen({
   banner,
   footer,
   resizesForKeyboard = false,
+  onFooterHeightChange,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -30,6 +32,12 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const heightBelowFooter = insets.bottom + (hasTabBar ? sizes.tabBar : 0);
+
+  function handleFooterLayout(event: LayoutChangeEvent): void {
+    const height = event.nativeEvent.layout.height - bottomInset;
+    setFooterHeight(height);
+    onFooterHeightChange?.(height);
+  }
 
   return (
     <KeyboardAvoidingView
@@ -50,7 +58,7 @@ export function Screen({
         <KeyboardStickyView
           enabled={!resizesForKeyboard}
           offset={{ opened: heightBelowFooter }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
+          onLayout={handleFooterLayout}
           style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}
         >
           {footer}

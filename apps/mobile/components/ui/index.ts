@@ -31,6 +31,7 @@ export {
   useSheet,
   useSheetDiscardGuard,
   useToast,
+  useToastClearance,
   type ShowSheet,
 } from './overlay/hooks';
 export type { MenuOption } from './overlay/Menu';

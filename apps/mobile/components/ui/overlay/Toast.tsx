@@ -12,7 +12,7 @@ import { useOverlayStore, type ToastEntry } from './overlayStore';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 /** Clears the tab bar, or a footer with one row of buttons. */
-const BOTTOM_OFFSET = sizes.button + 2 * spacing.md + spacing.sm;
+const MIN_CLEARANCE = sizes.button + 2 * spacing.md;
 
 interface ToastProps {
   toast: ToastEntry;
@@ -25,10 +25,11 @@ export function Toast({ toast, edge }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const { hideToast, toastHeight, setToastHeight } = useStore(useOverlayStore());
+  const { hideToast, footerHeight, toastHeight, setToastHeight } = useStore(useOverlayStore());
   const [actionWidth, setActionWidth] = useState(0);
+  const bottomOffset = Math.max(MIN_CLEARANCE, footerHeight) + spacing.sm;
   // ToastContainer adds the safe-area inset to this offset, and reads a negative position as "bottom".
-  const offset = edge === 'top' ? spacing.sm : BOTTOM_OFFSET + Math.max(0, keyboardHeight - insets.bottom);
+  const offset = edge === 'top' ? spacing.sm : bottomOffset + Math.max(0, keyboardHeight - insets.bottom);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(

@@ -95,6 +95,16 @@ export function useToast(): (message: string, options?: ToastOptions) => void {
   return useStore(useOverlayStore(), (state) => state.showToast);
 }
 
+/** Keeps the toast above a footer of `footerHeight`. A hidden screen passes 0. */
+export function useToastClearance(footerHeight: number): void {
+  const setFooterHeight = useStore(useOverlayStore(), (state) => state.setFooterHeight);
+  useEffect(() => {
+    if (footerHeight === 0) return undefined;
+    setFooterHeight(footerHeight);
+    return () => setFooterHeight(0);
+  }, [footerHeight, setFooterHeight]);
+}
+
 /** Returns 0 while no toast is shown. */
 export function useToastHeight(): number {
   return useStore(useOverlayStore(), (state) => (state.toast ? state.toastHeight : 0));

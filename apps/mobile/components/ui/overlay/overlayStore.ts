@@ -35,12 +35,15 @@ interface OverlayState {
   sheets: readonly SheetEntry[];
   toast: ToastEntry | null;
   toastHeight: number;
+  /** The height of the focused screen's footer, which the toast stays above. */
+  footerHeight: number;
   createId: () => string;
   upsertSheet: (id: string, config: SheetConfig) => void;
   closeSheet: (id: string) => void;
   removeSheet: (id: string) => void;
   showToast: (message: string, options?: ToastOptions) => void;
   setToastHeight: (toastHeight: number) => void;
+  setFooterHeight: (footerHeight: number) => void;
   hideToast: () => void;
   dismissAll: () => void;
 }
@@ -53,6 +56,7 @@ export function createOverlayStore(): OverlayStore {
     sheets: [],
     toast: null,
     toastHeight: 0,
+    footerHeight: 0,
     createId: () => `overlay-${++idCount}`,
     upsertSheet(id, config) {
       const { sheets } = get();
@@ -73,6 +77,7 @@ export function createOverlayStore(): OverlayStore {
     removeSheet: (id) => set({ sheets: get().sheets.filter((sheet) => sheet.id !== id) }),
     showToast: (message, options) => set({ toast: { ...options, id: get().createId(), message } }),
     setToastHeight: (toastHeight) => set({ toastHeight }),
+    setFooterHeight: (footerHeight) => set({ footerHeight }),
     hideToast: () => set({ toast: null }),
     dismissAll() {
       for (const sheet of get().sheets) {
