@@ -1,10 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** Must equal the server's `APPLICATION_ID`, which has the same default. */
 const DEFAULT_APPLICATION_ID = 'app.lintel.mobile';
 
 /** Google Play's maximum `versionCode`. */
 const MAX_BUILD_NUMBER = 2_100_000_000;
+const BUILD_NUMBER_MESSAGE = `Expected an integer from 1 to ${MAX_BUILD_NUMBER}`;
 
 /** Valid both as an iOS bundle id, which forbids "_", and as an Android package name, which forbids "-". */
 const APPLICATION_ID_PATTERN = /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i;
@@ -31,10 +32,10 @@ const storeBuildSchema = z.object({
     // The app appends paths to the value as it is.
     .refine((url) => !/[?#@]|\/$/.test(url), 'Expected no trailing slash, query, fragment or credentials'),
   BUILD_NUMBER: z.coerce
-    .number(`Expected an integer from 1 to ${MAX_BUILD_NUMBER}`)
-    .int()
-    .min(1)
-    .max(MAX_BUILD_NUMBER),
+    .number(BUILD_NUMBER_MESSAGE)
+    .int(BUILD_NUMBER_MESSAGE)
+    .min(1, BUILD_NUMBER_MESSAGE)
+    .max(MAX_BUILD_NUMBER, BUILD_NUMBER_MESSAGE),
   APPLICATION_ID: z
     .string()
     .regex(APPLICATION_ID_PATTERN, `Expected letters, digits and dots, such as ${DEFAULT_APPLICATION_ID}`)

@@ -14,8 +14,21 @@ import * as z from 'zod';
 
 import { removeUnstorableCharacters } from '../../lib/format/text';
 
+// The app stays on Zod 3: Metro bundles Zod 4 whole, with every locale, which adds 0.6 MB.
+export type FormSchema<Output, Input> = z.ZodType<Output, z.ZodTypeDef, Input>;
+
 /** A schema that turns a field's text into its value. */
-export type FieldSchema<Value> = z.ZodType<Value, string>;
+export type FieldSchema<Value> = FormSchema<Value, string>;
+
+/** The server's length limits count code points, whereas Zod 3's `min` and `max` count UTF-16 units. */
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+function addFieldIssue(context: z.RefinementCtx, message: string): never {
+  context.addIssue({ code: 'custom', message, fatal: true });
+  return z.NEVER;
+}
 
 function describeParseError(errorCode: ParseErrorCode, decimalPlaces: number, maximum: string): string {
   switch (errorCode) {
@@ -37,10 +50,9 @@ function describeParseError(errorCode: ParseErrorCode, decimalPlaces: number, ma
 export function createTextSchema(maxLength: number, requiredMessage?: string): FieldSchema<string> {
   return z
     .string()
-    .overwrite(removeUnstorableCharacters)
-    .trim()
-    .min(requiredMessage ? 1 : 0, requiredMessage)
-    .max(maxLength, `Use ${maxLength} characters or fewer.`);
+    .transform((text) => removeUnstorableCharacters(text).trim())
+    .refine((text) => !requiredMessage || text !== '', requiredMessage)
+    .refine((text) => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
 
 /** An amount in minor units, or null for an empty field. */
@@ -50,13 +62,13 @@ export function createAmountSchema(format: MoneyFormat): FieldSchema<number | nu
     const result = parseAmount(text, format);
     if (result.ok) return result.amountMinor;
     const maximum = formatAmount(MAX_AMOUNT_MINOR, format);
-    context.addIssue(describeParseError(result.errorCode, getCurrencyExponent(format.currency), maximum));
-    return z.NEVER;
+    const decimalPlaces = getCurrencyExponent(format.currency);
+    return addFieldIssue(context, describeParseError(result.errorCode, decimalPlaces, maximum));
   });
 }
 
 export function createRequiredAmountSchema(format: MoneyFormat): FieldSchema<number> {
-  return createAmountSchema(format).pipe(z.number('Enter an amount.'));
+  return createAmountSchema(format).pipe(z.number({ message: 'Enter an amount.' }));
 }
 
 /** A quantity, or null for an empty field. */
@@ -66,7 +78,6 @@ export function createQuantitySchema(locale: string): FieldSchema<number | null>
     const result = parseQuantity(text, { locale });
     if (result.ok) return result.quantity;
     const maximum = formatQuantity(MAX_QUANTITY, { locale });
-    context.addIssue(describeParseError(result.errorCode, QUANTITY_DECIMAL_PLACES, maximum));
-    return z.NEVER;
+    return addFieldIssue(context, describeParseError(result.errorCode, QUANTITY_DECIMAL_PLACES, maximum));
   });
 }

@@ -22,6 +22,7 @@ import {
   createQuantitySchema,
   createTextSchema,
   type FieldSchema,
+  type FormSchema,
 } from '../forms/fieldSchemas';
 
 /** The fields that are typed, in the order in which the form shows them. */
@@ -86,7 +87,7 @@ export function createCostSchema(format: MoneyFormat): CostSchema {
   });
 }
 
-export function createItemSchema(format: MoneyFormat): z.ZodType<ItemFormResult, ItemFormValues> {
+export function createItemSchema(format: MoneyFormat): FormSchema<ItemFormResult, ItemFormValues> {
   const fieldsSchema = createCostSchema(format)
     .extend({
       kind: z.custom<ItemInput['kind']>(),
@@ -105,12 +106,13 @@ export function createItemSchema(format: MoneyFormat): z.ZodType<ItemFormResult,
         calculateLineTotal(quantity ?? 0, unitPriceMinor ?? 0) <= MAX_AMOUNT_MINOR,
       {
         path: ['unitPriceMinor'],
-        error: `Quantity × unit price can’t be more than ${formatAmount(MAX_AMOUNT_MINOR, format)}.`,
+        message: `Quantity × unit price can’t be more than ${formatAmount(MAX_AMOUNT_MINOR, format)}.`,
       },
     )
-    .overwrite((input) => (input.dueAt === null ? { ...input, reminderOffsetMin: null } : input));
+    .transform((input) => (input.dueAt === null ? { ...input, reminderOffsetMin: null } : input));
 
   return z
+    .custom<ItemFormValues>()
     .transform(clearHiddenFields)
     .pipe(fieldsSchema)
     .transform(({ priceReason, ...input }) => ({ input, priceReason }));

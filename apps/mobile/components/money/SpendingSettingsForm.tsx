@@ -20,9 +20,9 @@ const PERCENT_MESSAGE = `Enter a whole number from 0 to ${MAX_CONTINGENCY_PERCEN
 function createPercentSchema(locale: string): FieldSchema<number | null> {
   return z
     .string()
-    .overwrite((text) => text.replace(/^\s*%|%\s*$/, ''))
+    .transform((text) => text.replace(/^\s*%|%\s*$/, ''))
     .pipe(createQuantitySchema(locale))
-    .pipe(z.int(PERCENT_MESSAGE).max(MAX_CONTINGENCY_PERCENT, PERCENT_MESSAGE).nullable());
+    .pipe(z.number().int(PERCENT_MESSAGE).max(MAX_CONTINGENCY_PERCENT, PERCENT_MESSAGE).nullable());
 }
 
 interface SpendingSettingsFormProps {

@@ -5,7 +5,12 @@ import type { PaymentInput } from '../../lib/actions/paymentEdits';
 import { MAX_PAYMENT_NOTE_LENGTH } from '../../lib/api/fieldLimits';
 import type { Item, Payment } from '../../lib/api/generated/client';
 import type { Money } from '../common/useMoney';
-import { createRequiredAmountSchema, createTextSchema, type FieldSchema } from '../forms/fieldSchemas';
+import {
+  createRequiredAmountSchema,
+  createTextSchema,
+  type FieldSchema,
+  type FormSchema,
+} from '../forms/fieldSchemas';
 import { EXCESS_REFUND_MESSAGE } from './paymentLabels';
 
 export interface PaymentFormValues extends Pick<PaymentInput, 'kind' | 'date' | 'note'> {
@@ -49,7 +54,7 @@ function findRefundError(
 
 export function createPaymentFormSchema(
   formContext: PaymentFormContext,
-): z.ZodType<PaymentInput, PaymentFormValues> {
+): FormSchema<PaymentInput, PaymentFormValues> {
   return z
     .object({
       kind: z.enum(['payment', 'refund']),

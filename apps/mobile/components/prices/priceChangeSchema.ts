@@ -2,7 +2,7 @@ import { formatAmount, MAX_AMOUNT_MINOR, type MoneyFormat } from '@lintel/budget
 import * as z from 'zod';
 
 import { MAX_PRICE_REASON_LENGTH } from '../../lib/api/fieldLimits';
-import { createRequiredAmountSchema, createTextSchema } from '../forms/fieldSchemas';
+import { createRequiredAmountSchema, createTextSchema, type FormSchema } from '../forms/fieldSchemas';
 
 export type PriceOperation = 'add' | 'subtract' | 'replace';
 
@@ -25,7 +25,7 @@ function applyOperation(currentMinor: number, operation: PriceOperation, amountM
 export function createPriceChangeSchema(
   currentMinor: number,
   format: MoneyFormat,
-): z.ZodType<PriceChangeInput, PriceChangeValues> {
+): FormSchema<PriceChangeInput, PriceChangeValues> {
   return z
     .object({
       operation: z.custom<PriceOperation>(),
@@ -38,14 +38,14 @@ export function createPriceChangeSchema(
     }))
     .refine(({ actualMinor }) => actualMinor !== currentMinor, {
       path: ['amountMinor'],
-      error: 'That leaves the price as it is.',
+      message: 'That leaves the price as it is.',
     })
     .refine(({ actualMinor }) => actualMinor >= 0, {
       path: ['amountMinor'],
-      error: `You can’t take off more than ${formatAmount(currentMinor, format)}.`,
+      message: `You can’t take off more than ${formatAmount(currentMinor, format)}.`,
     })
     .refine(({ actualMinor }) => actualMinor <= MAX_AMOUNT_MINOR, {
       path: ['amountMinor'],
-      error: `The price can’t be more than ${formatAmount(MAX_AMOUNT_MINOR, format)}.`,
+      message: `The price can’t be more than ${formatAmount(MAX_AMOUNT_MINOR, format)}.`,
     });
 }

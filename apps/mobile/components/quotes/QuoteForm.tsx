@@ -11,7 +11,7 @@ import {
   MAX_SUPPLIER_LENGTH,
 } from '../../lib/api/fieldLimits';
 import { useMoney } from '../common/useMoney';
-import { createRequiredAmountSchema, createTextSchema } from '../forms/fieldSchemas';
+import { createRequiredAmountSchema, createTextSchema, type FormSchema } from '../forms/fieldSchemas';
 import { FormAmountField } from '../forms/FormAmountField';
 import { FormSupplierField } from '../forms/FormSupplierField';
 import { FormTextField } from '../forms/FormTextField';
@@ -19,7 +19,7 @@ import { getNextKeyProps } from '../forms/nextKeyProps';
 import { SheetForm } from '../forms/SheetForm';
 import { FieldRow } from '../ui';
 
-function createQuoteSchema(format: MoneyFormat): z.ZodType<QuoteInput, Record<keyof QuoteInput, string>> {
+function createQuoteSchema(format: MoneyFormat): FormSchema<QuoteInput, Record<keyof QuoteInput, string>> {
   return z.object({
     supplier: createTextSchema(MAX_SUPPLIER_LENGTH, 'Enter who gave this quote.'),
     amountMinor: createRequiredAmountSchema(format),

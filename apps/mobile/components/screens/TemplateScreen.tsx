@@ -13,7 +13,7 @@ const paramsSchema = z.object({
   templateId: z.enum(TEMPLATE_IDS).nullable().catch(null),
   homeId: z.string().catch(''),
   name: z.string().trim().catch(''),
-  startDate: z.iso.date().nullable().catch(null),
+  startDate: z.string().date().nullable().catch(null),
 });
 
 export function TemplateScreen(): ReactElement {

@@ -8,7 +8,7 @@ import * as z from 'zod';
 
 import type { BoughtMaterial } from '../../lib/store/shoppingSelectors';
 import { useMoney } from '../common/useMoney';
-import { createRequiredAmountSchema } from '../forms/fieldSchemas';
+import { createRequiredAmountSchema, type FormSchema } from '../forms/fieldSchemas';
 import { FormAmountField } from '../forms/FormAmountField';
 import { SheetForm } from '../forms/SheetForm';
 import { Checkbox, Field, ListRow, TextButton, useConfirmDiscard } from '../ui';
@@ -22,7 +22,7 @@ interface ReceiptValues {
 function createReceiptSchema(
   items: readonly BoughtMaterial[],
   format: MoneyFormat,
-): z.ZodType<{ lines: ReceiptLine<BoughtMaterial>[] }, ReceiptValues> {
+): FormSchema<{ lines: ReceiptLine<BoughtMaterial>[] }, ReceiptValues> {
   return z
     .object({
       totalMinor: createRequiredAmountSchema(format),

@@ -3,7 +3,7 @@ import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 
 import type { ProjectInput } from '../../lib/actions/homeActions';
-import { createAmountSchema } from '../forms/fieldSchemas';
+import { createAmountSchema, type FormSchema } from '../forms/fieldSchemas';
 import { projectSchema } from '../projects/projectSchema';
 
 type TemplateFields<Amount> = ProjectInput & { totalMinor: Amount; excludedTitles: string[] };
@@ -15,7 +15,7 @@ export type TemplateFormControl = Control<TemplateFormValues, unknown, TemplateF
 export function createTemplateSchema(
   template: ProjectTemplate,
   format: MoneyFormat,
-): z.ZodType<TemplateFormResult, TemplateFormValues> {
+): FormSchema<TemplateFormResult, TemplateFormValues> {
   return projectSchema.extend({
     totalMinor: createAmountSchema(format).transform((amountMinor) => amountMinor ?? 0),
     excludedTitles: z.array(z.string()).max(template.items.length - 1, 'Tick at least one item.'),
