@@ -64,12 +64,10 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
-          paths: [
-            {
-              name: '@expo/vector-icons',
-              message: 'Import @expo/vector-icons/Ionicons. The package root bundles every icon font.',
-            },
-          ],
+          paths: ['@expo/vector-icons', '@expo/vector-icons/Ionicons'].map((name) => ({
+            name,
+            message: 'This import bundles whole icon fonts. Use Icon from components/ui.',
+          })),
           patterns: [
             { regex: '^\\..*/(dev|test)(/|$)', message: 'Production code must not import dev/ or test/.' },
           ],
