@@ -54,6 +54,9 @@ describe.each([
   ['a material overridden with 0', { actualMinor: 0 }, true, 0, 0],
   ['a material without a quantity', { quantity: null }, false, 0, 50_000],
   ['a material without a unit price', { unitPriceMinor: null }, false, 0, 50_000],
+  ['a material that omits actualMinor', { actualMinor: undefined }, true, 10_200, 10_200],
+  ['a material that omits quantity', { quantity: undefined }, false, 0, 50_000],
+  ['a material that omits unitPriceMinor', { unitPriceMinor: undefined }, false, 0, 50_000],
   ['a task with a quantity and unit price', { kind: 'task' }, false, 0, 50_000],
 ])('%s', (_description, overrides, hasActual, actualMinor, expectedCostMinor) => {
   const item = { ...MATERIAL, ...overrides };

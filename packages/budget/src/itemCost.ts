@@ -2,14 +2,15 @@ import { QUANTITY_DECIMAL_PLACES } from './quantity';
 
 export type ItemKind = 'task' | 'material';
 
-export interface ItemActualFields {
+/** An omitted field is read as null. */
+interface ItemActualFields {
   kind: ItemKind;
-  actualMinor: number | null;
-  quantity: number | null;
-  unitPriceMinor: number | null;
+  actualMinor?: number | null;
+  quantity?: number | null;
+  unitPriceMinor?: number | null;
 }
 
-export interface ItemCostFields extends ItemActualFields {
+export interface ItemCostFields extends Required<ItemActualFields> {
   budgetMinor: number;
 }
 
@@ -27,7 +28,8 @@ export function calculateLineTotal(quantity: number, unitPriceMinor: number): nu
   return wholeUnits * unitPriceMinor + Math.round((scaledFraction * unitPriceMinor) / QUANTITY_SCALE);
 }
 
-function findItemActual({ kind, actualMinor, quantity, unitPriceMinor }: ItemActualFields): number | null {
+function findItemActual(item: ItemActualFields): number | null {
+  const { kind, actualMinor = null, quantity = null, unitPriceMinor = null } = item;
   if (actualMinor !== null) return actualMinor;
   if (kind !== 'material' || quantity === null || unitPriceMinor === null) return null;
   return calculateLineTotal(quantity, unitPriceMinor);
