@@ -1,13 +1,14 @@
 import Big from 'big.js';
 import fc from 'fast-check';
+import sum from 'lodash/sum';
 import { expect, it } from 'vitest';
 
-import { amounts, RUN_OPTIONS, sumValues } from '../test/moneyFixtures';
-import { allocateAmount } from './index';
+import { amounts, RUN_OPTIONS } from '../test/moneyFixtures';
+import { allocateAmount } from './allocateAmount';
 
 const weightLists = fc.array(amounts, { minLength: 1 });
 
-it('gives a leftover minor unit to the largest remainder', () => {
+it('gives an unallocated minor unit to the largest remainder', () => {
   expect(allocateAmount(100, [1, 2])).toEqual([33, 67]);
 });
 
@@ -31,7 +32,7 @@ it.each([
 it('returns shares that sum to the total', () => {
   fc.assert(
     fc.property(amounts, weightLists, (totalMinor, weights) => {
-      expect(sumValues(allocateAmount(totalMinor, weights))).toBe(totalMinor);
+      expect(sum(allocateAmount(totalMinor, weights))).toBe(totalMinor);
     }),
     RUN_OPTIONS,
   );
@@ -40,9 +41,9 @@ it('returns shares that sum to the total', () => {
 it('keeps each share within one minor unit of its exact proportion', () => {
   fc.assert(
     fc.property(amounts, weightLists, (totalMinor, weights) => {
-      fc.pre(sumValues(weights) > 0);
+      fc.pre(sum(weights) > 0);
       allocateAmount(totalMinor, weights).forEach((share, index) => {
-        const exactShare = new Big(totalMinor).times(weights[index]).div(sumValues(weights));
+        const exactShare = new Big(totalMinor).times(weights[index]).div(sum(weights));
         expect(exactShare.minus(share).abs().lt(1)).toBe(true);
       });
     }),

@@ -1,3 +1,6 @@
+import orderBy from 'lodash/orderBy';
+import sumBy from 'lodash/sumBy';
+
 /**
  * Splits `totalMinor` in proportion to `weights` by the largest remainder method, so the shares sum to it
  * exactly. Ties go to the lower index, and the shares are equal when every weight is 0.
@@ -15,15 +18,13 @@ export function allocateAmount(totalMinor: number, weights: readonly number[]): 
   const hasPositiveWeight = weights.some((weight) => weight > 0);
   const exactWeights = weights.map((weight) => BigInt(hasPositiveWeight ? weight : 1));
   const weightSum = exactWeights.reduce((sum, weight) => sum + weight, BigInt(0));
-  const shares = exactWeights.map((weight, index) => {
+  const shares = exactWeights.map((weight) => {
     const product = BigInt(totalMinor) * weight;
-    return { index, amountMinor: Number(product / weightSum), remainder: Number(product % weightSum) };
+    return { amountMinor: Number(product / weightSum), remainder: Number(product % weightSum) };
   });
 
-  const unallocatedMinor = shares.reduce((rest, share) => rest - share.amountMinor, totalMinor);
-  const sharesByRemainder = [...shares].sort(
-    (first, second) => second.remainder - first.remainder || first.index - second.index,
-  );
+  const unallocatedMinor = totalMinor - sumBy(shares, (share) => share.amountMinor);
+  const sharesByRemainder = orderBy(shares, (share) => share.remainder, 'desc');
   for (const share of sharesByRemainder.slice(0, unallocatedMinor)) share.amountMinor += 1;
   return shares.map((share) => share.amountMinor);
 }

@@ -1,15 +1,13 @@
 import Big from 'big.js';
 
 import { getCurrencyExponent } from './currency';
-import { getCurrencyFormatter, getLocaleSeparators, type MoneyFormat } from './locale';
-import { parseDecimal, type DecimalErrorCode } from './parseDecimal';
+import { getCurrencyFormatter, getDecimalSeparator, type MoneyFormat } from './locale';
+import { parseDecimal, type ParseErrorCode } from './parseDecimal';
 
 /** The limit for one amount or line total. Project and home totals may exceed it. */
 export const MAX_AMOUNT_MINOR = 999_999_999;
 
-export type ParseErrorCode = DecimalErrorCode | 'negative' | 'too_large';
-
-export type AmountResult = { ok: true; amountMinor: number } | { ok: false; errorCode: ParseErrorCode };
+type AmountResult = { ok: true; amountMinor: number } | { ok: false; errorCode: ParseErrorCode };
 
 const MINUS_SIGN = '\u2212';
 
@@ -39,9 +37,8 @@ export function formatVariance(varianceMinor: number, format: MoneyFormat): stri
 /** Returns text for an editable field: no symbol or grouping, and the locale's decimal separator. */
 export function formatAmountInput(amountMinor: number, { currency, locale }: MoneyFormat): string {
   const exponent = getCurrencyExponent(currency);
-  const { decimalSeparator } = getLocaleSeparators(locale);
   return new Big(amountMinor)
     .div(10 ** exponent)
     .toFixed(exponent)
-    .replace('.', decimalSeparator);
+    .replace('.', getDecimalSeparator(locale));
 }

@@ -1,15 +1,8 @@
 import fc from 'fast-check';
+import sum from 'lodash/sum';
 import { describe, expect, it } from 'vitest';
 
-import {
-  createItem,
-  createPayment,
-  getPayments,
-  itemLists,
-  items,
-  RUN_OPTIONS,
-  sumValues,
-} from '../test/moneyFixtures';
+import { buildItem, buildPayment, getPayments, itemLists, items, RUN_OPTIONS } from '../test/moneyFixtures';
 import {
   calculateItemForecast,
   calculateProjectForecast,
@@ -23,15 +16,15 @@ describe('calculateItemForecast', () => {
     ['the entered actual', { actualMinor: 650 }, 650],
     ['an actual of 0', { actualMinor: 0 }, 0],
     ['quantity × unit price', { kind: 'material', quantity: 4, unitPriceMinor: 25 }, 100],
-  ])('expects %s', (_description, fields, expectedCostMinor) => {
-    const forecast = calculateItemForecast(createItem({ budgetMinor: 500, ...fields }), []);
+  ])('takes %s as the expected cost', (_description, fields, expectedCostMinor) => {
+    const forecast = calculateItemForecast(buildItem({ budgetMinor: 500, ...fields }), []);
 
     expect(forecast).toMatchObject({ expectedCostMinor, forecastMinor: expectedCostMinor });
   });
 
   it('leaves a scheduled balance outstanding after a deposit', () => {
-    const item = createItem({ budgetMinor: 320_000, actualMinor: 385_000 });
-    const payments = [createPayment(150_000), createPayment(235_000, { status: 'scheduled' })];
+    const item = buildItem({ budgetMinor: 320_000, actualMinor: 385_000 });
+    const payments = [buildPayment(150_000), buildPayment(235_000, { status: 'scheduled' })];
 
     expect(calculateItemForecast(item, payments)).toEqual({
       expectedCostMinor: 385_000,
@@ -42,21 +35,21 @@ describe('calculateItemForecast', () => {
   });
 
   it('raises the forecast to the payments, scheduled ones included', () => {
-    const payments = [createPayment(400), createPayment(300, { status: 'scheduled' })];
+    const payments = [buildPayment(400), buildPayment(300, { status: 'scheduled' })];
 
-    expect(calculateItemForecast(createItem({ actualMinor: 500 }), payments).forecastMinor).toBe(700);
+    expect(calculateItemForecast(buildItem({ actualMinor: 500 }), payments).forecastMinor).toBe(700);
   });
 
   it('subtracts a received refund from paid', () => {
-    const payments = [createPayment(500), createPayment(100, { kind: 'refund' })];
+    const payments = [buildPayment(500), buildPayment(100, { kind: 'refund' })];
 
-    expect(calculateItemForecast(createItem({ actualMinor: 400 }), payments).paidMinor).toBe(400);
+    expect(calculateItemForecast(buildItem({ actualMinor: 400 }), payments).paidMinor).toBe(400);
   });
 
   it('reports a refund that is still due as a negative balance', () => {
-    const payments = [createPayment(500), createPayment(100, { kind: 'refund', status: 'scheduled' })];
+    const payments = [buildPayment(500), buildPayment(100, { kind: 'refund', status: 'scheduled' })];
 
-    expect(calculateItemForecast(createItem({ actualMinor: 400 }), payments)).toMatchObject({
+    expect(calculateItemForecast(buildItem({ actualMinor: 400 }), payments)).toMatchObject({
       forecastMinor: 400,
       paidMinor: 500,
       outstandingMinor: -100,
@@ -65,11 +58,11 @@ describe('calculateItemForecast', () => {
 
   it.each([
     ['a bought material without payments', 500, { kind: 'material', status: 'done' }, []],
-    ['a bought material with a deposit', 200, { kind: 'material', status: 'done' }, [createPayment(200)]],
+    ['a bought material with a deposit', 200, { kind: 'material', status: 'done' }, [buildPayment(200)]],
     ['an ordered material', 0, { kind: 'material', status: 'in_progress' }, []],
     ['a finished task', 0, { status: 'done' }, []],
   ])('counts %s as %d paid of 500', (_description, paidMinor, fields, payments) => {
-    expect(calculateItemForecast(createItem({ actualMinor: 500, ...fields }), payments).paidMinor).toBe(
+    expect(calculateItemForecast(buildItem({ actualMinor: 500, ...fields }), payments).paidMinor).toBe(
       paidMinor,
     );
   });
@@ -77,9 +70,9 @@ describe('calculateItemForecast', () => {
 
 describe('calculateUnscheduledBalance', () => {
   it('leaves out what is already scheduled', () => {
-    const payments = [createPayment(100), createPayment(150, { status: 'scheduled' })];
+    const payments = [buildPayment(100), buildPayment(150, { status: 'scheduled' })];
 
-    expect(calculateUnscheduledBalance(createItem({ actualMinor: 500 }), payments)).toBe(250);
+    expect(calculateUnscheduledBalance(buildItem({ actualMinor: 500 }), payments)).toBe(250);
   });
 
   it('is never negative', () => {
@@ -95,8 +88,8 @@ describe('calculateUnscheduledBalance', () => {
 describe('project and home forecasts', () => {
   it('counts a balance as owed with an actual, and as estimated without one', () => {
     const itemList = [
-      createItem({ actualMinor: 500 }),
-      createItem({ budgetMinor: 300, payments: [createPayment(100)] }),
+      buildItem({ actualMinor: 500 }),
+      buildItem({ budgetMinor: 300, payments: [buildPayment(100)] }),
     ];
 
     expect(calculateProjectForecast(itemList, getPayments)).toMatchObject({
@@ -111,7 +104,7 @@ describe('project and home forecasts', () => {
       fc.assert(
         fc.property(itemLists, (itemList) => {
           const itemValues = itemList.map((item) => calculateItemForecast(item, item.payments)[key]);
-          expect(calculateProjectForecast(itemList, getPayments)[key]).toBe(sumValues(itemValues));
+          expect(calculateProjectForecast(itemList, getPayments)[key]).toBe(sum(itemValues));
         }),
         RUN_OPTIONS,
       );

@@ -1,3 +1,6 @@
+import mapValues from 'lodash/mapValues';
+import sumBy from 'lodash/sumBy';
+
 import { calculateExpectedCost, hasItemActual } from './itemCost';
 import type { BudgetItem } from './totals';
 
@@ -92,10 +95,17 @@ export function calculateProjectForecast<Item extends BudgetItem>(
 
 /** Returns a home's forecast, which equals `calculateProjectForecast` over all of its items. */
 export function sumForecasts(forecasts: readonly ForecastTotals[]): ForecastTotals {
-  const totals = createEmptyTotals();
-  const keys = Object.keys(totals) as (keyof ForecastTotals)[];
-  for (const forecast of forecasts) {
-    for (const key of keys) totals[key] += forecast[key];
-  }
-  return totals;
+  return mapValues(createEmptyTotals(), (_zero, key) => sumBy(forecasts, key));
+}
+
+/** Returns whether the forecast holds a figure that the budget and `actualMinor` do not already show. */
+export function isForecastInformative(
+  totals: ForecastTotals,
+  actualMinor: number,
+  limitVarianceMinor: number | null,
+): boolean {
+  const isNewTotal = totals.forecastMinor !== totals.budgetMinor && totals.forecastMinor !== actualMinor;
+  const isPartlyPaid = totals.paidMinor !== 0 && totals.outstandingMinor !== 0;
+  const isOverLimit = limitVarianceMinor !== null && limitVarianceMinor > 0;
+  return isNewTotal || isPartlyPaid || isOverLimit;
 }

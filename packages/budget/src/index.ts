@@ -1,33 +1,19 @@
-export { allocateAmount } from './allocateAmount';
-export { formatAmount, formatAmountInput, formatVariance, MAX_AMOUNT_MINOR, parseAmount } from './amount';
-export type { AmountResult, ParseErrorCode } from './amount';
-export { getCurrencyExponent, isCurrencyCode, listCurrencies } from './currency';
-export type { Currency } from './currency';
-export * from './forecast';
-export {
-  calculateExpectedCost,
-  calculateItemActual,
-  calculateItemVariance,
-  calculateLineTotal,
-  hasItemActual,
-  isOverBudget,
-} from './itemCost';
-export type { ItemActualFields, ItemCostFields, ItemKind } from './itemCost';
-export type { DecimalSeparator, MoneyFormat } from './locale';
-export * from './moneySummary';
-export { parseDecimal } from './parseDecimal';
-export type { DecimalErrorCode, DecimalOptions, DecimalResult } from './parseDecimal';
-export type { RecordedPayment, DueMonth } from './paymentSchedule';
-export { calculateItemProgress, getStatusAfterTick, toProgressPercent } from './progress';
-export type { ChecklistEntryState, ItemStatus } from './progress';
-export { formatQuantity, MAX_QUANTITY, parseQuantity, QUANTITY_DECIMAL_PLACES } from './quantity';
-export type { QuantityResult } from './quantity';
-export { calculateShoppingTotals } from './shopping';
-export type { ShoppingTotals } from './shopping';
-export * from './suppliers';
-export { calculateProjectTotals, sumTotals } from './totals';
-export type { BudgetItem, Totals } from './totals';
-export * from './receipt';
-export * from './payments';
+export * from './amount';
 export * from './calculators';
+export * from './currency';
+export * from './forecast';
+export * from './itemCost';
+export { getDecimalSeparator, type DecimalSeparator, type MoneyFormat } from './locale';
+export * from './moneySummary';
+export { parseDecimal, type ParseErrorCode } from './parseDecimal';
+export * from './payments';
+export type { RecordedPayment } from './paymentSchedule';
+export { calculateItemProgress, getStatusAfterTick, toProgressPercent, type ItemStatus } from './progress';
+export * from './quantity';
+export * from './receipt';
+export * from './refunds';
+export * from './shopping';
+export * from './spendingLimit';
+export * from './suppliers';
 export * from './templates';
+export * from './totals';

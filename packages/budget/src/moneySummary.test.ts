@@ -1,14 +1,8 @@
 import fc from 'fast-check';
+import sum from 'lodash/sum';
 import { describe, expect, it } from 'vitest';
 
-import {
-  createItem,
-  createPayment,
-  getPayments,
-  itemLists,
-  RUN_OPTIONS,
-  sumValues,
-} from '../test/moneyFixtures';
+import { buildItem, buildPayment, getPayments, itemLists, RUN_OPTIONS } from '../test/moneyFixtures';
 import { calculateItemActual, calculateMoneySummary, isForecastInformative, sumPayments } from './index';
 
 function calculateSummary(items, settings = {}) {
@@ -34,7 +28,7 @@ describe('limit and contingency', () => {
   ])(
     'with a forecast of %d on a budget of 1,000, leaves %d of a contingency of 100',
     (actualMinor, remainingMinor) => {
-      const summary = calculateSummary([createItem({ budgetMinor: 1_000, actualMinor })], {
+      const summary = calculateSummary([buildItem({ budgetMinor: 1_000, actualMinor })], {
         contingencyPercent: 10,
       });
 
@@ -43,31 +37,31 @@ describe('limit and contingency', () => {
   );
 
   it('rounds the contingency half up', () => {
-    const summary = calculateSummary([createItem({ budgetMinor: 1_005 })], { contingencyPercent: 10 });
+    const summary = calculateSummary([buildItem({ budgetMinor: 1_005 })], { contingencyPercent: 10 });
 
     expect(summary.contingency.totalMinor).toBe(101);
   });
 
   it('treats a limit of 0 as a limit', () => {
     expect(
-      calculateSummary([createItem({ budgetMinor: 300 })], { spendingLimitMinor: 0 }).limitVarianceMinor,
+      calculateSummary([buildItem({ budgetMinor: 300 })], { spendingLimitMinor: 0 }).limitVarianceMinor,
     ).toBe(300);
   });
 });
 
-describe('order', () => {
+describe('sort order', () => {
   it('lists the largest overrun first', () => {
-    const items = [110, 100, 150].map((actualMinor) => createItem({ budgetMinor: 100, actualMinor }));
+    const items = [110, 100, 150].map((actualMinor) => buildItem({ budgetMinor: 100, actualMinor }));
 
     expect(calculateSummary(items).overruns.map(({ overrunMinor }) => overrunMinor)).toEqual([50, 10]);
   });
 
   it('groups scheduled payments by year and month, earliest first', () => {
     const payments = ['2028-01-05', '2027-01-31', '2027-01-01'].map((date) =>
-      createPayment(100, { status: 'scheduled', date }),
+      buildPayment(100, { status: 'scheduled', date }),
     );
 
-    expect(calculateSummary([createItem({ payments })]).dueMonths).toMatchObject([
+    expect(calculateSummary([buildItem({ payments })]).dueMonths).toMatchObject([
       { month: '2027-01', totalMinor: 200, payments: [{ date: '2027-01-01' }, { date: '2027-01-31' }] },
       { month: '2028-01', totalMinor: 100 },
     ]);
@@ -82,32 +76,30 @@ describe('order', () => {
 });
 
 describe('sums', () => {
-  it('explains the forecast variance by overruns less savings', () => {
+  it('sums overruns less savings to the forecast variance', () => {
     assertSummaryProperty(({ totals, overruns, savingsMinor }) => {
-      const overrunMinor = sumValues(overruns.map((overrun) => overrun.overrunMinor));
+      const overrunMinor = sum(overruns.map((overrun) => overrun.overrunMinor));
       expect(overrunMinor - savingsMinor).toBe(totals.forecastVarianceMinor);
     });
   });
 
   it('sums the suppliers to the amount owed', () => {
     assertSummaryProperty(({ totals, suppliers }) => {
-      expect(sumValues(suppliers.map(({ owedMinor }) => owedMinor))).toBe(totals.owedMinor);
+      expect(sum(suppliers.map(({ owedMinor }) => owedMinor))).toBe(totals.owedMinor);
     });
   });
 
   it('sums the item balances to their supplier', () => {
     assertSummaryProperty(({ suppliers }) => {
       for (const { balances, owedMinor } of suppliers) {
-        expect(sumValues(balances.map((balance) => balance.owedMinor))).toBe(owedMinor);
+        expect(sum(balances.map((balance) => balance.owedMinor))).toBe(owedMinor);
       }
     });
   });
 
   it('sums the months to the scheduled payments', () => {
     assertSummaryProperty(({ dueMonths }, payments) => {
-      expect(sumValues(dueMonths.map(({ totalMinor }) => totalMinor))).toBe(
-        sumPayments(payments, 'scheduled'),
-      );
+      expect(sum(dueMonths.map(({ totalMinor }) => totalMinor))).toBe(sumPayments(payments, 'scheduled'));
     });
   });
 
@@ -119,19 +111,19 @@ describe('sums', () => {
 });
 
 describe('isForecastInformative', () => {
-  const estimatedItem = createItem({ budgetMinor: 500 });
-  const pricedItem = createItem({ budgetMinor: 500, actualMinor: 650 });
+  const estimatedItem = buildItem({ budgetMinor: 500 });
+  const pricedItem = buildItem({ budgetMinor: 500, actualMinor: 650 });
 
   it.each([
     [false, 'there are no items', [], null],
     [false, 'every item is an estimate', [estimatedItem], null],
     [false, 'every item has its actual', [pricedItem], null],
-    [true, 'an estimate hides an overrun', [estimatedItem, pricedItem], null],
-    [true, 'a deposit is paid', [{ ...pricedItem, payments: [createPayment(100)] }], null],
+    [true, 'one item is an estimate and another is over budget', [estimatedItem, pricedItem], null],
+    [true, 'a deposit is paid', [{ ...pricedItem, payments: [buildPayment(100)] }], null],
     [true, 'the forecast exceeds the limit', [estimatedItem], 499],
   ])('is %s when %s', (expected, _description, items, spendingLimitMinor) => {
     const { totals, limitVarianceMinor } = calculateSummary(items, { spendingLimitMinor });
-    const actualMinor = sumValues(items.map(calculateItemActual));
+    const actualMinor = sum(items.map(calculateItemActual));
 
     expect(isForecastInformative(totals, actualMinor, limitVarianceMinor)).toBe(expected);
   });

@@ -5,21 +5,15 @@ import {
   type ForecastTotals,
 } from './forecast';
 import { groupDuePayments, listRecentPayments, type RecordedPayment, type DueMonth } from './paymentSchedule';
+import {
+  calculateContingency,
+  calculateLimitVariance,
+  type Contingency,
+  type SpendingSettings,
+} from './spendingLimit';
 import { calculateSupplierBalances, type SupplierBalance, type SupplierItem } from './suppliers';
 
 const RECENT_PAYMENT_COUNT = 20;
-
-export interface SpendingSettings {
-  spendingLimitMinor: number | null;
-  /** An integer percentage of the budget. */
-  contingencyPercent: number | null;
-}
-
-export interface Contingency {
-  totalMinor: number;
-  /** What the forecast overrun leaves of `totalMinor`, from 0 to `totalMinor`. */
-  remainingMinor: number;
-}
 
 export interface Overrun<Item> {
   item: Item;
@@ -42,32 +36,6 @@ export interface MoneySummary<Item, Payment> {
   recentPayments: Payment[];
   /** Bought materials without payment records. They count as paid, but have no date. */
   boughtMaterials: { itemCount: number; paidMinor: number };
-}
-
-export function calculateLimitVariance(
-  totals: ForecastTotals,
-  spendingLimitMinor: number | null,
-): number | null {
-  return spendingLimitMinor === null ? null : totals.forecastMinor - spendingLimitMinor;
-}
-
-/** The contingency is a reserve on top of the budget, rounded half up. */
-export function calculateContingency(totals: ForecastTotals, contingencyPercent: number): Contingency {
-  const totalMinor = Math.round((totals.budgetMinor * contingencyPercent) / 100);
-  const overrunMinor = Math.max(totals.forecastVarianceMinor, 0);
-  return { totalMinor, remainingMinor: Math.max(totalMinor - overrunMinor, 0) };
-}
-
-/** Returns whether the forecast holds a figure that the budget and `actualMinor` do not already show. */
-export function isForecastInformative(
-  totals: ForecastTotals,
-  actualMinor: number,
-  limitVarianceMinor: number | null,
-): boolean {
-  const isNewTotal = totals.forecastMinor !== totals.budgetMinor && totals.forecastMinor !== actualMinor;
-  const isPartlyPaid = totals.paidMinor !== 0 && totals.outstandingMinor !== 0;
-  const isOverLimit = limitVarianceMinor !== null && limitVarianceMinor > 0;
-  return isNewTotal || isPartlyPaid || isOverLimit;
 }
 
 /** Returns every figure of a money report on `items`, which are a home's or a project's. */

@@ -4,15 +4,18 @@ import { getLocaleSeparators, type DecimalSeparator } from './locale';
 import { ARABIC_DECIMAL_SEPARATOR, normalizeNumberText } from './normalizeNumberText';
 import { tokenizeNumber } from './tokenizeNumber';
 
-export type DecimalErrorCode = 'empty' | 'not_a_number' | 'too_many_decimals' | 'ambiguous';
+type DecimalErrorCode = 'empty' | 'not_a_number' | 'too_many_decimals' | 'ambiguous';
 
-export type DecimalResult = { ok: true; value: Big } | { ok: false; errorCode: DecimalErrorCode };
+/** Includes the range errors of amounts and quantities. */
+export type ParseErrorCode = DecimalErrorCode | 'negative' | 'too_large';
+
+type DecimalResult = { ok: true; value: Big } | { ok: false; errorCode: DecimalErrorCode };
 
 /**
  * With `locale`, either separator is accepted as decimal and the locale only decides `1,500` and `1.500`.
  * With `decimalSeparator`, the other separator can only group digits.
  */
-export type DecimalOptions = ({ locale: string } | { decimalSeparator: DecimalSeparator }) & {
+type DecimalOptions = ({ locale: string } | { decimalSeparator: DecimalSeparator }) & {
   /** Unlimited by default. */
   maxDecimalPlaces?: number;
   /** True by default. */
@@ -39,21 +42,20 @@ function toDecimalResult(value: Big | null): DecimalResult {
 }
 
 function readLocaleNumeral(numeral: string, locale: string, maxDecimalPlaces = Infinity): DecimalResult {
-  const values = { '.': readNumeral(numeral, '.'), ',': readNumeral(numeral, ',') };
-  if (!values['.'] || !values[','] || values['.'].eq(values[','])) {
-    return toDecimalResult(values['.'] ?? values[',']);
-  }
+  const dotValue = readNumeral(numeral, '.');
+  const commaValue = readNumeral(numeral, ',');
+  if (!dotValue || !commaValue || dotValue.eq(commaValue)) return toDecimalResult(dotValue ?? commaValue);
 
   // Only one separator before exactly three digits has two readings.
+  const separator = numeral.replace(/\d/g, '');
   const { decimalSeparator, groupSeparator } = getLocaleSeparators(locale);
   const canBeFraction = maxDecimalPlaces >= GROUP_SIZE;
-  if (numeral.includes(decimalSeparator)) {
-    // USD 1.500 equals 1.50, but its author more likely meant 1,500.
-    if (!canBeFraction) return { ok: false, errorCode: 'too_many_decimals' };
-  } else if (canBeFraction && numeral.replace(/\d/g, '') !== groupSeparator) {
+  // USD 1.500 equals 1.50, but its author more likely meant 1,500.
+  if (separator === decimalSeparator && !canBeFraction) return { ok: false, errorCode: 'too_many_decimals' };
+  if (separator !== decimalSeparator && separator !== groupSeparator && canBeFraction) {
     return { ok: false, errorCode: 'ambiguous' };
   }
-  return toDecimalResult(values[decimalSeparator]);
+  return { ok: true, value: decimalSeparator === '.' ? dotValue : commaValue };
 }
 
 function readMagnitude(numeral: string, options: DecimalOptions): DecimalResult {

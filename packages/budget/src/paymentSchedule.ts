@@ -46,9 +46,9 @@ export function listRecentPayments<Payment extends RecordedPayment>(
 ): Payment[] {
   let recentPayments: Payment[] = [];
   for (const payment of payments) {
+    if (payment.status !== 'paid') continue;
     const cutoffPayment = recentPayments[maxCount - 1];
-    if (payment.status !== 'paid' || (cutoffPayment && comparePaymentDates(payment, cutoffPayment) <= 0))
-      continue;
+    if (cutoffPayment && comparePaymentDates(payment, cutoffPayment) <= 0) continue;
     recentPayments = [...recentPayments, payment]
       .sort((first, second) => comparePaymentDates(second, first))
       .slice(0, maxCount);

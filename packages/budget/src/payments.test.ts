@@ -1,88 +1,28 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { applyScheduleReduction, buildItem, buildPayment, buildRefund } from '../test/moneyFixtures';
+import { assertPaymentProperty } from '../test/paymentProperty';
 import {
-  calculateCancelledActual,
-  calculateExpectedCost,
+  calculateFinalBalance,
   calculateItemForecast,
   calculateOfferedAmount,
-  calculateRefundableAmount,
-  calculateRetainedAmount,
-  calculateReturn,
   calculateScheduledOverlap,
-  causesExcessRefund,
   findRaisedActual,
-  listScheduledPayments,
   MAX_AMOUNT_MINOR,
-  reduceScheduledPayments,
   sumPayments,
 } from './index';
 
-const RUN_OPTIONS = { seed: 1, numRuns: 1000 };
-const TASK = {
-  kind: 'task',
-  status: 'todo',
-  budgetMinor: 3200,
-  actualMinor: 3850,
-  quantity: null,
-  unitPriceMinor: null,
-};
-
-function buildPayment(amountMinor, status = 'paid', date = '2027-01-10') {
-  return { kind: 'payment', amountMinor, status, date };
-}
-
-function buildRefund(amountMinor, status = 'paid') {
-  return { ...buildPayment(amountMinor, status), kind: 'refund' };
-}
-
-function applyScheduleReduction(payments, reductionMinor) {
-  const changes = reduceScheduledPayments(payments, reductionMinor);
-  return payments.map((payment) => ({
-    ...payment,
-    amountMinor: changes.find((change) => change.payment === payment)?.remainingMinor ?? payment.amountMinor,
-  }));
-}
-
-function applyReturn(item, payments, valueMinor) {
-  const { actualMinor, refundMinor, scheduleReductionMinor } = calculateReturn(item, payments, valueMinor);
-  const refunds = refundMinor > 0 ? [buildRefund(refundMinor)] : [];
-  const nextPayments = [...applyScheduleReduction(payments, scheduleReductionMinor), ...refunds];
-  return calculateItemForecast({ ...item, actualMinor }, nextPayments);
-}
-
-const amounts = fc.oneof(fc.integer({ min: 1, max: 6 }), fc.integer({ min: 1, max: 10_000_000 }));
-const items = fc.record({
-  kind: fc.constantFrom('task', 'material'),
-  status: fc.constantFrom('todo', 'done'),
-  budgetMinor: amounts,
-  actualMinor: fc.option(amounts),
-  quantity: fc.option(fc.nat(9)),
-  unitPriceMinor: fc.option(amounts),
-});
-const paymentLists = fc
-  .array(
-    fc.record({
-      kind: fc.constantFrom('payment', 'payment', 'refund'),
-      status: fc.constantFrom('paid', 'scheduled'),
-      amountMinor: amounts,
-      date: fc.constantFrom('2027-01-01', '2027-02-01', '2027-03-01'),
-    }),
-    { maxLength: 6 },
-  )
-  .filter((payments) => calculateRetainedAmount(payments) >= 0);
-
-function assertProperty(predicate) {
-  fc.assert(fc.property(items, paymentLists, amounts, predicate), RUN_OPTIONS);
-}
+const TASK = buildItem({ budgetMinor: 3200, actualMinor: 3850 });
+const SCHEDULED = { status: 'scheduled' };
 
 describe('calculateOfferedAmount', () => {
   it.each([
     ['the balance', [buildPayment(1500)], 2350],
-    ['only what is not yet scheduled', [buildPayment(1500), buildPayment(1000, 'scheduled')], 1350],
-    ['the balance once all of it is scheduled', [buildPayment(1500), buildPayment(2350, 'scheduled')], 2350],
-    ['nothing while a refund is due', [buildPayment(4000), buildRefund(150, 'scheduled')], 0],
-  ])('offers %s', (_, payments, expectedMinor) => {
+    ['only what is not yet scheduled', [buildPayment(1500), buildPayment(1000, SCHEDULED)], 1350],
+    ['the balance once all of it is scheduled', [buildPayment(1500), buildPayment(2350, SCHEDULED)], 2350],
+    ['nothing while a refund is due', [buildPayment(4000), buildRefund(150, SCHEDULED)], 0],
+  ])('offers %s', (_description, payments, expectedMinor) => {
     expect(calculateOfferedAmount(TASK, payments)).toBe(expectedMinor);
   });
 
@@ -97,20 +37,18 @@ describe('paying what is scheduled', () => {
     ['the scheduled amount', 3000, 3000],
     ['more than the unscheduled balance', 1000, 150],
     ['more than the whole cost', 5000, 3000],
-  ])('finds the overlap of %s', (_, amountMinor, expectedMinor) => {
-    expect(calculateScheduledOverlap(TASK, [buildPayment(3000, 'scheduled')], amountMinor)).toBe(
-      expectedMinor,
-    );
+  ])('finds the overlap of %s', (_description, amountMinor, expectedMinor) => {
+    expect(calculateScheduledOverlap(TASK, [buildPayment(3000, SCHEDULED)], amountMinor)).toBe(expectedMinor);
   });
 
   it('reduces the earliest scheduled payment first', () => {
-    const payments = [buildPayment(500, 'scheduled', '2027-03-01'), buildPayment(400, 'scheduled')];
+    const payments = [buildPayment(500, { ...SCHEDULED, date: '2027-03-01' }), buildPayment(400, SCHEDULED)];
 
     expect(applyScheduleReduction(payments, 450).map(({ amountMinor }) => amountMinor)).toEqual([450, 0]);
   });
 
   it('splits a reduction into parts that sum to it', () => {
-    assertProperty((item, payments, amountMinor) => {
+    assertPaymentProperty((item, payments, amountMinor) => {
       const overlapMinor = calculateScheduledOverlap(item, payments, amountMinor);
 
       expect(sumPayments(payments) - sumPayments(applyScheduleReduction(payments, overlapMinor))).toBe(
@@ -120,7 +58,7 @@ describe('paying what is scheduled', () => {
   });
 
   it('keeps the forecast for any payment within the outstanding amount', () => {
-    assertProperty((item, payments, amountMinor) => {
+    assertPaymentProperty((item, payments, amountMinor) => {
       const { forecastMinor, outstandingMinor } = calculateItemForecast(item, payments);
       fc.pre(amountMinor <= outstandingMinor);
       const overlapMinor = calculateScheduledOverlap(item, payments, amountMinor);
@@ -131,82 +69,29 @@ describe('paying what is scheduled', () => {
   });
 });
 
-describe('refunds', () => {
-  it('counts an expected refund against the refundable amount', () => {
-    const payments = [buildPayment(1500), buildPayment(2350, 'scheduled'), buildRefund(200, 'scheduled')];
-
-    expect(calculateRefundableAmount(TASK, payments)).toBe(1300);
-  });
-
-  it('detects a change that leaves refunds above the payments', () => {
-    expect(causesExcessRefund([buildPayment(100), buildRefund(50)], [buildRefund(50)])).toBe(true);
-  });
-
-  it('allows a change that lessens an existing excess', () => {
-    expect(causesExcessRefund([buildRefund(50), buildRefund(50)], [buildRefund(50)])).toBe(false);
-  });
-});
-
-describe('calculateReturn', () => {
+describe('calculateFinalBalance', () => {
   it.each([
-    ['refunds a paid item', [buildPayment(3850)], 850, 0],
-    ['lowers the balance of a partly paid item', [buildPayment(1500)], 0, 0],
-    ['empties the schedule before refunding', [buildPayment(3350), buildPayment(500, 'scheduled')], 350, 500],
-  ])('%s', (_, payments, refundMinor, scheduleReductionMinor) => {
-    expect(calculateReturn(TASK, payments, 850)).toEqual({
-      actualMinor: 3000,
-      refundMinor,
-      scheduleReductionMinor,
-    });
-  });
-
-  it('never makes paid negative', () => {
-    assertProperty((item, payments, valueMinor) => {
-      expect(applyReturn(item, payments, valueMinor).paidMinor).toBeGreaterThanOrEqual(0);
-    });
-  });
-
-  it('lowers the forecast by exactly the returned value', () => {
-    assertProperty((item, payments, valueMinor) => {
-      const returnedMinor = Math.min(valueMinor, calculateExpectedCost(item));
-
-      expect(applyReturn(item, payments, valueMinor).forecastMinor).toBe(
-        calculateItemForecast(item, payments).forecastMinor - returnedMinor,
-      );
-    });
-  });
-});
-
-describe('calculateCancelledActual', () => {
-  it('leaves only the expected refunds outstanding', () => {
-    assertProperty((item, payments) => {
-      const cancelledItem = {
-        ...item,
-        status: 'done',
-        actualMinor: calculateCancelledActual(item, payments),
-      };
-      const keptPayments = payments.filter((payment) => !listScheduledPayments(payments).includes(payment));
-
-      expect(calculateItemForecast(cancelledItem, keptPayments).outstandingMinor).toBe(
-        sumPayments(keptPayments, 'scheduled'),
-      );
-    });
+    ['the balance of a done item', 'done', [buildPayment(1500)], 2350],
+    ['0 for an unfinished item', 'todo', [buildPayment(1500)], 0],
+    ['0 while a refund is expected', 'done', [buildPayment(1500), buildRefund(100, SCHEDULED)], 0],
+  ])('returns %s', (_description, status, payments, expectedMinor) => {
+    expect(calculateFinalBalance({ ...TASK, status }, payments)).toBe(expectedMinor);
   });
 });
 
 describe('findRaisedActual', () => {
   it.each([
-    ['payments that equal the actual', 3850, [buildPayment(3850)], null],
-    ['payments past the actual', 3850, [buildPayment(1500), buildPayment(2500, 'scheduled')], 4000],
-    ['a deposit on an estimate', null, [buildPayment(1500)], null],
-    ['payments that reach an estimate', null, [buildPayment(3200)], 3200],
+    ['null for payments that equal the actual', 3850, [buildPayment(3850)], null],
     [
-      'payments past the money maximum',
-      1,
-      [buildPayment(MAX_AMOUNT_MINOR), buildPayment(1)],
-      MAX_AMOUNT_MINOR,
+      'the total of payments past the actual',
+      3850,
+      [buildPayment(1500), buildPayment(2500, SCHEDULED)],
+      4000,
     ],
-  ])('handles %s', (_, actualMinor, payments, expectedMinor) => {
+    ['null for a deposit on an estimate', null, [buildPayment(1500)], null],
+    ['the total of payments that reach an estimate', null, [buildPayment(3200)], 3200],
+    ['at most the maximum amount', 1, [buildPayment(MAX_AMOUNT_MINOR), buildPayment(1)], MAX_AMOUNT_MINOR],
+  ])('returns %s', (_description, actualMinor, payments, expectedMinor) => {
     expect(findRaisedActual({ ...TASK, actualMinor }, payments)).toBe(expectedMinor);
   });
 });

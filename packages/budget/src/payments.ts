@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 import { MAX_AMOUNT_MINOR } from './amount';
 import {
   calculateItemForecast,
@@ -14,22 +16,10 @@ export interface DatedPayment extends PaymentFields {
   date: string;
 }
 
-export interface ReturnAmounts {
-  actualMinor: number;
-  /** What had been paid beyond the new actual, and therefore comes back. */
-  refundMinor: number;
-  /** What no longer has to be paid out of the scheduled payments. */
-  scheduleReductionMinor: number;
-}
-
 export interface ScheduleReduction<Payment> {
   payment: Payment;
   /** 0 when the scheduled payment is covered in full. */
   remainingMinor: number;
-}
-
-function clampAmount(amountMinor: number, maximumMinor: number): number {
-  return Math.max(0, Math.min(amountMinor, maximumMinor));
 }
 
 /** Returns the payments that are still to be made. Expected refunds are not among them. */
@@ -39,37 +29,13 @@ export function listScheduledPayments<Payment extends PaymentFields>(
   return payments.filter(({ kind, status }) => kind === 'payment' && status === 'scheduled');
 }
 
-/** Returns paid payments − refunds, expected ones included, since each of those is one tap from received. */
-export function calculateRetainedAmount(payments: readonly PaymentFields[]): number {
-  return sumPayments(payments) - sumPayments(listScheduledPayments(payments));
-}
-
-/** Returns the largest new refund that cannot make paid negative. */
-export function calculateRefundableAmount(item: BudgetItem, payments: readonly PaymentFields[]): number {
-  if (isImplicitlyPaid(item, payments)) return calculateExpectedCost(item);
-  return Math.max(0, calculateRetainedAmount(payments));
-}
-
-/** Returns how far the refunds, expected ones included, exceed the paid payments. */
-export function calculateExcessRefund(payments: readonly PaymentFields[]): number {
-  return Math.max(0, -calculateRetainedAmount(payments));
-}
-
-/** Returns whether a change from `payments` to `nextPayments` takes refunds (further) past what was paid. */
-export function causesExcessRefund(
-  payments: readonly PaymentFields[],
-  nextPayments: readonly PaymentFields[],
-): boolean {
-  return calculateExcessRefund(nextPayments) > calculateExcessRefund(payments);
-}
-
 /** Returns the amount to offer for a new payment: the unscheduled balance, or else the scheduled one. */
 export function calculateOfferedAmount(item: BudgetItem, payments: readonly PaymentFields[]): number {
   // The first record of a bought material replaces the assumption that it was paid in full.
   if (isImplicitlyPaid(item, payments)) return calculateExpectedCost(item);
   const balanceMinor =
     calculateUnscheduledBalance(item, payments) || calculateItemForecast(item, payments).outstandingMinor;
-  return clampAmount(balanceMinor, MAX_AMOUNT_MINOR);
+  return clamp(balanceMinor, 0, MAX_AMOUNT_MINOR);
 }
 
 /**
@@ -94,7 +60,7 @@ export function calculateScheduledOverlap(
   const excessMinor = amountMinor - calculateUnscheduledBalance(item, payments);
   const scheduled = listScheduledPayments(payments);
   if (excessMinor > 0 && scheduled.some((payment) => payment.amountMinor === amountMinor)) return amountMinor;
-  return clampAmount(excessMinor, sumPayments(scheduled));
+  return clamp(excessMinor, 0, sumPayments(scheduled));
 }
 
 /**
@@ -109,33 +75,15 @@ export function reduceScheduledPayments<Payment extends DatedPayment>(
     first.date.localeCompare(second.date),
   );
   const exactMatch = scheduled.find(({ amountMinor }) => amountMinor === reductionMinor);
-  const changes = [];
+  const reductions: ScheduleReduction<Payment>[] = [];
   let unappliedMinor = reductionMinor;
   for (const payment of exactMatch ? [exactMatch] : scheduled) {
     if (unappliedMinor === 0) break;
     const appliedMinor = Math.min(unappliedMinor, payment.amountMinor);
-    changes.push({ payment, remainingMinor: payment.amountMinor - appliedMinor });
+    reductions.push({ payment, remainingMinor: payment.amountMinor - appliedMinor });
     unappliedMinor -= appliedMinor;
   }
-  return changes;
-}
-
-/** Returns the effect of sending back goods worth `valueMinor`, which is capped at the expected cost. */
-export function calculateReturn(
-  item: BudgetItem,
-  payments: readonly PaymentFields[],
-  valueMinor: number,
-): ReturnAmounts {
-  const returnedMinor = Math.min(valueMinor, calculateExpectedCost(item));
-  const actualMinor = calculateExpectedCost(item) - returnedMinor;
-  const excessMinor = clampAmount(sumPayments(payments) - actualMinor, returnedMinor);
-  const scheduleReductionMinor = Math.min(excessMinor, sumPayments(listScheduledPayments(payments)));
-  return { actualMinor, refundMinor: excessMinor - scheduleReductionMinor, scheduleReductionMinor };
-}
-
-/** Returns what a cancelled job has cost: what was paid, less any refund that is still expected. */
-export function calculateCancelledActual(item: BudgetItem, payments: readonly PaymentFields[]): number {
-  return Math.min(calculateRefundableAmount(item, payments), MAX_AMOUNT_MINOR);
+  return reductions;
 }
 
 /** Returns the payments' total once it passes the item's actual, or reaches the budget of an item without one. */

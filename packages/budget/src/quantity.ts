@@ -1,11 +1,10 @@
-import type { ParseErrorCode } from './amount';
-import { getLocaleSeparators } from './locale';
-import { parseDecimal } from './parseDecimal';
+import { getDecimalSeparator } from './locale';
+import { parseDecimal, type ParseErrorCode } from './parseDecimal';
 
 export const MAX_QUANTITY = 999_999_999;
 export const QUANTITY_DECIMAL_PLACES = 3;
 
-export type QuantityResult = { ok: true; quantity: number } | { ok: false; errorCode: ParseErrorCode };
+type QuantityResult = { ok: true; quantity: number } | { ok: false; errorCode: ParseErrorCode };
 
 export function parseQuantity(text: string, { locale }: { locale: string }): QuantityResult {
   const result = parseDecimal(text, {
@@ -21,5 +20,5 @@ export function parseQuantity(text: string, { locale }: { locale: string }): Qua
 
 /** Returns text for a label or an editable field: no grouping or trailing zeros. */
 export function formatQuantity(quantity: number, { locale }: { locale: string }): string {
-  return String(quantity).replace('.', getLocaleSeparators(locale).decimalSeparator);
+  return String(quantity).replace('.', getDecimalSeparator(locale));
 }

@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { allocateAmount } from './allocateAmount';
 import { calculateExpectedCost, calculateItemActual, hasItemActual, type ItemCostFields } from './itemCost';
 
@@ -6,7 +8,7 @@ export interface ReceiptLine<Item> {
   amountMinor: number;
 }
 
-/** Budgets are comparable only when every unpriced item has one; otherwise those items weigh the same. */
+/** Budgets are comparable only when every unpriced item has one; otherwise their weights are equal. */
 function listUnpricedWeights(items: readonly ItemCostFields[]): number[] {
   const hasBudgets = items.every((item) => hasItemActual(item) || item.budgetMinor > 0);
   return items.map((item) => {
@@ -24,7 +26,7 @@ export function spreadReceiptTotal<Item extends ItemCostFields>(
   totalMinor: number,
   items: readonly Item[],
 ): ReceiptLine<Item>[] {
-  const excessMinor = items.reduce((rest, item) => rest - calculateItemActual(item), totalMinor);
+  const excessMinor = totalMinor - sumBy(items, calculateItemActual);
   if (excessMinor > 0 && !items.every(hasItemActual)) {
     const shares = allocateAmount(excessMinor, listUnpricedWeights(items));
     return items.map((item, index) => ({

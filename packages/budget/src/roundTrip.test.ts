@@ -27,7 +27,7 @@ const formats = fc.record({
 });
 
 /** Favours values of four to six digits, whose text has a single separator. */
-function generateIntegers(max) {
+function buildIntegerArbitrary(max) {
   return fc.oneof(fc.nat(999), fc.nat(999_999), fc.integer({ min: 0, max }));
 }
 
@@ -41,7 +41,7 @@ function parseSignedMinor(text, { currency, locale }) {
 describe('formatted text parses back to the same value', () => {
   it.each(Object.entries({ formatAmount, formatAmountInput }))('%s of an amount', (_name, formatValue) => {
     fc.assert(
-      fc.property(generateIntegers(MAX_AMOUNT_MINOR), formats, (amountMinor, format) => {
+      fc.property(buildIntegerArbitrary(MAX_AMOUNT_MINOR), formats, (amountMinor, format) => {
         expect(parseAmount(formatValue(amountMinor, format), format)).toEqual({ ok: true, amountMinor });
       }),
       RUN_OPTIONS,
@@ -57,9 +57,9 @@ describe('formatted text parses back to the same value', () => {
     );
   });
 
-  it('formatQuantity', () => {
+  it('formatQuantity of a quantity', () => {
     fc.assert(
-      fc.property(generateIntegers(MAX_QUANTITY * 1000), locales, (thousandths, locale) => {
+      fc.property(buildIntegerArbitrary(MAX_QUANTITY * 1000), locales, (thousandths, locale) => {
         const quantity = thousandths / 1000;
         expect(parseQuantity(formatQuantity(quantity, { locale }), { locale })).toEqual({
           ok: true,

@@ -1,19 +1,9 @@
 import { expect, it } from 'vitest';
 
-import { calculateShoppingTotals } from './shopping';
-import type { BudgetItem } from './totals';
+import { buildItem } from '../test/moneyFixtures';
+import { calculateShoppingTotals } from './index';
 
-function buildMaterial(fields: Partial<BudgetItem>): BudgetItem {
-  return {
-    kind: 'material',
-    status: 'todo',
-    budgetMinor: 0,
-    actualMinor: null,
-    quantity: null,
-    unitPriceMinor: null,
-    ...fields,
-  };
-}
+const buildMaterial = (fields) => buildItem({ kind: 'material', ...fields });
 
 it('sums prices, and the budget of a material that has no price', () => {
   const totals = calculateShoppingTotals([

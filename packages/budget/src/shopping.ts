@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { calculateExpectedCost } from './itemCost';
 import type { BudgetItem } from './totals';
 
@@ -13,6 +15,6 @@ export function calculateShoppingTotals(materials: readonly BudgetItem[]): Shopp
   return {
     toBuyCount: materialsToBuy.length,
     orderedCount: materials.filter((material) => material.status === 'in_progress').length,
-    expectedCostMinor: materialsToBuy.reduce((sum, material) => sum + calculateExpectedCost(material), 0),
+    expectedCostMinor: sumBy(materialsToBuy, calculateExpectedCost),
   };
 }

@@ -1,20 +1,20 @@
 import fc from 'fast-check';
+import sum from 'lodash/sum';
 import { describe, expect, it } from 'vitest';
 
 import {
   amounts,
-  createItem,
-  createPayment,
+  applyScheduleReduction,
+  buildItem,
+  buildPayment,
   getPayments,
   itemLists,
   RUN_OPTIONS,
-  sumValues,
 } from '../test/moneyFixtures';
 import {
   calculateItemForecast,
   calculateSupplierBalances,
   getSupplierKey,
-  reduceScheduledPayments,
   splitSupplierPayment,
 } from './index';
 
@@ -24,12 +24,8 @@ function splitPayment(items, amountMinor) {
 }
 
 function calculateForecastAfterShare({ item, amountMinor, overlapMinor }) {
-  const reductions = reduceScheduledPayments(item.payments, overlapMinor);
-  const payments = item.payments.map((payment) => {
-    const reduction = reductions.find((candidate) => candidate.payment === payment);
-    return reduction ? { ...payment, amountMinor: reduction.remainingMinor } : payment;
-  });
-  return calculateItemForecast(item, [...payments, createPayment(amountMinor)]);
+  const payments = applyScheduleReduction(item.payments, overlapMinor);
+  return calculateItemForecast(item, [...payments, buildPayment(amountMinor)]);
 }
 
 function assertSplitProperty(assertShares) {
@@ -48,17 +44,17 @@ describe('supplier balances', () => {
   it.each([
     ['Volt Electric', ' volt  ELECTRIC '],
     ['B&Q', 'B\u00a0& Q'],
-    ['Müller', 'Mu\u0308ller'],
-    ['Joe’s', "joe's"],
+    ['Küchenbau', 'Ku\u0308chenbau'],
+    ['Builder’s Yard', "builder's yard"],
   ])('matches %j with %j', (firstName, secondName) => {
     expect(getSupplierKey(firstName)).toBe(getSupplierKey(secondName));
   });
 
   it('groups spellings under the first one, largest balance first', () => {
     const items = [
-      createItem({ supplier: 'Tile Barn', actualMinor: 250 }),
-      createItem({ supplier: 'Volt', actualMinor: 100 }),
-      createItem({ supplier: 'VOLT', actualMinor: 200 }),
+      buildItem({ supplier: 'Tile Barn', actualMinor: 250 }),
+      buildItem({ supplier: 'Volt', actualMinor: 100 }),
+      buildItem({ supplier: 'VOLT', actualMinor: 200 }),
     ];
 
     expect(calculateSupplierBalances(items, getPayments)).toMatchObject([
@@ -69,8 +65,8 @@ describe('supplier balances', () => {
 
   it('leaves out estimates and settled items', () => {
     const items = [
-      createItem({ supplier: 'Volt', budgetMinor: 100 }),
-      createItem({ supplier: 'Volt', actualMinor: 100, payments: [createPayment(100)] }),
+      buildItem({ supplier: 'Volt', budgetMinor: 100 }),
+      buildItem({ supplier: 'Volt', actualMinor: 100, payments: [buildPayment(100)] }),
     ];
 
     expect(calculateSupplierBalances(items, getPayments)).toEqual([]);
@@ -80,29 +76,29 @@ describe('supplier balances', () => {
 describe('splitSupplierPayment', () => {
   it('splits by balance rather than by price', () => {
     const items = [
-      createItem({ actualMinor: 1_000, payments: [createPayment(900)] }),
-      createItem({ actualMinor: 300 }),
+      buildItem({ actualMinor: 1_000, payments: [buildPayment(900)] }),
+      buildItem({ actualMinor: 300 }),
     ];
 
     expect(splitPayment(items, 200).map(({ amountMinor }) => amountMinor)).toEqual([50, 150]);
   });
 
   it('gives no share to an item whose refund is due', () => {
-    const payments = [createPayment(100), createPayment(100, { kind: 'refund', status: 'scheduled' })];
-    const unpaidItem = createItem({ actualMinor: 300 });
+    const payments = [buildPayment(100), buildPayment(100, { kind: 'refund', status: 'scheduled' })];
+    const unpaidItem = buildItem({ actualMinor: 300 });
 
-    expect(splitPayment([createItem({ actualMinor: 0, payments }), unpaidItem], 300)).toMatchObject([
+    expect(splitPayment([buildItem({ actualMinor: 0, payments }), unpaidItem], 300)).toMatchObject([
       { item: unpaidItem, amountMinor: 300 },
     ]);
   });
 
   it('rejects an overpayment', () => {
-    expect(() => splitPayment([createItem({ actualMinor: 100 })], 101)).toThrow(RangeError);
+    expect(() => splitPayment([buildItem({ actualMinor: 100 })], 101)).toThrow(RangeError);
   });
 
   it('returns shares that sum to the payment', () => {
     assertSplitProperty((shares, amountMinor) => {
-      expect(sumValues(shares.map((share) => share.amountMinor))).toBe(amountMinor);
+      expect(sum(shares.map((share) => share.amountMinor))).toBe(amountMinor);
     });
   });
 

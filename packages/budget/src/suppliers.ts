@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import { allocateAmount } from './allocateAmount';
 import { calculateItemForecast, type PaymentFields } from './forecast';
 import { hasItemActual } from './itemCost';
@@ -46,12 +48,11 @@ export function calculateSupplierBalances<Item extends SupplierItem>(
   getPayments: (item: Item) => readonly PaymentFields[],
 ): SupplierBalance<Item>[] {
   const suppliersByKey = new Map<string, SupplierBalance<Item>>();
-  const keysByName = new Map<string, string>();
+  const getCachedKey = memoize(getSupplierKey);
   for (const item of items.filter(hasItemActual)) {
     const owedMinor = calculateItemForecast(item, getPayments(item)).outstandingMinor;
     if (owedMinor === 0) continue;
-    const key = keysByName.get(item.supplier) ?? getSupplierKey(item.supplier);
-    keysByName.set(item.supplier, key);
+    const key = getCachedKey(item.supplier);
     let supplier = suppliersByKey.get(key);
     if (!supplier) {
       supplier = { key, name: item.supplier.trim(), owedMinor: 0, payableMinor: 0, balances: [] };

@@ -1,12 +1,13 @@
 import Big from 'big.js';
 import fc from 'fast-check';
+import sumBy from 'lodash/sumBy';
 import { describe, expect, it } from 'vitest';
 
-import { calculateProjectTotals, MAX_AMOUNT_MINOR, sumTotals } from './index';
+import { amounts, buildItem } from '../test/moneyFixtures';
+import { calculateProjectTotals, sumTotals } from './index';
 
 const RUN_OPTIONS = { seed: 1, numRuns: 500 };
 
-const amounts = fc.oneof(fc.nat(3), fc.nat(MAX_AMOUNT_MINOR));
 const itemLists = fc.array(
   fc
     .record({
@@ -15,21 +16,8 @@ const itemLists = fc.array(
       actualMinor: fc.option(amounts),
       entries: fc.array(fc.record({ done: fc.boolean() }), { maxLength: 7 }),
     })
-    .map(createItem),
+    .map(buildItem),
 );
-
-function createItem(overrides) {
-  return {
-    kind: 'task',
-    status: 'todo',
-    budgetMinor: 0,
-    actualMinor: null,
-    quantity: null,
-    unitPriceMinor: null,
-    entries: [],
-    ...overrides,
-  };
-}
 
 function calculateTotals(items) {
   return calculateProjectTotals(items, (item) => item.entries);
@@ -42,7 +30,7 @@ function calculateDecimalProgress({ status, entries }) {
 }
 
 function calculateDecimalPercent(items) {
-  const budgetMinor = items.reduce((sum, item) => sum + item.budgetMinor, 0);
+  const budgetMinor = sumBy(items, (item) => item.budgetMinor);
   const weightedSum = items.reduce(
     (sum, item) => sum.plus(calculateDecimalProgress(item).times(budgetMinor > 0 ? item.budgetMinor : 1)),
     new Big(0),
@@ -63,8 +51,8 @@ describe('calculateProjectTotals', () => {
 
   it('sums budgets and actuals', () => {
     const items = [
-      createItem({ budgetMinor: 50_000, actualMinor: 65_000 }),
-      createItem({ kind: 'material', budgetMinor: 12_000, quantity: 4, unitPriceMinor: 2550 }),
+      buildItem({ budgetMinor: 50_000, actualMinor: 65_000 }),
+      buildItem({ kind: 'material', budgetMinor: 12_000, quantity: 4, unitPriceMinor: 2550 }),
     ];
     expect(calculateTotals(items)).toMatchObject({
       budgetMinor: 62_000,
@@ -75,28 +63,28 @@ describe('calculateProjectTotals', () => {
   });
 
   it('weights progress by budget', () => {
-    const items = [createItem({ budgetMinor: 300, status: 'done' }), createItem({ budgetMinor: 100 })];
+    const items = [buildItem({ budgetMinor: 300, status: 'done' }), buildItem({ budgetMinor: 100 })];
     expect(calculateTotals(items).percentDone).toBe(75);
   });
 
   it('takes the plain mean when the total budget is 0', () => {
-    expect(calculateTotals([createItem({ status: 'in_progress' }), createItem()]).percentDone).toBe(25);
+    expect(calculateTotals([buildItem({ status: 'in_progress' }), buildItem()]).percentDone).toBe(25);
   });
 
   it('stays at 99% while a zero-budget item is incomplete', () => {
-    const items = [createItem({ budgetMinor: 300, status: 'done' }), createItem()];
+    const items = [buildItem({ budgetMinor: 300, status: 'done' }), buildItem()];
     expect(calculateTotals(items).percentDone).toBe(99);
   });
 
   it('reaches 100% when every item is complete', () => {
-    const items = [createItem({ status: 'done' }), createItem({ entries: [{ done: true }] })];
+    const items = [buildItem({ status: 'done' }), buildItem({ entries: [{ done: true }] })];
     expect(calculateTotals(items).percentDone).toBe(100);
   });
 
   it('gives the same percentage as decimal arithmetic', () => {
     fc.assert(
       fc.property(itemLists, (generatedItems) => {
-        const items = [...generatedItems, createItem()];
+        const items = [...generatedItems, buildItem()];
         expect(calculateTotals(items).percentDone).toBe(Math.min(calculateDecimalPercent(items), 99));
       }),
       RUN_OPTIONS,

@@ -1,3 +1,6 @@
+import mapValues from 'lodash/mapValues';
+import sumBy from 'lodash/sumBy';
+
 import { calculateItemActual, type ItemCostFields } from './itemCost';
 import {
   calculateItemProgress,
@@ -86,10 +89,5 @@ export function calculateProjectTotals<Item extends BudgetItem>(
 
 /** Returns a home's totals, which equal `calculateProjectTotals` over all of its items. */
 export function sumTotals(totalsList: readonly Totals[]): Totals {
-  const sums = createEmptySums();
-  const keys = Object.keys(sums) as (keyof Sums)[];
-  for (const totals of totalsList) {
-    for (const key of keys) sums[key] += totals[key];
-  }
-  return toTotals(sums);
+  return toTotals(mapValues(createEmptySums(), (_zero, key) => sumBy(totalsList, key)));
 }

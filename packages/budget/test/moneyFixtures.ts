@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { MAX_AMOUNT_MINOR, type RecordedPayment, type SupplierItem } from '../src';
+import { MAX_AMOUNT_MINOR, reduceScheduledPayments, type RecordedPayment, type SupplierItem } from '../src';
 
-type TestItem = SupplierItem & { payments: RecordedPayment[] };
+type TestItem = SupplierItem & { payments: RecordedPayment[]; entries: { done: boolean }[] };
 
 export const RUN_OPTIONS = { seed: 1, numRuns: 300 };
 
-export function createItem(overrides: Partial<TestItem> = {}): TestItem {
+export function buildItem(overrides: Partial<TestItem> = {}): TestItem {
   return {
     kind: 'task',
     status: 'todo',
@@ -16,14 +16,12 @@ export function createItem(overrides: Partial<TestItem> = {}): TestItem {
     unitPriceMinor: null,
     supplier: '',
     payments: [],
+    entries: [],
     ...overrides,
   };
 }
 
-export function createPayment(
-  amountMinor: number,
-  overrides: Partial<RecordedPayment> = {},
-): RecordedPayment {
+export function buildPayment(amountMinor: number, overrides: Partial<RecordedPayment> = {}): RecordedPayment {
   return {
     kind: 'payment',
     status: 'paid',
@@ -38,8 +36,19 @@ export function getPayments(item: TestItem): RecordedPayment[] {
   return item.payments;
 }
 
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
+export function buildRefund(amountMinor: number, overrides: Partial<RecordedPayment> = {}): RecordedPayment {
+  return buildPayment(amountMinor, { kind: 'refund', ...overrides });
+}
+
+export function applyScheduleReduction(
+  payments: RecordedPayment[],
+  reductionMinor: number,
+): RecordedPayment[] {
+  const reductions = reduceScheduledPayments(payments, reductionMinor);
+  return payments.map((payment) => {
+    const reduction = reductions.find((candidate) => candidate.payment === payment);
+    return reduction ? { ...payment, amountMinor: reduction.remainingMinor } : payment;
+  });
 }
 
 export const amounts = fc.oneof(fc.nat(5), fc.nat(MAX_AMOUNT_MINOR));
@@ -51,7 +60,7 @@ const payments = fc
     status: fc.constantFrom('paid', 'scheduled'),
     date: fc.constantFrom('2026-12-31', '2027-01-01', '2027-01-31', '2028-01-01'),
   })
-  .map((fields) => createPayment(fields.amountMinor, fields));
+  .map((fields) => buildPayment(fields.amountMinor, fields));
 
 export const items = fc
   .record({
@@ -62,6 +71,6 @@ export const items = fc
     supplier: fc.constantFrom('', 'Volt', 'VOLT ', 'Tile Barn'),
     payments: fc.array(payments, { maxLength: 4 }),
   })
-  .map(createItem);
+  .map(buildItem);
 
 export const itemLists = fc.array(items, { maxLength: 40, size: 'max' });

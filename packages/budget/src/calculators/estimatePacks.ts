@@ -25,7 +25,7 @@ export interface CalculatorSettings {
 }
 
 /** An omitted measurement takes its default. */
-export type MeasurementInputs = Partial<Record<MeasurementName, MeasurementInput>>;
+type MeasurementInputs = Partial<Record<MeasurementName, MeasurementInput>>;
 
 interface Calculator {
   surfaceNamesByMode: Partial<Record<MeasurementMode, MeasurementName[]>>;

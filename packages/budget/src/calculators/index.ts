@@ -1,5 +1,4 @@
-export type { EstimateErrorCode, EstimateResult, MeasurementMode, PackEstimate } from './calculation';
+export type { EstimateErrorCode, MeasurementMode, PackEstimate } from './calculation';
 export * from './estimatePacks';
 export * from './measurements';
-export { getDefaultUnitSystem } from './units';
-export type { MeasurementUnit, UnitSystem } from './units';
+export { getDefaultUnitSystem, type UnitSystem } from './units';

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { ParseErrorCode } from '../amount';
+import type { ParseErrorCode } from '../parseDecimal';
 import { parseFeetAndInches, parseMeasurement } from './parseMeasurement';
 import { UNIT_SCALES, type MeasurementUnit, type UnitSystem } from './units';
 

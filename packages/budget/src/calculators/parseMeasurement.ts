@@ -1,12 +1,12 @@
 import Big from 'big.js';
 
-import type { ParseErrorCode } from '../amount';
 import { normalizeNumberText } from '../normalizeNumberText';
+import type { ParseErrorCode } from '../parseDecimal';
 import { parseQuantity } from '../quantity';
 import { UNIT_SCALES, type MeasurementUnit } from './units';
 
 /** `value` is in base units. */
-export type MeasurementResult = { ok: true; value: Big } | { ok: false; errorCode: ParseErrorCode };
+type MeasurementResult = { ok: true; value: Big } | { ok: false; errorCode: ParseErrorCode };
 
 const UNIT_SUFFIXES: Partial<Record<MeasurementUnit, RegExp>> = {
   mm: /mm$/i,

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
 import { formatQuantity, QUANTITY_DECIMAL_PLACES } from '../quantity';
-import { UNIT_SCALES, type UnitSystem } from './units';
+import { UNIT_SCALES, type MeasurementUnit, type UnitSystem } from './units';
 
-/** One line of the working, such as "Floor" and "10 ft × 20 ft = 200 ft²". */
+/** One line of the working, such as "Floor area" and "10 ft × 20 ft = 200 ft²". */
 export interface WorkingStep {
   label: string;
   formula: string;
@@ -20,7 +20,7 @@ export function createWorkingFormatter(unitSystem: UnitSystem, locale: string): 
   const formatNumber = (value: Big): string =>
     formatQuantity(value.round(QUANTITY_DECIMAL_PLACES, Big.roundUp).toNumber(), { locale });
   const createUnitFormatter =
-    (unit: keyof typeof UNIT_SCALES) =>
+    (unit: MeasurementUnit) =>
     (value: Big): string =>
       `${formatNumber(value.div(UNIT_SCALES[unit]))} ${unit}`;
 

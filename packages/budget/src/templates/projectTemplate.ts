@@ -1,7 +1,7 @@
 import { allocateAmount } from '../allocateAmount';
 import type { ItemKind } from '../itemCost';
 
-export type CostCategory =
+type CostCategory =
   | 'appliances'
   | 'cabinets'
   | 'ceiling'
@@ -24,6 +24,7 @@ export interface TemplateItem {
   kind: ItemKind;
   /** Unique within its template. */
   title: string;
+  /** The part of the split in docs/planning.md that this share counts towards. */
   category: CostCategory;
   /** Integer thousandths of the total. A template's shares sum to 1,000. */
   sharePermille: number;

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import sum from 'lodash/sum';
 import { describe, expect, it } from 'vitest';
 
-import { amounts, RUN_OPTIONS, sumValues } from '../../test/moneyFixtures';
+import { amounts, RUN_OPTIONS } from '../../test/moneyFixtures';
 import { allocateTemplateBudgets, PROJECT_TEMPLATES, TEMPLATE_IDS } from './index';
 
 const EXPECTED_PERCENTAGES = {
@@ -53,7 +54,7 @@ describe.each(TEMPLATE_IDS)('%s template', (templateId) => {
   it('has shares that sum to the documented percentage of each category', () => {
     const percentages = template.items.map(({ category }) => {
       const categoryItems = template.items.filter((item) => item.category === category);
-      return [category, sumValues(categoryItems.map((item) => item.sharePermille)) / 10];
+      return [category, sum(categoryItems.map((item) => item.sharePermille)) / 10];
     });
 
     expect(Object.fromEntries(percentages)).toEqual(EXPECTED_PERCENTAGES[templateId]);
@@ -64,7 +65,7 @@ describe.each(TEMPLATE_IDS)('%s template', (templateId) => {
     fc.assert(
       fc.property(amounts, exclusions, (totalMinor, excludedTitles) => {
         const items = allocateTemplateBudgets(template, totalMinor, excludedTitles);
-        expect(sumValues(items.map((item) => item.budgetMinor))).toBe(totalMinor);
+        expect(sum(items.map((item) => item.budgetMinor))).toBe(totalMinor);
       }),
       RUN_OPTIONS,
     );
