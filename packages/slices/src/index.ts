@@ -8,10 +8,13 @@ export interface SliceOptions {
 /** A computation that yields its fraction complete wherever it may be paused. */
 export type Steps<Result> = Generator<number, Result, void>;
 
+/** The fractions of the whole work at which one of its phases starts and ends. */
+export type ProgressRange = readonly [startFraction: number, endFraction: number];
+
 export type Checkpoint = (fraction: number) => Promise<void>;
 
 const SLICE_DURATION_MS = 30;
-const ROWS_PER_STEP = 50;
+const VALUES_PER_STEP = 50;
 
 /** Returns a function that yields to the event loop whenever the current slice has used its time. */
 export function createCheckpoint({ onProgress, signal }: SliceOptions): Checkpoint {
@@ -26,17 +29,26 @@ export function createCheckpoint({ onProgress, signal }: SliceOptions): Checkpoi
   };
 }
 
+/** Returns the checkpoint of a phase that reports its own progress from 0 to 1. */
+export function scaleCheckpoint(
+  checkpoint: Checkpoint,
+  [startFraction, endFraction]: ProgressRange,
+): Checkpoint {
+  return (fraction) => checkpoint(startFraction + fraction * (endFraction - startFraction));
+}
+
 /** Like `Array.map`, with progress that runs from `startFraction` to `endFraction`. */
 export function* mapInSteps<Value, Result>(
   values: readonly Value[],
-  [startFraction, endFraction]: readonly [number, number],
+  [startFraction, endFraction]: ProgressRange,
   mapValue: (value: Value, index: number) => Result,
 ): Steps<Result[]> {
   const results: Result[] = [];
   for (const value of values) {
     const index = results.length;
-    if (index % ROWS_PER_STEP === 0)
+    if (index % VALUES_PER_STEP === 0) {
       yield startFraction + ((endFraction - startFraction) * index) / values.length;
+    }
     results.push(mapValue(value, index));
   }
   return results;

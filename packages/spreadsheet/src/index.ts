@@ -8,7 +8,5 @@ export {
   MAX_ROW_COUNT,
   MAX_UNPACKED_BYTES,
 } from './read/importError';
-export type { ImportErrorCode } from './read/importError';
 export { readPastedText, readWorkbook } from './read/readWorkbook';
-export { countNonEmptyRows } from './sheet';
-export type { Cell, Row, Sheet } from './sheet';
+export { countNonEmptyRows, type Row, type Sheet } from './sheet';

@@ -40,7 +40,7 @@ const SAMPLE_TOTALS = {
 
 const saveCsv = (rows, options = {}) => strToU8(unparse(rows, { newline: '\n', ...options }));
 const mapCells = (rows, mapCell) => rows.map((row) => row.map(mapCell));
-const respellDates = (rows, replacement) =>
+const reformatDates = (rows, replacement) =>
   mapCells(rows, (cell) =>
     cell.replace(/^(\d\d)\/(\d\d)\/(\d{4})$/, '$3-$2-$1').replace(/^(\d{4})-(\d\d)-(\d\d)$/, replacement),
   );
@@ -54,8 +54,8 @@ const VARIANTS = {
   'with CR': (rows) => saveCsv(rows, { newline: '\r' }),
   'in upper case': (rows) => saveCsv(mapCells(rows, (cell) => cell.toUpperCase())),
   'in lower case': (rows) => saveCsv(mapCells(rows, (cell) => cell.toLowerCase())),
-  'with day-first dates': (rows) => saveCsv(respellDates(rows, '$3.$2.$1')),
-  'with month-first dates': (rows) => saveCsv(respellDates(rows, '$2/$3/$1')),
+  'with day-first dates': (rows) => saveCsv(reformatDates(rows, '$3.$2.$1')),
+  'with month-first dates': (rows) => saveCsv(reformatDates(rows, '$2/$3/$1')),
   'with empty rows': (rows) => saveCsv(rows.flatMap((row) => [[''], row])),
   'without empty rows': (rows) => saveCsv(rows.filter((row) => row.some(Boolean))),
   'with empty columns': (rows) => saveCsv(rows.map((row) => row.flatMap((cell) => ['', cell]))),
@@ -119,7 +119,7 @@ it.each(['semicolons.csv', 'sections.csv', 'deposits.csv', 'swedish.csv'])(
   },
 );
 
-it('brings along the payment, supplier, unit and unmapped text, but not the balance', async () => {
+it('imports the payment, supplier, unit and unmapped text, but not the balance', async () => {
   expect((await previewFixture('deposits.csv')).items[0]).toMatchObject({
     supplier: 'Window firm',
     unit: 'each',

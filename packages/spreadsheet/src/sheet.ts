@@ -9,6 +9,9 @@ export interface Sheet {
   rows: Row[];
 }
 
+/** The serial number that a spreadsheet stores for 1970-01-01. */
+export const UNIX_EPOCH_SERIAL = 25_569;
+
 export function isEmptyCell(cell: Cell): boolean {
   return cell === null || cell === undefined || (typeof cell === 'string' && cell.trim() === '');
 }

@@ -16,7 +16,7 @@ afterEach(() => {
   vi.restoreAllMocks();
 });
 
-it('previews the same in slices as at once', async () => {
+it('returns the same preview in slices as synchronously', async () => {
   expect(await previewImportInSlices(ROWS, FORMAT)).toEqual(previewImport(ROWS, FORMAT));
 });
 
@@ -25,7 +25,7 @@ describe.each([
   ['reading XLSX', (options) => readWorkbook(buildXlsx(ROWS), 'a.xlsx', options)],
   ['previewing', (options) => previewImportInSlices(ROWS, FORMAT, options)],
 ])('%s', (_name, startWork) => {
-  it('reports progress that rises within 0 to 1', async () => {
+  it('reports monotonic progress from 0 to 1', async () => {
     const fractions = [];
 
     await startWork({ onProgress: (fraction) => fractions.push(fraction) });

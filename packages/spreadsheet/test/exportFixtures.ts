@@ -1,6 +1,7 @@
-import type { ExportChecklistEntry, ExportItem, ExportPayment, ExportSource } from '../src';
+import type { ChecklistEntry } from '../src/checklistCell';
+import type { ExportItem, ExportPayment, ExportSource } from '../src/export/exportSource';
 
-export type TestItem = ExportItem & { payments: ExportPayment[]; entries: ExportChecklistEntry[] };
+type TestItem = ExportItem & { payments: ExportPayment[]; entries: ChecklistEntry[] };
 
 export const USD = { currency: 'USD', locale: 'en-US' };
 

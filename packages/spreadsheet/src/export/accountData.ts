@@ -1,8 +1,8 @@
-import { createCheckpoint, type Checkpoint, type SliceOptions } from '@lintel/slices';
+import { createCheckpoint, scaleCheckpoint, type Checkpoint, type SliceOptions } from '@lintel/slices';
 import { strToU8 } from 'fflate';
 import sumBy from 'lodash/sumBy';
 
-import { forEachBatch, scaleCheckpoint } from './batches';
+import { forEachBatch } from './batches';
 import { ZipWriter } from './zipWriter';
 
 const FORMAT_FIELDS = { format: 'lintel-account', version: 1 };
@@ -17,13 +17,13 @@ export interface AccountData {
   records: Readonly<Record<string, readonly object[]>>;
 }
 
-export interface AccountPhotos {
+interface AccountPhotos {
   photoIds: readonly string[];
   /** Resolves to null when the file is unavailable. */
   readPhoto(photoId: string): Promise<Uint8Array | null>;
 }
 
-export interface StreamOptions extends SliceOptions {
+interface StreamOptions extends SliceOptions {
   appendBytes(bytes: Uint8Array): Promise<void>;
 }
 
@@ -81,7 +81,7 @@ export async function writeAccountArchive(
   }
 
   const entry = zip.openTextEntry('data.json');
-  const jsonCheckpoint = scaleCheckpoint(checkpoint, PHOTO_PROGRESS_FRACTION, 1);
+  const jsonCheckpoint = scaleCheckpoint(checkpoint, [PHOTO_PROGRESS_FRACTION, 1]);
   await writeJson({ ...fields, missingPhotoIds }, records, entry.appendText, jsonCheckpoint);
   entry.close();
   zip.close();

@@ -16,8 +16,3 @@ export async function forEachBatch<Value>(
     await checkpoint(processedCount / values.length);
   }
 }
-
-/** Returns the checkpoint for a phase that spans the fractions from `start` to `end` of the whole export. */
-export function scaleCheckpoint(checkpoint: Checkpoint, start: number, end: number): Checkpoint {
-  return (fraction) => checkpoint(start + fraction * (end - start));
-}

@@ -1,5 +1,7 @@
+import sumBy from 'lodash/sumBy';
+
 export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

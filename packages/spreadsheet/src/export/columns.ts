@@ -8,15 +8,9 @@ import {
   type ItemStatus,
 } from '@lintel/budget';
 
-import type { ExportChecklistEntry, ExportItem, ExportPayment, ReminderOffsetMin } from './exportSource';
-
-export interface ExportRow {
-  homeName: string;
-  projectName: string;
-  item: ExportItem;
-  payments: readonly ExportPayment[];
-  entries: readonly ExportChecklistEntry[];
-}
+import { formatChecklistCell } from '../checklistCell';
+import type { ExportRow } from './exportRows';
+import type { ReminderOffsetMin } from './exportSource';
 
 /**
  * In XLSX, numbers and dates are numeric cells, and text is written unchanged. In CSV:
@@ -32,7 +26,7 @@ export type ExportColumn = { key: string; header: string; widthCharacters: numbe
 );
 
 // These labels are part of the file format: files exported earlier must still import.
-export const KIND_CELL_LABELS: Record<ItemKind, string> = { task: 'Task', material: 'Material' };
+const KIND_CELL_LABELS: Record<ItemKind, string> = { task: 'Task', material: 'Material' };
 
 export const STATUS_CELL_LABELS: Record<ItemStatus, string> = {
   todo: 'To do',
@@ -46,34 +40,6 @@ export const REMINDER_CELL_LABELS: Record<ReminderOffsetMin, string> = {
   1440: '1 day before',
   10080: '1 week before',
 };
-
-/**
- * Text that a spreadsheet would run as a formula (`=1+1`) or convert to a number or a date (`007`, `1/2`).
- * Leading apostrophes match too, which makes the escape reversible.
- */
-const CONVERTIBLE_TEXT = /^'*\s*(?:[=+\-@＝＋－＠]|\d[\d\s.,:/%-]*$)/;
-
-export function escapeCsvText(text: string): string {
-  return CONVERTIBLE_TEXT.test(text) ? `'${text}` : text;
-}
-
-/** The inverse of `escapeCsvText`. It does not apply to XLSX cells. */
-export function unescapeCsvText(text: string): string {
-  return text.startsWith("'") && CONVERTIBLE_TEXT.test(text) ? text.slice(1) : text;
-}
-
-/** Returns one line an entry: `[x] Measure` or `[ ] Order`. */
-export function formatChecklistCell(entries: readonly ExportChecklistEntry[]): string {
-  return entries.map(({ text, done }) => `[${done ? 'x' : ' '}] ${text}`).join('\n');
-}
-
-/** The inverse of `formatChecklistCell`. A line without a marker continues the entry above it. */
-export function parseChecklistCell(cellText: string): ExportChecklistEntry[] {
-  return cellText
-    .split(/\r?\n(?=\[[ x]\] )/i)
-    .map((line) => ({ text: line.replace(/^\[[ x]\] /i, '').trim(), done: /^\[x\] /i.test(line) }))
-    .filter(({ text }) => text !== '');
-}
 
 /**
  * Includes quantity × unit price, so that the column sums to the app's total. 0 is an entered cost of 0,
@@ -104,7 +70,7 @@ function findReminderLabel({ item }: ExportRow): string | null {
   return item.reminderOffsetMin === null ? null : REMINDER_CELL_LABELS[item.reminderOffsetMin];
 }
 
-/** An exported sheet is this header row, then one row an item. It has no title, section or total rows. */
+/** An exported sheet is this header row, then one row for each item. It has no title, section or total rows. */
 // prettier-ignore
 export const EXPORT_COLUMNS = [
   { key: 'home', header: 'Home', widthCharacters: 20, type: 'text', getValue: (row) => row.homeName },

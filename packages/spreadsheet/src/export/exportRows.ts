@@ -1,5 +1,13 @@
-import type { ExportRow } from './columns';
-import type { ExportSource } from './exportSource';
+import type { ChecklistEntry } from '../checklistCell';
+import type { ExportItem, ExportPayment, ExportSource } from './exportSource';
+
+export interface ExportRow {
+  homeName: string;
+  projectName: string;
+  item: ExportItem;
+  payments: readonly ExportPayment[];
+  entries: readonly ChecklistEntry[];
+}
 
 export function listExportRows({ home, projects, getPayments, getEntries }: ExportSource): ExportRow[] {
   return projects.flatMap((project) =>

@@ -1,6 +1,8 @@
 import type { MoneyFormat, RecordedPayment, SpendingSettings, SupplierItem } from '@lintel/budget';
 import type { SliceOptions } from '@lintel/slices';
 
+import type { ChecklistEntry } from '../checklistCell';
+
 export type ReminderOffsetMin = 0 | 60 | 1440 | 10080;
 
 export interface ExportItem extends SupplierItem {
@@ -17,11 +19,6 @@ export interface ExportPayment extends RecordedPayment {
   note: string;
 }
 
-export interface ExportChecklistEntry {
-  text: string;
-  done: boolean;
-}
-
 export interface ExportProject {
   name: string;
   /** ISO date. */
@@ -35,7 +32,7 @@ export interface ExportSource {
   home: SpendingSettings & { name: string };
   projects: readonly ExportProject[];
   getPayments: (item: ExportItem) => readonly ExportPayment[];
-  getEntries: (item: ExportItem) => readonly ExportChecklistEntry[];
+  getEntries: (item: ExportItem) => readonly ChecklistEntry[];
 }
 
 export type ExportOptions = MoneyFormat & SliceOptions;

@@ -1,8 +1,7 @@
-export { writeAccountArchive, writeAccountJson } from './accountData';
-export type { AccountData, AccountPhotos } from './accountData';
-export * from './exportSource';
+export { writeAccountArchive, writeAccountJson, type AccountData } from './accountData';
+export { getExportTitle, type ExportSource } from './exportSource';
 export { buildExportFileName } from './fileName';
-export { getReportPage } from './report/reportStyles';
+export { getReportPage } from './report/reportPage';
 export { writeReportHtml } from './report/writeReportHtml';
 export { writeCsv } from './writeCsv';
 export { CellTooLongError } from './xlsx/worksheet';

@@ -21,7 +21,7 @@ describe.each([
   ['report', (options) => writeReportHtml(SOURCE, { ...USD, createdAt: new Date(), ...options })],
   ['account', (options) => writeAccountJson(ACCOUNT, { appendBytes: async () => {}, ...options })],
 ])('a long %s export', (_name, runExport) => {
-  it('reports rising progress', async () => {
+  it('reports monotonic progress up to 1', async () => {
     const fractions = [];
 
     await runExport({ onProgress: (fraction) => fractions.push(fraction) });

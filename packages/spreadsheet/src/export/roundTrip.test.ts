@@ -154,7 +154,7 @@ describe.each([
     expect(preview.items).toMatchObject([{ title }]);
   });
 
-  it('keeps a material’s actual tied to its quantity and unit price', async () => {
+  it('sets no actual on a material whose cost is quantity × unit price', async () => {
     const item = buildItem({ kind: 'material', quantity: 4.1, unitPriceMinor: 1995 });
 
     const preview = await exportAndImport(buildSource([item]));

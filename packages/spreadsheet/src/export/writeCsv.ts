@@ -1,13 +1,14 @@
-import { formatAmountInput, formatQuantity, type MoneyFormat } from '@lintel/budget';
+import { formatAmountInput, formatQuantity, getDecimalSeparator, type MoneyFormat } from '@lintel/budget';
 import { createCheckpoint } from '@lintel/slices';
 import { lightFormat } from 'date-fns/lightFormat';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 
+import { escapeCsvText } from '../csvText';
 import { forEachBatch } from './batches';
 import { concatenateBytes } from './bytes';
-import { escapeCsvText, EXPORT_COLUMNS, type ExportColumn, type ExportRow } from './columns';
-import { listExportRows } from './exportRows';
+import { EXPORT_COLUMNS, type ExportColumn } from './columns';
+import { listExportRows, type ExportRow } from './exportRows';
 import type { ExportOptions, ExportSource } from './exportSource';
 
 /** Without it, Excel reads UTF-8 in the system's legacy encoding. */
@@ -18,8 +19,7 @@ const QUOTED_COLUMNS = EXPORT_COLUMNS.map(({ type }) => type === 'text');
 
 /** Excel splits on the region's list separator. Switzerland's is a semicolon despite its decimal point. */
 function getDelimiter(locale: string): string {
-  const hasDecimalComma = formatQuantity(0.5, { locale }).includes(',');
-  return hasDecimalComma || /-(CH|LI)\b/.test(locale) ? ';' : ',';
+  return getDecimalSeparator(locale) === ',' || /-(CH|LI)\b/.test(locale) ? ';' : ',';
 }
 
 function formatCell(column: ExportColumn, row: ExportRow, format: MoneyFormat): string | null {

@@ -5,7 +5,7 @@ import { concatenateBytes } from './bytes';
 /** The fastest level, because Hermes runs the compressor in its interpreter. */
 const DEFLATE_OPTIONS = { level: 1 } as const;
 
-export interface ZipTextEntry {
+interface ZipTextEntry {
   appendText(text: string): void;
   close(): void;
 }

@@ -2,9 +2,8 @@ import { mapInSteps, type Steps } from '@lintel/slices';
 
 import { findPlainHeadings, findSummingHeadings, isLabelOnly } from './headingRows';
 import { findRepeatedHeader, isLaterHeader, renamesColumn } from './laterHeaders';
-import type { ParsedRow } from './parseRow';
+import { buildRowIssue, type ParsedRow } from './parseRow';
 import type { SheetLayout } from './rowReader';
-import { toRowReference } from './sourceRow';
 import { findTotalRows } from './totalRows';
 import type { ColumnRole, SkipReason } from './types';
 
@@ -18,7 +17,7 @@ const AMOUNT_ROLES: readonly ColumnRole[] = ['budget', 'actual', 'paid', 'unitPr
 /** `500-700`, `#REF!` and `=B2*C2` stand for an amount, unlike `TBD`. */
 const MALFORMED_AMOUNT = /\d|^[#=]/;
 
-function findAmountProblem({ issues, item, statedAmounts }: ParsedRow): SkipReason | null {
+function findAmountSkipReason({ issues, item, statedAmounts }: ParsedRow): SkipReason | null {
   const hasPerUnitBudget = item.budgetMinor > 0 && statedAmounts.budget === 0;
   for (const { role, reason, text } of issues) {
     if (reason === 'negative') return 'negative_amount';
@@ -60,9 +59,9 @@ export function* classifyRows(
   headerLabels: readonly string[],
   layout: SheetLayout,
 ): Steps<ClassifiedRow[]> {
-  const findProblem = (row: ParsedRow): SkipReason | null => {
+  const findItemSkipReason = (row: ParsedRow): SkipReason | null => {
     if (!row.hasTitle) return 'no_title';
-    return hasShiftedCells(row, headerLabels, layout) ? 'shifted_cells' : findAmountProblem(row);
+    return hasShiftedCells(row, headerLabels, layout) ? 'shifted_cells' : findAmountSkipReason(row);
   };
   const summingHeadings = yield* findSummingHeadings(rows, [0.7, 0.75]);
   const totalTypes = yield* findTotalRows(rows, summingHeadings, [0.75, 0.82]);
@@ -79,7 +78,7 @@ export function* classifyRows(
 
   return yield* mapInSteps(rows, [0.85, 0.9], (row, index): ClassifiedRow => {
     // Every exported item has a type and a status; a total row that the user added has neither.
-    if (layout.isExport && row.hasItemDetails) return { ...row, skipReason: findProblem(row) };
+    if (layout.isExport && row.hasItemDetails) return { ...row, skipReason: findItemSkipReason(row) };
     const repeatedHeaderReason = findRepeatedHeader(row, lowerCaseLabels);
     if (repeatedHeaderReason !== null || isLaterHeader(row)) {
       isInOtherTable = row.issues.some((issue) => renamesColumn(issue, headerLabels));
@@ -93,16 +92,7 @@ export function* classifyRows(
     if (index < titleRowCount) return { ...row, skipReason: 'above_header' };
 
     const issues = [...row.issues];
-    if (totalType === 'possible_total') {
-      const columnIndex = layout.columnIndexes.title ?? null;
-      issues.push({
-        ...toRowReference(row.source),
-        columnIndex,
-        role: 'title',
-        reason: totalType,
-        text: row.label,
-      });
-    }
-    return { ...row, issues, skipReason: findProblem(row) };
+    if (totalType === 'possible_total') issues.push(buildRowIssue(row, totalType, layout));
+    return { ...row, issues, skipReason: findItemSkipReason(row) };
   });
 }

@@ -1,17 +1,20 @@
 import { calculateItemActual, calculateItemForecast } from '@lintel/budget';
-import { mapInSteps, type Steps } from '@lintel/slices';
+import { mapInSteps, type ProgressRange, type Steps } from '@lintel/slices';
 
 import { TOTAL_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
 import type { ClassifiedRow } from './classifyRows';
+import { buildRowIssue } from './parseRow';
 import { RowReader, type SheetLayout } from './rowReader';
-import { listStatedRoles, RunningSums } from './runningSums';
 import { getCell, listFilledCells, toRowReference } from './sourceRow';
-import type { CellIssue, ImportedItem, ImportPreview, ImportTotals, TotalMismatch } from './types';
+import type { CellIssue, ImportedItem, ImportPreview, ImportTotals, SkipReason } from './types';
 
 type Results = Pick<ImportPreview, 'items' | 'skippedRows' | 'cellIssues' | 'projectNames' | 'totals'>;
 
 const CURRENCY_SYMBOL = /[$£¥\u20a0-\u20cf]/;
+
+/** The project and home cells of such a row do not apply to the rows below it. */
+const NON_ITEM_REASONS: readonly SkipReason[] = ['above_header', 'header', 'total', 'summary'];
 
 function addToTotals(totals: ImportTotals, item: ImportedItem): void {
   totals.itemCount += 1;
@@ -43,19 +46,19 @@ function createCurrencyCheck({ columnIndexes }: SheetLayout): (row: ClassifiedRo
 }
 
 /** A titled row that is known as a total only by its amounts may be an item that equals their sum by chance. */
-function listSkippedRowIssues(row: ClassifiedRow, { columnIndexes }: SheetLayout): CellIssue[] {
-  if (row.skipReason !== 'total' || !row.hasTitle || TOTAL_PATTERN.test(normalizePhrase(row.label)))
-    return [];
-  const columnIndex = columnIndexes.title ?? null;
-  return [
-    { ...toRowReference(row.source), columnIndex, role: 'title', reason: 'possible_item', text: row.label },
-  ];
+function isPossibleItem({ skipReason, hasTitle, label }: ClassifiedRow): boolean {
+  return skipReason === 'total' && hasTitle && !TOTAL_PATTERN.test(normalizePhrase(label));
+}
+
+/** In a typed sheet, "Kitchen" and "kitchen." are one project. */
+function getProjectKey(projectName: string, { isExport }: SheetLayout): string {
+  return isExport ? projectName : normalizePhrase(projectName) || projectName;
 }
 
 export function* collectResults(
   rows: readonly ClassifiedRow[],
   layout: SheetLayout,
-  progressRange: readonly [number, number],
+  progressRange: ProgressRange,
 ): Steps<Results> {
   const totals = { itemCount: 0, budgetMinor: 0, actualMinor: 0, paidMinor: 0, forecastMinor: 0 };
   const results: Omit<Results, 'projectNames'> = { items: [], skippedRows: [], cellIssues: [], totals };
@@ -71,19 +74,18 @@ export function* collectResults(
       projectName =
         reader.readText('project', layout.fieldLimits.projectName, row.label.replace(/ ?:$/, '')) || null;
       results.cellIssues.push(...reader.issues);
-    } else if (!['above_header', 'header', 'total', 'summary'].includes(row.skipReason ?? '')) {
+    } else if (row.skipReason === null || !NON_ITEM_REASONS.includes(row.skipReason)) {
       projectName = row.item.projectName ?? projectName;
       homeName = row.item.homeName ?? homeName;
     }
     if (row.skipReason !== null) {
       const text = listFilledCells(row.source).join(' · ');
       results.skippedRows.push({ ...toRowReference(row.source), reason: row.skipReason, text });
-      results.cellIssues.push(...listSkippedRowIssues(row, layout));
+      if (isPossibleItem(row)) results.cellIssues.push(buildRowIssue(row, 'possible_item', layout));
       return;
     }
     if (projectName !== null) {
-      // In a typed sheet, "Kitchen" and "kitchen." are one project.
-      const key: string = (!layout.isExport && normalizePhrase(projectName)) || projectName;
+      const key = getProjectKey(projectName, layout);
       projectName = projectNamesByKey.get(key) ?? projectName;
       projectNamesByKey.set(key, projectName);
     }
@@ -92,36 +94,4 @@ export function* collectResults(
     addToTotals(totals, row.item);
   });
   return { ...results, projectNames: [...projectNamesByKey.values()] };
-}
-
-/** Returns the amounts on total rows that equal neither a run of items above them nor the whole sheet. */
-export function* findTotalMismatches(
-  rows: readonly ClassifiedRow[],
-  progressRange: readonly [number, number],
-): Steps<TotalMismatch[]> {
-  const sums = new RunningSums();
-  const unmatchedAmounts = yield* mapInSteps(rows, progressRange, (row) => {
-    if (row.skipReason === null || row.skipReason === 'skipped_by_user') sums.addRow(row);
-    if (row.skipReason === 'heading') sums.startSection();
-    if (row.skipReason !== 'total') return [];
-    const runs = sums.listSums().filter(({ rowCount }) => rowCount > 0);
-    sums.endSubtotal();
-    return listStatedRoles(row)
-      .filter((role) => !runs.some((sum) => sum.matchesAmount(row, role)))
-      .map((role) => ({ row, role, runAmounts: runs.map((sum) => sum.itemAmounts[role]) }));
-  });
-
-  // A lone total is the grand total. Among several, each most likely sums the run that is closest to it.
-  const hasSubtotals = rows.filter(({ skipReason }) => skipReason === 'total').length > 1;
-  return unmatchedAmounts
-    .flat()
-    .filter(({ row, role }) => !sums.sheet.matchesAmount(row, role))
-    .map(({ row, role, runAmounts }) => {
-      const statedMinor = Math.round(row.statedAmounts[role]);
-      const candidates = hasSubtotals ? runAmounts : runAmounts.slice(-1);
-      const [calculatedMinor = sums.sheet.itemAmounts[role]] = candidates.sort(
-        (first, second) => Math.abs(first - statedMinor) - Math.abs(second - statedMinor),
-      );
-      return { ...toRowReference(row.source), role, text: row.label, statedMinor, calculatedMinor };
-    });
 }

@@ -1,5 +1,5 @@
-import { formatQuantity, getCurrencyExponent, type DecimalSeparator } from '@lintel/budget';
-import { mapInSteps, type Steps } from '@lintel/slices';
+import { getCurrencyExponent, getDecimalSeparator } from '@lintel/budget';
+import { mapInSteps, type ProgressRange, type Steps } from '@lintel/slices';
 
 import { getLocaleDateOrder, listDateReadings } from './dateCell';
 import { listNumberReadings, splitUnit } from './numberCell';
@@ -61,8 +61,7 @@ function guessFormat(
     const usualOrder = /^\d+\./.test(sample) ? 'day_first' : getLocaleDateOrder(locale);
     return { answer: sheetAnswer ?? usualOrder, isCertain: sheetAnswer !== undefined };
   }
-  const localeSeparator: DecimalSeparator = formatQuantity(0.5, { locale }).includes(',') ? ',' : '.';
-  const expectedSeparator = sheetAnswer ?? localeSeparator;
+  const expectedSeparator = sheetAnswer ?? getDecimalSeparator(locale);
   if (role === 'quantity' || getCurrencyExponent(currency) >= GROUP_SIZE) {
     return { answer: expectedSeparator, isCertain: sheetAnswer !== undefined };
   }
@@ -76,7 +75,7 @@ export function* decideColumnFormats(
   rows: readonly SourceRow[],
   { columns, isExport }: { columns: readonly ImportColumn[]; isExport: boolean },
   options: ImportOptions,
-  progressRange: readonly [number, number],
+  progressRange: ProgressRange,
 ): Steps<{ formats: ColumnFormats; formatQuestions: FormatQuestion[] }> {
   const createEvidence = (role: ColumnRole, type: FormatQuestion['type']): ColumnEvidence[] => {
     const columnIndexes = columns

@@ -52,11 +52,16 @@ export function profileColumns(rows: readonly SourceRow[], minColumnCount = 0): 
   });
 }
 
+export function isTrueForMajority<Value>(
+  values: readonly Value[],
+  predicate: (value: Value) => boolean,
+): boolean {
+  return values.filter(predicate).length > values.length / 2;
+}
+
 function hasMostlyPhrases({ values }: ColumnProfile, patterns: readonly RegExp[]): boolean {
   const phrases = values.map((value) => normalizePhrase(String(value)));
-  return (
-    phrases.filter((phrase) => patterns.some((pattern) => pattern.test(phrase))).length * 2 > values.length
-  );
+  return isTrueForMajority(phrases, (phrase) => patterns.some((pattern) => pattern.test(phrase)));
 }
 
 export function hasKindValues(profile: ColumnProfile): boolean {

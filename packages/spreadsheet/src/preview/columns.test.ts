@@ -21,12 +21,12 @@ it.each([
 });
 
 it('does not take a column of item numbers for the title', () => {
-  expect(
-    previewRows([
-      ['Item', 'Description', 'Budget'],
-      [1, 'Tiles', 10],
-    ]).items[0].title,
-  ).toBe('Tiles');
+  const preview = previewRows([
+    ['Item', 'Description', 'Budget'],
+    [1, 'Tiles', 10],
+  ]);
+
+  expect(preview.items[0].title).toBe('Tiles');
 });
 
 it('describes each column with its header, role and samples', () => {
@@ -63,20 +63,20 @@ it('reads the first row as an item when headerRowIndex is null', () => {
 });
 
 it('does not take a first item without a price for the header', () => {
-  expect(
-    previewRows([
-      ['Range hood', 'TBD'],
-      ['Tiles', 10],
-    ]).headerRowIndex,
-  ).toBeNull();
+  const preview = previewRows([
+    ['Range hood', 'TBD'],
+    ['Tiles', 10],
+  ]);
+
+  expect(preview.headerRowIndex).toBeNull();
 });
 
 it('merges project names that differ only in letter case', () => {
-  expect(
-    previewRows([
-      ['Room', 'Item'],
-      ['Kitchen', 'Tiles'],
-      ['kitchen', 'Grout'],
-    ]).projectNames,
-  ).toEqual(['Kitchen']);
+  const preview = previewRows([
+    ['Room', 'Item'],
+    ['Kitchen', 'Tiles'],
+    ['kitchen', 'Grout'],
+  ]);
+
+  expect(preview.projectNames).toEqual(['Kitchen']);
 });

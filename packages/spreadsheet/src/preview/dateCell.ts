@@ -1,16 +1,16 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { UNIX_EPOCH_SERIAL } from '../sheet';
 import { createExactPattern, normalizePhrase } from '../vocabulary/phrases';
 import type { CellValue } from './sourceRow';
 import type { DateOrder } from './types';
 
 /** A cell's ISO date under each order, or null where that date does not exist. */
-export type DateReadings = Record<DateOrder, string | null>;
+type DateReadings = Record<DateOrder, string | null>;
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;
 const DEFAULT_DUE_HOUR = 9;
-const DAY_MS = 86_400_000;
-/** The spreadsheet serial number of 1970-01-01. */
-const UNIX_EPOCH_SERIAL = 25_569;
 
 const TIME_SUFFIX =
   /(?:T|,?\s(?:at\s)?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s?(?:([ap])\.?m\.?)?\s?(Z|UTC|GMT|[+-]\d\d(?::?\d\d)?)?$/i;
@@ -33,8 +33,8 @@ const MONTH_PATTERNS = [
   'dec*, dez*, dic*, des*',
 ].map(createExactPattern);
 
-function toTwoDigits(numeral: string): string {
-  return String(Number(numeral)).padStart(2, '0');
+function formatUtcDate(date: Date): string {
+  return date.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 function toIsoDate(yearText: string, monthText: string, dayText: string): string | null {
@@ -42,7 +42,7 @@ function toIsoDate(yearText: string, monthText: string, dayText: string): string
   const date = new Date(Date.UTC(year, Number(monthText) - 1, Number(dayText)));
   const isValid = date.getUTCMonth() + 1 === Number(monthText) && date.getUTCDate() === Number(dayText);
   if (!isValid || year < MIN_YEAR || year > MAX_YEAR) return null;
-  return `${year}-${toTwoDigits(monthText)}-${toTwoDigits(dayText)}`;
+  return formatUtcDate(date);
 }
 
 function toSingleReading(isoDate: string | null): DateReadings {
@@ -64,7 +64,7 @@ export function listDateReadings(cell: CellValue): DateReadings {
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   // A date cell that has lost its format shows its serial number.
   if (/^[3-7]\d{4}(?:\.\d+)?$/.test(text)) {
-    return toSingleReading(new Date((Number(text) - UNIX_EPOCH_SERIAL) * DAY_MS).toISOString().slice(0, 10));
+    return toSingleReading(formatUtcDate(new Date((Number(text) - UNIX_EPOCH_SERIAL) * millisecondsInDay)));
   }
 
   const [first = '', second = '', third = '', ...extraParts] = text.match(/\d+/g) ?? [];
@@ -87,14 +87,23 @@ export function readDate(cell: CellValue, dateOrder: DateOrder): string | null {
   return readings[dateOrder] ?? readings.day_first ?? readings.month_first;
 }
 
+/** Returns `zone` (`GMT`, `+02`, `+0200`) in ISO form (`Z`, `+02:00`). An empty `zone` is local time. */
+function toIsoOffset(zone: string): string {
+  if (zone === '') return '';
+  const [, hours, minutes = '00'] = /^([+-]\d\d):?(\d\d)?$/.exec(zone) ?? [];
+  return hours ? `${hours}:${minutes}` : 'Z';
+}
+
 /** Combines `isoDate` with the time in `cell`, which is local unless it has an offset. */
 export function toTimestamp(isoDate: string, cell: CellValue): string {
   const [, hourText, minute = '00', second = '00', meridiem, zone = ''] =
     TIME_SUFFIX.exec(String(cell)) ?? [];
   let hour = Number(hourText ?? DEFAULT_DUE_HOUR);
   if (meridiem) hour = (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0);
-  const offset = /\d/.test(zone) ? `${zone.slice(0, 3)}:${zone.slice(3).slice(-2) || '00'}` : zone && 'Z';
-  const date = new Date(`${isoDate}T${String(hour).padStart(2, '0')}:${minute}:${second}${offset}`);
+  const date = new Date(
+    `${isoDate}T${String(hour).padStart(2, '0')}:${minute}:${second}${toIsoOffset(zone)}`,
+  );
+  // An invalid time, such as 25:00, is replaced by the default.
   return Number.isNaN(date.getTime()) ? toTimestamp(isoDate, '') : date.toISOString();
 }
 

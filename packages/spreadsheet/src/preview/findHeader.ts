@@ -12,7 +12,7 @@ export interface Header {
 
 const SEARCHED_ROW_COUNT = 30;
 
-function countValues(row: SourceRow): number {
+function countNumbersAndDates(row: SourceRow): number {
   return row.cells.map(getContentType).filter((type) => type === 'number' || type === 'date').length;
 }
 
@@ -28,7 +28,9 @@ function findFirstColumnIndex(row: SourceRow): number {
 function findKnownHeaderRow(rows: readonly SourceRow[]): SourceRow | undefined {
   const scores = rows.map(
     (row) =>
-      countMeanings(row) - 2 * countValues(row) - listFilledCells(row).slice(1).filter(isPlaceholder).length,
+      countMeanings(row) -
+      2 * countNumbersAndDates(row) -
+      listFilledCells(row).slice(1).filter(isPlaceholder).length,
   );
   const bestScore = Math.max(...scores);
   if (bestScore >= 2) return rows[scores.indexOf(bestScore)];
@@ -39,7 +41,7 @@ function findKnownHeaderRow(rows: readonly SourceRow[]): SourceRow | undefined {
 
 /** In an unknown language, the header is the last row before the data that has words above the numbers. */
 function findForeignHeaderRow(rows: readonly SourceRow[]): SourceRow | undefined {
-  const dataRows = rows.filter((row) => countValues(row) > 0);
+  const dataRows = rows.filter((row) => countNumbersAndDates(row) > 0);
   const numberColumns = profileColumns(dataRows).filter(({ contentType }) => contentType === 'number');
   let headerRow: SourceRow | undefined;
   let maxDataWidth = 0;
@@ -65,7 +67,7 @@ function splitsMergedCell(upperRow: SourceRow, lowerRow: SourceRow): boolean {
   );
 }
 
-/** Group labels tell repeated labels apart, as "Estimated" and "Actual" do above two "Labour" columns. */
+/** Group labels distinguish repeated labels, as "Estimated" and "Actual" do above two "Labour" columns. */
 function groupsRepeatedLabels(upperRow: SourceRow, lowerRow: SourceRow): boolean {
   const labels = listFilledCells(lowerRow);
   return (
@@ -77,7 +79,8 @@ function groupsRepeatedLabels(upperRow: SourceRow, lowerRow: SourceRow): boolean
 }
 
 function joinHeaderRows(upperRow: SourceRow | undefined, lowerRow: SourceRow | undefined): Header | null {
-  if (!upperRow || !lowerRow || countValues(upperRow) + countValues(lowerRow) > 0) return null;
+  if (!upperRow || !lowerRow || countNumbersAndDates(upperRow) + countNumbersAndDates(lowerRow) > 0)
+    return null;
   if (!splitsMergedCell(upperRow, lowerRow) && !groupsRepeatedLabels(upperRow, lowerRow)) return null;
 
   const length = Math.max(upperRow.cells.length, lowerRow.cells.length);

@@ -72,11 +72,11 @@ describe('numbers', () => {
     expect(previewColumn('Budget', [cell], { currency }).items[0].budgetMinor).toBe(expectedMinor);
   });
 
-  it('takes a unit out of a quantity', () => {
+  it('splits a quantity from its unit', () => {
     expect(previewColumn('Quantity', ['12,5 m2']).items[0]).toMatchObject({ quantity: 12.5, unit: 'm2' });
   });
 
-  it('points out an amount in a second currency', () => {
+  it('reports an amount in a second currency', () => {
     expect(previewColumn('Budget', ['$5', '€6']).cellIssues).toMatchObject([
       { rowNumber: 3, reason: 'other_currency', text: '€6' },
     ]);

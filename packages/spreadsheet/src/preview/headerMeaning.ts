@@ -7,8 +7,9 @@ export type HeaderMeaning =
   ColumnRole | 'description' | 'section' | 'total' | 'price' | 'cost' | 'date' | 'derived' | 'ancillary';
 
 const MAX_HEADER_LENGTH = 60;
+const CAMEL_CASE_BOUNDARY = /([a-z]{2})([A-Z][a-z]{2})/g;
 
-/** The first rule whose concepts all occur in the header wins. */
+/** Each rule is a meaning, then the concepts that must all occur in the header. Likeliest first. */
 const MEANING_RULES: readonly [HeaderMeaning, ...HeaderConcept[]][] = [
   ['ancillary', 'ancillary'],
   ['paid', 'paidBalance'],
@@ -65,10 +66,7 @@ export function listHeaderMeanings(header: string): HeaderMeaning[] {
   // "% of budget" is no amount, but "Total incl. 20% VAT" is.
   if (header.includes('%') && !/\d ?%/.test(header)) return ['ancillary'];
   // "Paid to date" is an amount.
-  const phrase = normalizePhrase(header.replace(/([a-z]{2})([A-Z][a-z]{2})/g, '$1 $2')).replace(
-    ' to date',
-    '',
-  );
+  const phrase = normalizePhrase(header.replace(CAMEL_CASE_BOUNDARY, '$1 $2')).replace(' to date', '');
   return MEANING_RULES.filter(([, ...concepts]) =>
     concepts.every((concept) => HEADER_PATTERNS[concept].test(phrase)),
   ).map(([meaning]) => meaning);

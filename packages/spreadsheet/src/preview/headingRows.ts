@@ -1,10 +1,22 @@
-import { mapInSteps, type Steps } from '@lintel/slices';
+import { mapInSteps, type ProgressRange, type Steps } from '@lintel/slices';
 
 import { ROOM_PATTERN, TOTAL_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
 import { isBlankValue } from './numberCell';
 import type { ParsedRow } from './parseRow';
 import { listStatedRoles, RowSum } from './runningSums';
+
+/** A row that holds only a label, with the evidence that it is a heading. */
+interface HeadingCandidate {
+  row: ParsedRow;
+  isStyled: boolean;
+  isRoom: boolean;
+  /** No titled row precedes it. */
+  isFirst: boolean;
+  /** An empty row precedes it. */
+  followsGap: boolean;
+  followsTotal: boolean;
+}
 
 /** What a formula that was filled down shows on a row without amounts. */
 const ZERO_AMOUNT = /^\D{0,3}0(?:[.,]0+)?\D{0,3}$/;
@@ -38,7 +50,7 @@ export function isRoomName({ label }: ParsedRow): boolean {
 /** Returns the headings that carry the sum of the rows below them. The first row must be one of them. */
 export function* findSummingHeadings(
   rows: readonly ParsedRow[],
-  progressRange: readonly [number, number],
+  progressRange: ProgressRange,
 ): Steps<Set<ParsedRow>> {
   const headings: ParsedRow[] = [];
   let styledHeadingCount = 0;
@@ -61,16 +73,36 @@ export function* findSummingHeadings(
   return new Set(sum.rowCount === 0 && (headings.length > 1 || styledHeadingCount > 0) ? headings : []);
 }
 
-/** Tells headings from items without amounts. `isTotal` has an entry for each row. */
+function selectHeadings(candidates: HeadingCandidate[], hasGapBetweenItems: boolean): HeadingCandidate[] {
+  const markedCandidates = candidates.filter(
+    ({ isStyled, isRoom, followsTotal, followsGap }) =>
+      isStyled || isRoom || followsTotal || (followsGap && !hasGapBetweenItems),
+  );
+  const firstCandidates = candidates.filter(({ isFirst }) => isFirst);
+  const startsWithLabel = firstCandidates.length > 0;
+  // Where nothing marks them, lone labels are headings only if the sheet starts with one and has another.
+  if (markedCandidates.length === 0) return startsWithLabel && candidates.length > 1 ? candidates : [];
+
+  // One upper-case label in the middle of a list, such as "HVAC", is more likely an item.
+  const hasSections =
+    markedCandidates.length > 1 ||
+    markedCandidates.some(
+      ({ row, isFirst, isRoom, followsTotal, followsGap }) =>
+        isFirst || isRoom || followsTotal || !row.hasTitle || (followsGap && startsWithLabel),
+    );
+  return hasSections ? [...firstCandidates, ...markedCandidates] : [];
+}
+
+/** Distinguishes headings from items without amounts. `isTotal` has an entry for each row. */
 export function* findPlainHeadings(
   rows: readonly ParsedRow[],
   isTotal: readonly boolean[],
   hasProjectColumn: boolean,
-  progressRange: readonly [number, number],
+  progressRange: ProgressRange,
 ): Steps<Set<ParsedRow>> {
   const firstTitleIndex = rows.findIndex((row) => row.hasTitle);
   let hasGapBetweenItems = false;
-  const results = yield* mapInSteps(rows, progressRange, (row, index) => {
+  const candidates = yield* mapInSteps(rows, progressRange, (row, index) => {
     const previousRow = rows[index - 1];
     const nextRow = rows[index + 1];
     const followsGap = previousRow !== undefined && row.source.rowIndex - previousRow.source.rowIndex > 1;
@@ -95,23 +127,5 @@ export function* findPlainHeadings(
       },
     ];
   });
-
-  const candidates = results.flat();
-  const marked = candidates.filter(
-    ({ isStyled, isRoom, followsTotal, followsGap }) =>
-      isStyled || isRoom || followsTotal || (followsGap && !hasGapBetweenItems),
-  );
-  const first = candidates.filter(({ isFirst }) => isFirst);
-  // Where nothing marks them, lone labels are headings only if the sheet starts with one and has another.
-  if (marked.length === 0) {
-    return new Set(first.length > 0 && candidates.length > 1 ? candidates.map(({ row }) => row) : []);
-  }
-  // One upper-case label in the middle of a list, such as "HVAC", is more likely an item.
-  const hasSections =
-    marked.length > 1 ||
-    marked.some(
-      ({ row, isFirst, isRoom, followsTotal, followsGap }) =>
-        isFirst || isRoom || followsTotal || !row.hasTitle || (followsGap && first.length > 0),
-    );
-  return new Set(hasSections ? [...first, ...marked].map(({ row }) => row) : []);
+  return new Set(selectHeadings(candidates.flat(), hasGapBetweenItems).map(({ row }) => row));
 }

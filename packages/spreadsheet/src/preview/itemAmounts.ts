@@ -7,14 +7,24 @@ import {
   type ItemKind,
   type ItemStatus,
 } from '@lintel/budget';
+import type Big from 'big.js';
 
 import { NO_PATTERN, PAID_PATTERN, YES_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
+import type { NumberRole } from './columnFormats';
 import type { RowReader, SheetLayout } from './rowReader';
 import type { ImportedPayment, TotalRole } from './types';
 
 /** A row's own cells in signed, unrounded minor units, which is what the sheet's formulas sum. 0 if blank. */
 export type StatedAmounts = Record<TotalRole, number>;
+
+/** Signed and unrounded, with amounts in minor units. Null where the cell is blank or unreadable. */
+type ExactValues = Record<NumberRole, Big | null>;
+
+interface ItemState {
+  statedKind: ItemKind | null;
+  status: ItemStatus;
+}
 
 interface ItemAmounts {
   costs: BudgetItem;
@@ -43,21 +53,12 @@ function buildPayments(item: BudgetItem, paidMinor: number | null, date: string 
   return paidMinor > 0 ? [{ kind: 'payment', status: 'paid', amountMinor: paidMinor, date }] : [];
 }
 
-export function readItemAmounts(
+function buildCosts(
   reader: RowReader,
-  { statedKind, status }: { statedKind: ItemKind | null; status: ItemStatus },
-  { isExport, columnIndexes }: SheetLayout,
-): ItemAmounts {
-  const paidFlag = readPaidFlag(reader);
-  const exact = {
-    quantity: reader.readSignedNumber('quantity'),
-    unitPrice: reader.readExactAmount('unitPrice'),
-    unitBudget: reader.readExactAmount('unitBudget'),
-    budget: reader.readExactAmount('budget'),
-    actual: reader.readExactAmount('actual'),
-    paid: paidFlag === null ? reader.readExactAmount('paid') : null,
-  };
-
+  exact: ExactValues,
+  { statedKind, status }: ItemState,
+  isExport: boolean,
+): BudgetItem {
   const quantity = reader.roundValue('quantity', exact.quantity, QUANTITY_DECIMAL_PLACES);
   let unitPriceMinor = reader.roundValue('unitPrice', exact.unitPrice);
   if (calculateLineTotal(quantity ?? 0, unitPriceMinor ?? 0) > MAX_AMOUNT_MINOR) {
@@ -70,8 +71,11 @@ export function readItemAmounts(
     0;
 
   let actualMinor = reader.roundValue('actual', exact.actual);
-  if (actualMinor === 0 && status !== 'done' && !isExport) actualMinor = null;
-  if (unitPriceMinor === 0 && exact.unitPrice?.eq(0) && status !== 'done' && !isExport) unitPriceMinor = null;
+  // In a typed sheet, 0 on an unfinished row means that the cost is not known yet.
+  if (status !== 'done' && !isExport) {
+    if (actualMinor === 0) actualMinor = null;
+    if (exact.unitPrice?.eq(0)) unitPriceMinor = null;
+  }
   if (exact.quantity && exact.unitPrice && quantity !== null && unitPriceMinor !== null) {
     const derivedMinor = kind === 'material' ? calculateLineTotal(quantity, unitPriceMinor) : null;
     if (isExport) {
@@ -82,8 +86,25 @@ export function readItemAmounts(
       if (productMinor !== derivedMinor) actualMinor = productMinor;
     }
   }
+  return { kind, status, budgetMinor, actualMinor, quantity, unitPriceMinor };
+}
 
-  const costs = { kind, status, budgetMinor, actualMinor, quantity, unitPriceMinor };
+export function readItemAmounts(
+  reader: RowReader,
+  state: ItemState,
+  { isExport, columnIndexes }: SheetLayout,
+): ItemAmounts {
+  const paidFlag = readPaidFlag(reader);
+  const exact: ExactValues = {
+    quantity: reader.readSignedNumber('quantity'),
+    unitPrice: reader.readExactAmount('unitPrice'),
+    unitBudget: reader.readExactAmount('unitBudget'),
+    budget: reader.readExactAmount('budget'),
+    actual: reader.readExactAmount('actual'),
+    paid: paidFlag === null ? reader.readExactAmount('paid') : null,
+  };
+  const costs = buildCosts(reader, exact, state, isExport);
+
   const paidDate = reader.readDate('paidDate');
   const isMarkedPaid =
     paidDate !== null || PAID_PATTERN.test(normalizePhrase(String(reader.getCell('status'))));

@@ -14,10 +14,14 @@ const previewCells = (cells, options = {}) =>
 
 describe('amounts', () => {
   it.each([
-    ['a line total beats quantity × price', { Qty: 4, 'Unit price': 25, Total: 90 }, { actualMinor: 9000 }],
+    [
+      'a line total overrides quantity × price',
+      { Qty: 4, 'Unit price': 25, Total: 90 },
+      { actualMinor: 9000 },
+    ],
     ['a per-unit budget is multiplied out', { Qty: 4.1, 'Budget per unit': 19.95 }, { budgetMinor: 8180 }],
     [
-      'a line budget beats a per-unit budget',
+      'a line budget overrides a per-unit budget',
       { Qty: 4, 'Budget per unit': 20, Budget: 75 },
       { budgetMinor: 7500 },
     ],
@@ -51,8 +55,8 @@ describe('amounts', () => {
 
 describe('text', () => {
   it('reports an unknown status', () => {
-    expect(previewCells({ Status: 'Ask Sam' }).cellIssues).toMatchObject([
-      { role: 'status', reason: 'unknown_value', text: 'Ask Sam' },
+    expect(previewCells({ Status: 'On hold' }).cellIssues).toMatchObject([
+      { role: 'status', reason: 'unknown_value', text: 'On hold' },
     ]);
   });
 
@@ -86,7 +90,11 @@ describe("the app's own export", () => {
     ['keeps an item titled Total', { title: 'Total' }, { title: 'Total' }],
     ['keeps a cost of 0 on an unfinished item', { actual: 0 }, { actualMinor: 0 }],
     ['has no digit grouping', { quantity: '1,125' }, { quantity: 1.125 }],
-    ['keeps a derived cost derived', { quantity: 2, unitPrice: 5, actual: 10 }, { actualMinor: null }],
+    [
+      'sets no actual where it equals quantity × unit price',
+      { quantity: 2, unitPrice: 5, actual: 10 },
+      { actualMinor: null },
+    ],
   ])('%s', (_name, cells, expectedFields) => {
     expect(previewExportedRow(cells).items).toMatchObject([expectedFields]);
   });

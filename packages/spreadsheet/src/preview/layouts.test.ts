@@ -94,7 +94,7 @@ describe('amounts', () => {
     ['Subtotal', 'Total'],
     ['Cost ex VAT', 'Cost with VAT'],
     ['Original budget', 'Revised budget'],
-  ])('passes over "%s" for "%s"', (...headers) => {
+  ])('ignores "%s" beside "%s"', (...headers) => {
     const { totals } = previewRows([
       ['Item', ...headers],
       ['Boiler', 1000, 1200],
@@ -156,7 +156,7 @@ describe('amounts', () => {
   });
 });
 
-it('flags a row that is skipped as a total for its amount alone', () => {
+it('reports a row that is skipped as a total for its amount alone', () => {
   const { cellIssues } = previewRows([
     ['Item', 'Budget'],
     ['Sink', 500],

@@ -5,7 +5,7 @@ import type { CellValue } from './sourceRow';
 import type { ColumnRole } from './types';
 
 /** A cell's value under each decimal separator, or null where it is malformed. */
-export type NumberReadings = Record<DecimalSeparator, Big | null>;
+type NumberReadings = Record<DecimalSeparator, Big | null>;
 
 /** Spreadsheets keep 15 significant digits; the rest of a formula's result is binary error. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -33,8 +33,8 @@ export function listNumberReadings(cell: CellValue): NumberReadings {
     const value = new Big(cell).prec(SIGNIFICANT_DIGIT_COUNT);
     return { '.': value, ',': value };
   }
-  const pointValue = parseText(cell, '.');
-  return { '.': pointValue, ',': /[.,]/.test(cell) ? parseText(cell, ',') : pointValue };
+  const dotValue = parseText(cell, '.');
+  return { '.': dotValue, ',': /[.,]/.test(cell) ? parseText(cell, ',') : dotValue };
 }
 
 /** `decimalSeparator` decides only the cells that have two readings. */

@@ -1,6 +1,7 @@
 import { calculateItemForecast, type ItemKind, type ItemStatus } from '@lintel/budget';
 
-import { parseChecklistCell, REMINDER_CELL_LABELS } from '../export/columns';
+import { parseChecklistCell } from '../checklistCell';
+import { REMINDER_CELL_LABELS } from '../export/columns';
 import { KIND_PATTERNS, NO_PATTERN, STATUS_PATTERNS, YES_PATTERN } from '../vocabulary/cellPhrases';
 import { createExactPattern, normalizePhrase } from '../vocabulary/phrases';
 import { getContentType } from './columnProfiles';
@@ -9,7 +10,7 @@ import { readItemAmounts, type StatedAmounts } from './itemAmounts';
 import { isBlankValue, splitUnit } from './numberCell';
 import { RowReader, type SheetLayout } from './rowReader';
 import { toRowReference, type SourceRow } from './sourceRow';
-import type { CellIssue, ColumnRole, ImportedItem } from './types';
+import type { CellIssue, CellIssueReason, ColumnRole, ImportedItem } from './types';
 
 /** A row read as an item, before it is known whether it is one. */
 export interface ParsedRow {
@@ -114,4 +115,10 @@ export function parseRow(source: SourceRow, layout: SheetLayout): ParsedRow {
     (role) => !isBlankValue(reader.getCell(role)) && reader.getCell(role) !== label,
   );
   return { source, label, hasTitle, hasItemDetails, statedAmounts, item, issues: reader.issues };
+}
+
+/** Returns an issue that concerns the whole row, which is reported on its title. */
+export function buildRowIssue(row: ParsedRow, reason: CellIssueReason, layout: SheetLayout): CellIssue {
+  const columnIndex = layout.columnIndexes.title ?? null;
+  return { ...toRowReference(row.source), columnIndex, role: 'title', reason, text: row.label };
 }

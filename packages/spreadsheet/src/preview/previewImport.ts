@@ -3,13 +3,14 @@ import { mapInSteps, runSteps, runStepsInSlices, type SliceOptions, type Steps }
 import { assertRowCount } from '../read/importError';
 import type { Row } from '../sheet';
 import { classifyRows, type ClassifiedRow } from './classifyRows';
-import { collectResults, findTotalMismatches } from './collectResults';
+import { collectResults } from './collectResults';
 import { decideColumnFormats } from './columnFormats';
 import { findHeader, isExportHeader, type Header } from './findHeader';
 import { guessColumns } from './guessColumns';
 import { isLabelOnly, isRoomName } from './headingRows';
 import { parseRow, type ParsedRow } from './parseRow';
 import { toSourceRow } from './sourceRow';
+import { findTotalMismatches } from './totalMismatches';
 import type { ImportOptions, ImportPreview, RowOverride } from './types';
 
 function applyOverride(row: ClassifiedRow, override: RowOverride | undefined): ClassifiedRow {

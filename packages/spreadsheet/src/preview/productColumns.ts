@@ -1,4 +1,4 @@
-import type { ColumnProfile } from './columnProfiles';
+import { isTrueForMajority, type ColumnProfile } from './columnProfiles';
 import { isNumberCell, readNumber, splitUnit } from './numberCell';
 import { getCell, type CellValue, type SourceRow } from './sourceRow';
 
@@ -13,11 +13,8 @@ function removeUnit(cell: CellValue): CellValue {
 function isProduct(cells: readonly CellValue[]): boolean {
   return (['.', ','] as const).some((decimalSeparator) => {
     const [quantity, price, total] = cells.map((cell) => readNumber(cell, decimalSeparator));
-    return (
-      quantity &&
-      price &&
-      total?.minus(quantity.times(price)).abs().lt(total.times(RELATIVE_ROUNDING_TOLERANCE))
-    );
+    if (!quantity || !price || !total) return false;
+    return total.minus(quantity.times(price)).abs().lt(total.times(RELATIVE_ROUNDING_TOLERANCE));
   });
 }
 
@@ -27,7 +24,7 @@ export function findProductColumns<Column extends ColumnProfile>(
   rows: readonly SourceRow[],
 ): Column[] {
   const numberColumns = columns
-    .filter(({ values }) => values.map(removeUnit).filter(isNumberCell).length * 2 > values.length)
+    .filter(({ values }) => isTrueForMajority(values.map(removeUnit), isNumberCell))
     .sort((first, second) => first.columnIndex - second.columnIndex);
   const triples = numberColumns
     .slice(2, MAX_SEARCHED_COLUMN_COUNT)
@@ -37,7 +34,7 @@ export function findProductColumns<Column extends ColumnProfile>(
       .slice(0, SAMPLE_ROW_COUNT)
       .map((row) => triple.map(({ columnIndex }) => removeUnit(getCell(row, columnIndex))))
       .filter((cells) => !cells.includes(''));
-    return samples.filter(isProduct).length * 2 > samples.length;
+    return isTrueForMajority(samples, isProduct);
   });
   return productColumns ?? [];
 }

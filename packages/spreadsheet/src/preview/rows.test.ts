@@ -1,5 +1,5 @@
 import { MAX_AMOUNT_MINOR } from '@lintel/budget';
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { listItemValues, listSkipReasons, previewRows } from '../../test/importFixtures';
@@ -11,31 +11,26 @@ describe('total rows', () => {
   it.each(['Sous-total', 'Zwischensumme', 'Total incl. VAT', 'ИТОГО', '合計', 'Ընդամենը', ''])(
     'skips a sum labelled %j',
     (label) => {
-      expect(
-        listSkipReasons(
-          previewBudget([
-            ['Tiles', 120],
-            ['Grout', 15],
-            [label, 135],
-          ]),
-        ),
-      ).toEqual(['header', 'total']);
+      const preview = previewBudget([
+        ['Tiles', 120],
+        ['Grout', 15],
+        [label, 135],
+      ]);
+
+      expect(listSkipReasons(preview)).toEqual(['header', 'total']);
     },
   );
 
   it.each(['Total rewire', 'Provisional sum', 'Gesamtplanung'])('imports %j', (title) => {
-    expect(
-      listItemValues(
-        previewBudget([
-          ['Tiles', 120],
-          [title, 120],
-        ]),
-        'title',
-      ),
-    ).toEqual(['Tiles', title]);
+    const preview = previewBudget([
+      ['Tiles', 120],
+      [title, 120],
+    ]);
+
+    expect(listItemValues(preview, 'title')).toEqual(['Tiles', title]);
   });
 
-  it('imports, but points out, a round amount that happens to equal the sum above it', () => {
+  it('imports and reports a round amount that happens to equal the sum above it', () => {
     const preview = previewBudget([
       ['Tiles', 100],
       ['Grout', 200],
@@ -47,13 +42,13 @@ describe('total rows', () => {
   });
 
   it("reports a total that disagrees with the file's rows", () => {
-    expect(
-      previewBudget([
-        ['Tiles', 120],
-        ['Grout', 15],
-        ['Total', 120],
-      ]).totalMismatches,
-    ).toEqual([
+    const preview = previewBudget([
+      ['Tiles', 120],
+      ['Grout', 15],
+      ['Total', 120],
+    ]);
+
+    expect(preview.totalMismatches).toEqual([
       {
         rowIndex: 3,
         rowNumber: 4,
@@ -77,36 +72,36 @@ describe('total rows', () => {
   });
 
   it('accepts a total of unrounded values', () => {
-    expect(
-      previewBudget([
-        ['Tiles', 1 / 3],
-        ['Grout', 1 / 3],
-        ['Total', '0.67'],
-      ]).totalMismatches,
-    ).toEqual([]);
+    const preview = previewBudget([
+      ['Tiles', 1 / 3],
+      ['Grout', 1 / 3],
+      ['Total', '0.67'],
+    ]);
+
+    expect(preview.totalMismatches).toEqual([]);
   });
 
   it('accepts a total above its rows', () => {
-    expect(
-      previewBudget([
-        ['Total', 135],
-        ['Tiles', 120],
-        ['Grout', 15],
-      ]).totalMismatches,
-    ).toEqual([]);
+    const preview = previewBudget([
+      ['Total', 135],
+      ['Tiles', 120],
+      ['Grout', 15],
+    ]);
+
+    expect(preview.totalMismatches).toEqual([]);
   });
 
-  it('does not blame the file for a row that the user skips', () => {
-    expect(
-      previewBudget(
-        [
-          ['Tiles', 120],
-          ['Grout', 15],
-          ['Total', 135],
-        ],
-        { rowOverrides: { 2: 'skip' } },
-      ).totalMismatches,
-    ).toEqual([]);
+  it('reports no mismatch for a row that the user skips', () => {
+    const preview = previewBudget(
+      [
+        ['Tiles', 120],
+        ['Grout', 15],
+        ['Total', 135],
+      ],
+      { rowOverrides: { 2: 'skip' } },
+    );
+
+    expect(preview.totalMismatches).toEqual([]);
   });
 });
 
@@ -130,15 +125,13 @@ describe('other rows', () => {
   });
 
   it('lists the rows of a second table that has other columns', () => {
-    expect(
-      listSkipReasons(
-        previewBudget([
-          ['Sink', 200],
-          ['Item', 'Qty'],
-          ['Tiles', 20],
-        ]),
-      ),
-    ).toEqual(['header', 'header', 'other_table']);
+    const preview = previewBudget([
+      ['Sink', 200],
+      ['Item', 'Qty'],
+      ['Tiles', 20],
+    ]);
+
+    expect(listSkipReasons(preview)).toEqual(['header', 'header', 'other_table']);
   });
 
   it('skips the title of a sheet without a header', () => {
@@ -191,7 +184,7 @@ describe('any sheet', () => {
     fc.string(),
   );
   const rowsArbitrary = fc.array(fc.array(cellArbitrary, { maxLength: 6 }), { maxLength: 12 });
-  const parameters = { seed: 7, numRuns: 1000 };
+  const runOptions = { seed: 7, numRuns: 1000 };
 
   it('has each non-empty row either as an item or as a skipped row', () => {
     fc.assert(
@@ -203,7 +196,7 @@ describe('any sheet', () => {
           .sort((first, second) => first - second);
         expect(listedIndexes).toEqual(rows.flatMap((row, index) => (row.every(isEmptyCell) ? [] : [index])));
       }),
-      parameters,
+      runOptions,
     );
   });
 
@@ -221,7 +214,7 @@ describe('any sheet', () => {
           amounts.filter((amount) => !Number.isInteger(amount) || amount < 0 || amount > MAX_AMOUNT_MINOR),
         ).toEqual([]);
       }),
-      parameters,
+      runOptions,
     );
   });
 });

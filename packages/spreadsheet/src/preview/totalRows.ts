@@ -1,4 +1,4 @@
-import { mapInSteps, type Steps } from '@lintel/slices';
+import { mapInSteps, type ProgressRange, type Steps } from '@lintel/slices';
 
 import {
   ROOM_PATTERN,
@@ -11,7 +11,7 @@ import { isLabelOnly } from './headingRows';
 import type { ParsedRow } from './parseRow';
 import { listStatedRoles, RunningSums, type RowSum } from './runningSums';
 
-export type TotalType = 'total' | 'summary' | 'possible_total';
+type TotalType = 'total' | 'summary' | 'possible_total';
 
 /** Returns whether `phrase` says only "total", as "Grand total" and "Kitchen total" do and "Total rewire" does not. */
 function isTotalLabel(phrase: string, sectionPhrases: ReadonlySet<string>): boolean {
@@ -62,7 +62,7 @@ function findTotalType(
 export function* findTotalRows(
   rows: readonly ParsedRow[],
   summingHeadings: ReadonlySet<ParsedRow>,
-  progressRange: readonly [number, number],
+  progressRange: ProgressRange,
 ): Steps<(TotalType | null)[]> {
   const sums = new RunningSums();
   const sectionPhrases = new Set<string>();

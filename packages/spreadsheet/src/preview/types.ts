@@ -1,5 +1,8 @@
 import type { DecimalSeparator, ItemKind, ItemStatus, MoneyFormat, PaymentFields } from '@lintel/budget';
 
+import type { ChecklistEntry } from '../checklistCell';
+import type { ReminderOffsetMin } from '../export/exportSource';
+
 export const COLUMN_ROLES = [
   'title',
   'project',
@@ -77,8 +80,8 @@ export interface ImportedItem extends RowReference {
   unitPriceMinor: number | null;
   status: ItemStatus;
   dueAt: string | null;
-  reminderOffsetMin: 0 | 60 | 1440 | 10080 | null;
-  checklist: { text: string; done: boolean }[];
+  reminderOffsetMin: ReminderOffsetMin | null;
+  checklist: ChecklistEntry[];
   /** What the app shows as paid once `payments` are saved with the item. */
   paidMinor: number;
   paidDate: string | null;

@@ -23,7 +23,7 @@ const ERROR_MESSAGES = {
   unreadable_workbook: 'the file is damaged or is not an XLSX workbook',
 };
 
-export type ImportErrorCode = keyof typeof ERROR_MESSAGES;
+type ImportErrorCode = keyof typeof ERROR_MESSAGES;
 
 export class ImportError extends Error {
   readonly code: ImportErrorCode;

@@ -1,7 +1,7 @@
 import type { Checkpoint } from '@lintel/slices';
 import { parse, type ParseResult } from 'papaparse';
 
-import { unescapeCsvText } from '../export/columns';
+import { unescapeCsvText } from '../csvText';
 import { countNonEmptyRows, type Row } from '../sheet';
 import { assertRowCount, ImportError, MAX_COLUMN_COUNT } from './importError';
 
@@ -55,8 +55,9 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 function readBatch(text: string, delimiter: string): { rows: string[][]; length: number } | null {
   const result = parseRows(text, delimiter, ROWS_PER_BATCH);
   const malformedRowIndex = result.errors[0]?.row;
-  if (malformedRowIndex !== 0) {
-    const { data, meta } = malformedRowIndex ? parseRows(text, delimiter, malformedRowIndex) : result;
+  if (malformedRowIndex === undefined) return { rows: result.data, length: result.meta.cursor };
+  if (malformedRowIndex > 0) {
+    const { data, meta } = parseRows(text, delimiter, malformedRowIndex);
     return { rows: data, length: meta.cursor };
   }
   if (delimiter !== '\t') return null;

@@ -56,7 +56,7 @@ describe('readPastedText', () => {
       ],
     ],
     [
-      'an apostrophe that protects a formula character',
+      'an apostrophe that escapes a formula character',
       "'=1+1,5\n'70s lamp,6",
       [
         ['=1+1', '5'],
@@ -74,7 +74,7 @@ describe('readPastedText', () => {
     expect((await readPastedText(text)).rows).toEqual(expectedRows);
   });
 
-  it('names the row of a quote that would swallow the rows below it', async () => {
+  it('names the row of an unclosed quote', async () => {
     await expect(readPastedText('Item,Budget\n"Tiles,5\nGrout,6')).rejects.toMatchObject({
       code: 'malformed_quotes',
       rowNumber: 2,

@@ -1,5 +1,6 @@
-import type { Checkpoint } from '@lintel/slices';
+import { scaleCheckpoint, type Checkpoint } from '@lintel/slices';
 import { strToU8, zipSync } from 'fflate';
+import sumBy from 'lodash/sumBy';
 import readExcelFile from 'read-excel-file/universal';
 
 import { countNonEmptyRows, type Cell, type Sheet } from '../sheet';
@@ -7,7 +8,7 @@ import { assertRowCount } from './importError';
 import { unpackWorkbook } from './unpackWorkbook';
 import { buildWorksheetXml, iterateElements, iterateRowBatches } from './worksheetXml';
 
-const UNPACK_PROGRESS_SHARE = 0.2;
+const UNPACK_PROGRESS_FRACTION = 0.2;
 const SHARED_STRINGS_PER_STEP = 1000;
 
 const WORKSHEET_PATH = /^xl\/(?:worksheets\/|sheet)/;
@@ -27,7 +28,7 @@ function toCell(value: unknown): Cell {
 async function listSharedStrings(xml: string, checkpoint: Checkpoint): Promise<string[]> {
   const sharedStrings: string[] = [];
   for (const { content } of iterateElements(xml, 'si')) {
-    if (sharedStrings.length % SHARED_STRINGS_PER_STEP === 0) await checkpoint(UNPACK_PROGRESS_SHARE);
+    if (sharedStrings.length % SHARED_STRINGS_PER_STEP === 0) await checkpoint(UNPACK_PROGRESS_FRACTION);
     sharedStrings.push(content);
   }
   return sharedStrings;
@@ -47,12 +48,13 @@ function buildEmptyWorkbook(parts: ReadonlyMap<string, string>): Record<string, 
  * React Native lacks. It is therefore given a series of uncompressed workbooks, each with one batch of rows.
  */
 export async function readXlsx(bytes: Uint8Array, checkpoint: Checkpoint): Promise<Sheet[]> {
-  const parts = await unpackWorkbook(bytes, (fraction) => checkpoint(fraction * UNPACK_PROGRESS_SHARE));
+  const parts = await unpackWorkbook(bytes, scaleCheckpoint(checkpoint, [0, UNPACK_PROGRESS_FRACTION]));
   const [, sharedStringsXml = ''] = [...parts].find(([path]) => SHARED_STRINGS_PATH.test(path)) ?? [];
   const sharedStrings = await listSharedStrings(sharedStringsXml, checkpoint);
   const emptyWorkbook = buildEmptyWorkbook(parts);
   const worksheets = [...parts].filter(([path]) => WORKSHEET_PATH.test(path));
-  const totalLength = worksheets.reduce((sum, [, xml]) => sum + xml.length, 0);
+  const totalLength = sumBy(worksheets, ([, xml]) => xml.length);
+  const rowCheckpoint = scaleCheckpoint(checkpoint, [UNPACK_PROGRESS_FRACTION, 1]);
 
   const sheets: Sheet[] = [];
   let completedLength = 0;
@@ -62,15 +64,15 @@ export async function readXlsx(bytes: Uint8Array, checkpoint: Checkpoint): Promi
       const files = { ...emptyWorkbook, [path]: strToU8(buildWorksheetXml(rowsXml)) };
       const batchSheets = await readExcelFile(zipSync(files, { level: 0 }), { trim: false });
       for (const [sheetIndex, { sheet: name, data = [] }] of batchSheets.entries()) {
-        const { rows } = (sheets[sheetIndex] ??= { name, rows: [] });
+        const rows = sheets[sheetIndex]?.rows ?? [];
         // Rows keep their numbers, so a batch starts with an empty row for each row already read.
         const newRows = data.slice(rows.length).map((row) => row.map(toCell));
         nonEmptyRowCount += countNonEmptyRows(newRows);
         for (const row of newRows) rows.push(row);
+        sheets[sheetIndex] = { name, rows };
       }
       assertRowCount(nonEmptyRowCount);
-      const fraction = (completedLength + endOffset) / totalLength;
-      await checkpoint(UNPACK_PROGRESS_SHARE + (1 - UNPACK_PROGRESS_SHARE) * fraction);
+      await rowCheckpoint((completedLength + endOffset) / totalLength);
     }
     completedLength += xml.length;
   }

@@ -1,5 +1,6 @@
 import type { Checkpoint } from '@lintel/slices';
 import { DecodeUTF8, Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
+import sumBy from 'lodash/sumBy';
 
 import { ImportError, MAX_UNPACKED_BYTES } from './importError';
 
@@ -8,6 +9,7 @@ const PACKED_BYTES_PER_STEP = 8 * 1024;
 /** The workbook, its relationships, styles, shared strings and worksheets. */
 const REQUIRED_PART_PATH = /^xl\/(?:_rels\/workbook\.xml\.rels|(?:worksheets\/)?(?!calcChain)[^/]+\.xml)$/;
 
+/** Reads only the archive's directory: the filter rejects every entry, so nothing is inflated. */
 function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
   const entries: UnzipFileInfo[] = [];
   unzipSync(bytes, {
@@ -23,7 +25,7 @@ function assertSupportedArchive(entries: readonly UnzipFileInfo[]): void {
   const paths = entries.map((entry) => entry.name);
   if (paths.some((path) => /\.iwa$|Index\.zip$/.test(path))) throw new ImportError('numbers_file');
   if (paths.includes('content.xml')) throw new ImportError('ods_file');
-  const declaredByteCount = entries.reduce((sum, entry) => sum + entry.originalSize, 0);
+  const declaredByteCount = sumBy(entries, (entry) => entry.originalSize);
   if (declaredByteCount > MAX_UNPACKED_BYTES) throw new ImportError('unpacked_too_large');
   if (!paths.includes('xl/workbook.xml')) throw new ImportError('unreadable_workbook');
 }

@@ -15,7 +15,7 @@ const ERROR_TYPE_ATTRIBUTE = / t="e"(?=[^<>]*>)/g;
 const UNCALCULATED_FORMULA_CELL =
   /<c (r="\w+")(?![^<>]*t="str")[^<>]*><f>([^<]*)<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 
-export interface XmlElement {
+interface XmlElement {
   xml: string;
   content: string;
   endOffset: number;

@@ -1,13 +1,12 @@
-import { getSignedAmount, sumPayments, type MoneySummary } from '@lintel/budget';
+import { getSignedAmount, sumPayments } from '@lintel/budget';
 import sortBy from 'lodash/sortBy';
 
 import type { ExportItem, ExportPayment, ExportSource } from '../exportSource';
 import { joinDetails, type ReportFormat } from './reportFormat';
+import type { ReportSummary } from './reportSummary';
 import { defineAmountColumn, type ReportColumn, type ReportRow, type ReportTable } from './reportTable';
 
-export type ReportSummary = MoneySummary<ExportItem, ExportPayment>;
-
-export interface PaymentLine {
+interface PaymentLine {
   payment: ExportPayment;
   item: ExportItem;
   /** Null in a report on one project. */
@@ -28,7 +27,7 @@ export function listPaymentLines({ scope, projects, getPayments }: ExportSource)
   });
 }
 
-function filterLines(lines: readonly PaymentLine[], status: ExportPayment['status']): PaymentLine[] {
+function listLinesByDate(lines: readonly PaymentLine[], status: ExportPayment['status']): PaymentLine[] {
   const matchingLines = lines.filter(({ payment }) => payment.status === status);
   return sortBy(matchingLines, ({ payment }) => payment.date);
 }
@@ -59,7 +58,7 @@ export function buildScheduledTable(
   today: string,
   format: ReportFormat,
 ): ReportTable {
-  const scheduledLines = filterLines(lines, 'scheduled');
+  const scheduledLines = listLinesByDate(lines, 'scheduled');
   return {
     title: 'Scheduled payments',
     columns: PAYMENT_COLUMNS,
@@ -74,7 +73,9 @@ export function buildPaidTable(
   { boughtMaterials, totals }: ReportSummary,
   format: ReportFormat,
 ): ReportTable {
-  const rowBuilders = filterLines(lines, 'paid').map((line) => () => buildPaymentRow(line, false, format));
+  const rowBuilders = listLinesByDate(lines, 'paid').map(
+    (line) => () => buildPaymentRow(line, false, format),
+  );
   if (boughtMaterials.paidMinor > 0) {
     rowBuilders.push(() => [
       { text: 'No date' },

@@ -1,8 +1,10 @@
-import { isOverBudget, type Totals } from '@lintel/budget';
+import { isOverBudget, type MoneySummary, type Totals } from '@lintel/budget';
 
+import type { ExportItem, ExportPayment } from '../exportSource';
 import { html, type SafeHtml } from './html';
-import type { ReportSummary } from './paymentTables';
 import type { ReportFormat } from './reportFormat';
+
+export type ReportSummary = MoneySummary<ExportItem, ExportPayment>;
 
 /** Returns "$150.00 over budget", in its colour. */
 function renderComparison(varianceMinor: number, reference: string, format: ReportFormat): SafeHtml {

@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { html, type SafeHtml } from './html';
 
 // These describe REPORT_STYLES on the smallest printable area: A4's width and US Letter's height, on iOS.
@@ -28,7 +30,7 @@ export interface ReportTable {
   columns: readonly ReportColumn[];
   /** Functions, so that the slow number formatting happens in batches. */
   rowBuilders: readonly (() => ReportRow)[];
-  totalRow?: ReportRow;
+  totalRow: ReportRow;
 }
 
 export interface RenderedRow {
@@ -41,7 +43,7 @@ export function defineAmountColumn(header: string): ReportColumn {
 }
 
 function estimateRowHeight(row: ReportRow, columns: readonly ReportColumn[]): number {
-  const remainingWidthPx = columns.reduce((rest, { widthPx = 0 }) => rest - widthPx, TABLE_WIDTH_PX);
+  const remainingWidthPx = TABLE_WIDTH_PX - sumBy(columns, ({ widthPx = 0 }) => widthPx);
   const lineCounts = row.map(({ text, caption = '' }, index) => {
     const lineLength = (columns[index]?.widthPx ?? remainingWidthPx) / CHARACTER_WIDTH_PX;
     return Math.ceil(text.length / lineLength) + Math.ceil(caption.length / lineLength);
@@ -105,7 +107,6 @@ export function renderTable(table: ReportTable, rows: readonly RenderedRow[]): S
           ${pageRows}
           ${
             isLastPage &&
-            totalRow &&
             html`<tr class="total">
               ${renderCells(totalRow, columns)}
             </tr>`

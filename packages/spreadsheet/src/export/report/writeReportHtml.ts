@@ -4,24 +4,18 @@ import {
   calculateProjectTotals,
   sumTotals,
 } from '@lintel/budget';
-import { createCheckpoint, type Checkpoint } from '@lintel/slices';
+import { createCheckpoint, scaleCheckpoint, type Checkpoint } from '@lintel/slices';
 import { lightFormat } from 'date-fns/lightFormat';
 import sumBy from 'lodash/sumBy';
 
-import { forEachBatch, scaleCheckpoint } from '../batches';
+import { forEachBatch } from '../batches';
 import { getExportTitle, type ExportOptions, type ExportSource } from '../exportSource';
 import { buildItemsTable, buildProjectsTable, type ProjectFigures } from './costTables';
 import { html, type SafeHtml } from './html';
-import {
-  buildPaidTable,
-  buildScheduledTable,
-  buildSuppliersTable,
-  listPaymentLines,
-  type ReportSummary,
-} from './paymentTables';
+import { buildPaidTable, buildScheduledTable, buildSuppliersTable, listPaymentLines } from './paymentTables';
 import { createReportFormat, joinDetails, type ReportFormat } from './reportFormat';
 import { REPORT_STYLES } from './reportStyles';
-import { DEFINITIONS, renderSummary } from './reportSummary';
+import { DEFINITIONS, renderSummary, type ReportSummary } from './reportSummary';
 import { renderRow, renderTable, type RenderedRow, type ReportTable } from './reportTable';
 
 /** About 150 pages. iOS draws every page on the main thread, which blocks the screen meanwhile. */
@@ -30,7 +24,7 @@ const MAX_REPORT_ROWS = 3000;
 /** A home's limit and contingency do not apply to one of its projects. */
 const NO_SPENDING_SETTINGS = { spendingLimitMinor: null, contingencyPercent: null };
 
-export interface ReportOptions extends ExportOptions {
+interface ReportOptions extends ExportOptions {
   createdAt: Date;
 }
 
@@ -73,7 +67,7 @@ async function renderTables(tables: readonly ReportTable[], checkpoint: Checkpoi
     await forEachBatch(
       table.rowBuilders,
       (batch) => rows.push(...batch.map((buildRow) => renderRow(buildRow(), table.columns))),
-      scaleCheckpoint(checkpoint, startIndex / totalRowCount, endIndex / totalRowCount),
+      scaleCheckpoint(checkpoint, [startIndex / totalRowCount, endIndex / totalRowCount]),
     );
     sections.push(...renderTable(table, rows));
     startIndex = endIndex;

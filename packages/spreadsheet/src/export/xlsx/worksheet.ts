@@ -1,6 +1,9 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import sumBy from 'lodash/sumBy';
 
-import { EXPORT_COLUMNS, type ExportColumn, type ExportRow } from '../columns';
+import { UNIX_EPOCH_SERIAL } from '../../sheet';
+import { EXPORT_COLUMNS, type ExportColumn } from '../columns';
+import type { ExportRow } from '../exportRows';
 import type { SharedStringTable } from './sharedStrings';
 import { STYLE_INDEXES } from './styles';
 import { getColumnLetter, LAST_COLUMN_LETTER, MAIN_NAMESPACE, XML_DECLARATION } from './workbookParts';
@@ -11,10 +14,6 @@ const MAX_CELL_LENGTH = 32_767;
 const LINE_HEIGHT_PT = 15;
 const MAX_ROW_HEIGHT_PT = 409;
 const INDENT_CHARACTERS = 2;
-
-const UNIX_EPOCH_SERIAL = 25_569;
-const MINUTES_PER_DAY = 1440;
-const MS_PER_MINUTE = 60_000;
 
 export class CellTooLongError extends Error {
   constructor(readonly itemTitle: string) {
@@ -29,8 +28,8 @@ export interface SheetContext {
 
 /** A serial counts days and has no time zone, so it holds the wall-clock time at `timezoneOffsetMin`. */
 function toDateSerial(date: Date, timezoneOffsetMin: number): number {
-  const minutes = Math.floor(date.getTime() / MS_PER_MINUTE) - timezoneOffsetMin;
-  return UNIX_EPOCH_SERIAL + minutes / MINUTES_PER_DAY;
+  const minutes = Math.floor(date.getTime() / millisecondsInMinute) - timezoneOffsetMin;
+  return UNIX_EPOCH_SERIAL + minutes / minutesInDay;
 }
 
 /** Returns the number that the cell stores, or null for an empty cell. */

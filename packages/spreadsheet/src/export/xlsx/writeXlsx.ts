@@ -1,9 +1,8 @@
 import { getCurrencyExponent } from '@lintel/budget';
-import { createCheckpoint, type Checkpoint } from '@lintel/slices';
+import { createCheckpoint, scaleCheckpoint, type Checkpoint } from '@lintel/slices';
 
-import { forEachBatch, scaleCheckpoint } from '../batches';
-import type { ExportRow } from '../columns';
-import { listExportRows } from '../exportRows';
+import { forEachBatch } from '../batches';
+import { listExportRows, type ExportRow } from '../exportRows';
 import type { ExportOptions, ExportSource } from '../exportSource';
 import { ZipWriter } from '../zipWriter';
 import { buildSharedStringXml, SharedStringTable } from './sharedStrings';
@@ -69,11 +68,11 @@ export async function writeXlsx(source: ExportSource, options: ExportOptions): P
 
   for (const [path, xml] of Object.entries(buildWorkbookParts(rows.length + 1))) zip.addTextEntry(path, xml);
   zip.addTextEntry(STYLES_PATH, buildStylesXml(options));
-  await writeSheet(zip, rows, context, scaleCheckpoint(checkpoint, 0, SHEET_PROGRESS_FRACTION));
+  await writeSheet(zip, rows, context, scaleCheckpoint(checkpoint, [0, SHEET_PROGRESS_FRACTION]));
   await writeSharedStrings(
     zip,
     sharedStrings.listTexts(),
-    scaleCheckpoint(checkpoint, SHEET_PROGRESS_FRACTION, 1),
+    scaleCheckpoint(checkpoint, [SHEET_PROGRESS_FRACTION, 1]),
   );
   zip.close();
   return zip.drainOutput();
