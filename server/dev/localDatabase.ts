@@ -48,8 +48,9 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   const { rowCount } = await runMaintenanceQuery(databaseUrl, 'select from pg_database where datname = $1', [
     databaseName,
   ]);
-  if (rowCount === 0)
+  if (rowCount === 0) {
     await runMaintenanceQuery(databaseUrl, `create database ${pg.escapeIdentifier(databaseName)}`);
+  }
 }
 
 /** Creates the development database if it is missing, migrates it and connects to it. */

@@ -36,9 +36,9 @@ function describeBudget({ currency, project }: AssistantRequest): string {
   const variance = Number(project.variance);
   const formatAmount = (amount: number): string =>
     amount.toLocaleString('en-US', { style: 'currency', currency });
-  const position =
+  const varianceText =
     variance > 0 ? `${formatAmount(variance)} over budget` : `${formatAmount(Math.abs(variance))} left`;
-  return `${project.name} has cost ${formatAmount(Number(project.actual))} of its ${formatAmount(Number(project.budget))} budget: **${position}**.`;
+  return `${project.name} has cost ${formatAmount(Number(project.actual))} of its ${formatAmount(Number(project.budget))} budget: **${varianceText}**.`;
 }
 
 function buildOutput(paragraphs: string[], suggestions: unknown[] = []): AssistantOutput {

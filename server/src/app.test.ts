@@ -77,7 +77,7 @@ it('keeps an empty sync page out of caches', async () => {
   expect(response.headers.get('Cache-Control')).toContain('no-store');
 });
 
-describe('request log', () => {
+describe('logging', () => {
   function createLoggingServer() {
     const { lines, logger } = createRecordingLogger();
     const server = createTestServer(database, { logger });
@@ -87,7 +87,7 @@ describe('request log', () => {
     return { ...server, lines };
   }
 
-  it("holds the response's request id, the route and the status", async () => {
+  it("records the response's request id, the route and the status", async () => {
     const server = createLoggingServer();
 
     const { headers } = await server.sendRequest('GET', '/health');
@@ -99,7 +99,7 @@ describe('request log', () => {
     });
   });
 
-  it('holds no address, password or token', async () => {
+  it('records no address, password or token', async () => {
     const server = createLoggingServer();
     const { token, user } = await signUp();
 
@@ -112,7 +112,7 @@ describe('request log', () => {
     for (const secret of [user.email, TEST_PASSWORD, token]) expect(server.lines[0]).not.toContain(secret);
   });
 
-  it("holds a failed query's SQLSTATE but not its parameters", async () => {
+  it("records a failed query's SQLSTATE but not its parameters", async () => {
     const server = createLoggingServer();
 
     await server.sendRequest('GET', '/failing-query');
@@ -121,7 +121,7 @@ describe('request log', () => {
     expect(server.lines[0]).not.toContain('user-text');
   });
 
-  it('is the only record of an unexpected error', async () => {
+  it('keeps the details of an unexpected error out of the response', async () => {
     const response = await createLoggingServer().sendRequest('GET', '/failing-query');
 
     expect(response.status).toBe(500);

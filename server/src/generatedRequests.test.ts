@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { afterEach, describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createTestDatabase } from '../test/database';
 import { createPhotoClient } from '../test/photos';
 import {
@@ -16,10 +16,8 @@ const REQUEST_COUNT = Number(process.env.FUZZ_REQUEST_COUNT ?? 40);
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const TIMEOUT_MS = 60_000 + REQUEST_COUNT * 1_000;
 
-let lastMailText = '';
-const server = createTestServer(await createTestDatabase(), {
-  mailer: { sendMail: async ({ text }) => void (lastMailText = text) },
-});
+const sendMail = vi.fn();
+const server = createTestServer(await createTestDatabase(), { mailer: { sendMail } });
 const { backgroundTasks } = server.services;
 
 afterEach(() => backgroundTasks.waitUntilIdle());
@@ -39,7 +37,7 @@ async function createAccount() {
     replyId: [edits.chatMessage.recordId],
     email: [user.email],
     password: [TEST_PASSWORD],
-    code: [/\d{8}/.exec(lastMailText)[0]],
+    code: [/\d{8}/.exec(sendMail.mock.lastCall[0].text)[0]],
     currency: ['USD', 'JPY', 'KWD'],
     purchaseToken: [`fake-receipt:${randomUUID()}`],
     since: [0],
@@ -69,6 +67,8 @@ describe.each(OPERATIONS)('$method $path', { timeout: TIMEOUT_MS }, (operation) 
   });
 
   it('answers broken requests without a server error', async () => {
-    await sendGeneratedRequests(operation, createBrokenRequestArbitrary);
+    const statuses = await sendGeneratedRequests(operation, createBrokenRequestArbitrary);
+
+    expect(Math.max(...statuses)).toBeLessThan(500);
   });
 });

@@ -7,11 +7,11 @@ import type { Services } from './services';
 
 // Longer than the idle timeout of common proxies, which would otherwise reuse a connection as it closes.
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
-// Longer than the slowest request, the assistant's 30 seconds.
+// Longer than the slowest request, which MAX_ASSISTANT_TIMEOUT_MS bounds.
 const SHUTDOWN_TIMEOUT_MS = 35_000;
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 50;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Stops accepting connections and resolves when the requests in progress have finished. */
   close(): Promise<void>;

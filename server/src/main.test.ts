@@ -24,7 +24,7 @@ async function startProductionServer() {
   return { ...server, messages, baseUrl: await server.waitUntilListening() };
 }
 
-async function verifyInProduction(platform, purchaseToken) {
+async function verifyPurchaseInProduction(platform, purchaseToken) {
   const { baseUrl } = await startProductionServer();
   const client = await createSyncClient(createTestServer(database));
   const response = await fetch(`${baseUrl}/billing/verify`, {
@@ -51,7 +51,7 @@ it('allows no cross-origin request', async () => {
 });
 
 it('accepts a transaction signed under the configured Apple root', async () => {
-  const result = await verifyInProduction('ios', await appleSigner.signPayload(buildTransaction()));
+  const result = await verifyPurchaseInProduction('ios', await appleSigner.signPayload(buildTransaction()));
 
   expect(result).toEqual({ premium: true });
 });
@@ -61,7 +61,7 @@ it.each([
   ['ios', 'purchase_invalid'],
   ['android', 'store_not_configured'],
 ])('leaves the user free after a fake receipt on %s', async (platform, errorCode) => {
-  const result = await verifyInProduction(platform, `fake-receipt:${randomUUID()}`);
+  const result = await verifyPurchaseInProduction(platform, `fake-receipt:${randomUUID()}`);
 
   expect(result).toEqual({ errorCode, premium: false });
 });

@@ -5,8 +5,9 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   } catch (error) {
     console.error(error instanceof Error && error.message ? error.message : error);
     // Drizzle reports the failed statement, and PostgreSQL's reason only as the cause.
-    if (error instanceof Error && error.cause instanceof Error)
+    if (error instanceof Error && error.cause instanceof Error) {
       console.error(`Cause: ${error.cause.message}`);
+    }
     process.exit(1);
   }
 }

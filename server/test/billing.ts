@@ -1,4 +1,4 @@
-import type { createTestServer } from './server';
+import type { TestServer } from './server';
 
 export const PRODUCT_CONFIG = {
   applicationId: 'app.lintel.mobile',
@@ -9,7 +9,7 @@ export const PRODUCT_CONFIG = {
 export const PURCHASE_TIME = Date.parse('2025-03-01');
 export const REFUND_TIME = Date.parse('2025-03-10');
 
-export async function createBillingClient(server: ReturnType<typeof createTestServer>) {
+export async function createBillingClient(server: TestServer) {
   const { token, user } = await server.signUp();
   return {
     user,

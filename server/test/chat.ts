@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { usageCounters } from '../src/db/accounts';
 import { getUsageMonth } from '../src/sync/limits';
-import type { createTestServer } from './server';
+import type { TestServer } from './server';
 import { buildCreate, createSyncClient } from './sync';
 
 export const WAIT_TIMEOUT_MS = 20_000;
@@ -34,10 +34,7 @@ export async function pushReply(client: Awaited<ReturnType<typeof createSyncClie
 }
 
 /** Creates an account that has used `usedCount` messages this month. */
-export async function createChatClient(
-  server: ReturnType<typeof createTestServer>,
-  { usedCount = 0, ...userOptions } = {},
-) {
+export async function createChatClient(server: TestServer, { usedCount = 0, ...userOptions } = {}) {
   const client = await createSyncClient(server, userOptions);
   if (usedCount > 0) {
     await server.services.database

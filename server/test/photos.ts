@@ -1,7 +1,5 @@
-import type { createTestServer } from './server';
+import type { TestServer } from './server';
 import { createSyncFixture } from './sync';
-
-type TestServer = ReturnType<typeof createTestServer>;
 
 /** Returns `byteCount` bytes that start with the JPEG signature. */
 export function buildJpeg(byteCount = 100) {

@@ -32,8 +32,9 @@ function getBodyContent({ requestBody }) {
 function createBodyArbitrary(operation, knownValues) {
   const { schema } = getBodyContent(operation);
   if (!schema) return fc.constant(undefined);
-  if (schema.format === 'binary')
+  if (schema.format === 'binary') {
     return fc.integer({ min: 3, max: 100 }).map((byteCount) => new Uint8Array(buildJpeg(byteCount)));
+  }
   return createValidArbitrary(schema, knownValues);
 }
 

@@ -17,33 +17,34 @@ const FORMAT_ARBITRARIES = {
   date: dateTimeArbitrary.map((dateTime) => dateTime.slice(0, 10)),
 };
 
-/** Values of the wrong type, and values that pass a naive schema but that PostgreSQL refuses. */
-const BROKEN_VALUES = [
-  ...[undefined, null, true, [], [null], {}, { toString: null }],
-  ...[-1, 0.5, 2 ** 31, 2 ** 53, 2 ** 63, 1e308, -1e308, 5e-324],
-  ...[
-    '',
-    ' ',
-    '\0',
-    'a\0b',
-    '\ud800',
-    '%',
-    '\\',
-    '"',
-    '{}',
-    'NULL',
-    'constructor',
-    '__proto__',
-    'x'.repeat(20_000),
-  ],
-  ...[
-    '0000-01-01',
-    '2027-02-30',
-    '0000-01-01T00:00:00Z',
-    '0001-01-01T00:00:00+23:59',
-    '9999-12-31T23:59:59-23:59',
-  ],
+const WRONG_TYPE_VALUES = [undefined, null, true, [], [null], {}, { toString: null }];
+
+// These pass a naive schema, and can then fail in PostgreSQL or in a property lookup.
+const EDGE_CASE_NUMBERS = [-1, 0.5, 2 ** 31, 2 ** 53, 2 ** 63, 1e308, -1e308, 5e-324];
+const EDGE_CASE_STRINGS = [
+  '',
+  ' ',
+  '\0',
+  'a\0b',
+  '\ud800',
+  '%',
+  '\\',
+  '"',
+  '{}',
+  'NULL',
+  'constructor',
+  '__proto__',
+  'x'.repeat(20_000),
 ];
+const EDGE_CASE_DATES = [
+  '0000-01-01',
+  '2027-02-30',
+  '0000-01-01T00:00:00Z',
+  '0001-01-01T00:00:00+23:59',
+  '9999-12-31T23:59:59-23:59',
+];
+
+const BROKEN_VALUES = [...WRONG_TYPE_VALUES, ...EDGE_CASE_NUMBERS, ...EDGE_CASE_STRINGS, ...EDGE_CASE_DATES];
 
 function createStringArbitrary({ format, pattern, minLength, maxLength }) {
   if (format) return FORMAT_ARBITRARIES[format];
@@ -94,14 +95,15 @@ function createEditArbitrary(knownValues) {
 
 /** Generates values of a schema in openapi.json. */
 export function createValidArbitrary(schema, knownValues) {
-  const createNested = (nestedSchema) => createValidArbitrary(nestedSchema, knownValues);
+  const createNestedArbitrary = (nestedSchema) => createValidArbitrary(nestedSchema, knownValues);
   const componentName = schema.$ref?.split('/').at(-1);
   if (componentName === 'Edit') return createEditArbitrary(knownValues);
-  if (componentName) return createNested(openApiDocument.components.schemas[componentName]);
+  if (componentName) return createNestedArbitrary(openApiDocument.components.schemas[componentName]);
   if (schema.enum) return fc.constantFrom(...schema.enum);
-  if (schema.anyOf) return fc.oneof(...schema.anyOf.map(createNested));
-  if (Array.isArray(schema.type))
-    return fc.oneof(...schema.type.map((type) => createNested({ ...schema, type })));
+  if (schema.anyOf) return fc.oneof(...schema.anyOf.map(createNestedArbitrary));
+  if (Array.isArray(schema.type)) {
+    return fc.oneof(...schema.type.map((type) => createNestedArbitrary({ ...schema, type })));
+  }
 
   switch (schema.type) {
     case 'null':
@@ -115,7 +117,7 @@ export function createValidArbitrary(schema, knownValues) {
     case 'string':
       return createStringArbitrary(schema);
     case 'array':
-      return fc.array(createNested(schema.items), {
+      return fc.array(createNestedArbitrary(schema.items), {
         minLength: schema.minItems,
         maxLength: MAX_ARRAY_LENGTH,
       });

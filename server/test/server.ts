@@ -20,6 +20,8 @@ interface RequestOptions {
   remoteAddress?: string;
 }
 
+export type TestServer = ReturnType<typeof createTestServer>;
+
 /** Creates the app in process, without a listening socket. */
 export function createTestServer(database: Database, overrides: Partial<Services> = {}) {
   const services = { ...createDevServices(database), ...overrides };
@@ -49,5 +51,10 @@ export function createTestServer(database: Database, overrides: Partial<Services
     return { token: await createSession(database, row.id), user: serializeUser(row) };
   }
 
-  return { app, services, sendRequest, signUp };
+  /** Returns 200 while `token` has a session, and 401 otherwise. */
+  async function getSyncStatus(token?: string) {
+    return (await sendRequest('GET', '/sync?since=0', { token })).status;
+  }
+
+  return { app, services, sendRequest, signUp, getSyncStatus };
 }

@@ -3,7 +3,7 @@ import { deleteOtherSessions } from '../auth/sessions';
 import { users } from '../db/accounts';
 import type { Database } from '../db/client';
 import { getCurrencyExponent } from '../money/currency';
-import { rescaleRecords } from '../sync/rescale';
+import { rescaleRecords } from '../sync/rescaleRecords';
 import { lockUser, type User } from './user';
 
 interface CurrencyChange {

@@ -6,7 +6,7 @@ import { users } from '../db/accounts';
 import { hashSecret } from './secretHash';
 
 const database = await createTestDatabase();
-const { sendRequest, signUp } = createTestServer(database);
+const { getSyncStatus, sendRequest, signUp } = createTestServer(database);
 
 const postSignUp = (body) =>
   sendRequest('POST', '/auth/signup', {
@@ -32,7 +32,7 @@ describe('POST /auth/signup', () => {
   it('returns a token that authenticates', async () => {
     const { token } = (await postSignUp({})).body;
 
-    expect((await sendRequest('GET', '/sync?since=0', { token })).status).toBe(200);
+    expect(await getSyncStatus(token)).toBe(200);
   });
 
   it('stores the password as an argon2id hash', async () => {

@@ -10,7 +10,10 @@ const database = await createTestDatabase();
 async function createResetFixture() {
   const sendMail = vi.fn();
   const { logger, lines: logLines } = createRecordingLogger();
-  const { sendRequest, services, signUp } = createTestServer(database, { logger, mailer: { sendMail } });
+  const { getSyncStatus, sendRequest, services, signUp } = createTestServer(database, {
+    logger,
+    mailer: { sendMail },
+  });
   const { token, user } = await signUp();
   const postAuth = (path, body) =>
     sendRequest('POST', `/auth/${path}`, { body: { email: user.email, ...body } });
@@ -30,11 +33,11 @@ async function createResetFixture() {
   return {
     confirmCode,
     confirmWrongCodes,
+    getSyncStatus,
     logLines,
     postAuth,
     requestCode,
     sendMail,
-    sendRequest,
     services,
     token,
     user,
@@ -108,11 +111,11 @@ describe('POST /auth/reset-confirm', () => {
   });
 
   it('ends every session', async () => {
-    const { confirmCode, requestCode, sendRequest, token } = await createResetFixture();
+    const { confirmCode, getSyncStatus, requestCode, token } = await createResetFixture();
 
     await confirmCode(await requestCode());
 
-    expect((await sendRequest('GET', '/sync?since=0', { token })).status).toBe(401);
+    expect(await getSyncStatus(token)).toBe(401);
   });
 
   it('accepts a code that contains spaces', async () => {

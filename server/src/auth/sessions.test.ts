@@ -5,9 +5,8 @@ import { sessions } from '../db/accounts';
 import { createSession } from './sessions';
 
 const database = await createTestDatabase();
-const { sendRequest, signUp } = createTestServer(database);
+const { getSyncStatus, sendRequest, signUp } = createTestServer(database);
 
-const getSyncStatus = async (token) => (await sendRequest('GET', '/sync?since=0', { token })).status;
 const advanceDays = (dayCount) => vi.setSystemTime(Date.now() + dayCount * 86_400_000);
 
 afterEach(() => vi.useRealTimers());

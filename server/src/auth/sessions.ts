@@ -13,7 +13,7 @@ export const IDLE_TIMEOUT_MS = 180 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
 
-export interface SessionEnv {
+interface SessionEnv {
   Variables: { user: User; tokenHash: string };
 }
 

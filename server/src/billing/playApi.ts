@@ -8,7 +8,7 @@ const DEFAULT_TIMEOUT_MS = 7_000;
 
 const errorBodySchema = z.object({ error: z.object({ errors: z.array(z.object({ reason: z.string() })) }) });
 
-export interface PlayApiOptions {
+interface PlayApiOptions {
   clientEmail: string;
   privateKey: string;
   /** Sends every request, including those for an access token. */

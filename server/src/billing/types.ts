@@ -24,8 +24,8 @@ export interface VerifiedPurchase {
 
 export type RefundEvent = { reference: string } & ({ refundedAt: Date } | { reversedAt: Date });
 
-export interface PurchaseVerifier {
-  /** Throws an `ApiError` unless the store confirms a completed or refunded purchase of the product. */
+interface PurchaseVerifier {
+  /** Throws a `BillingError` unless the store confirms a completed or refunded purchase of the product. */
   verifyPurchase(purchaseToken: string): Promise<VerifiedPurchase>;
 }
 

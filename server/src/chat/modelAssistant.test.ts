@@ -123,7 +123,7 @@ describe('the request', () => {
   });
 });
 
-it('returns a good reply with budgets in minor units', async () => {
+it('returns a valid reply with budgets in minor units', async () => {
   const { client } = await createModelFixture(respondWithGrout);
 
   expect((await client.sendMessage()).body).toEqual({
@@ -132,14 +132,14 @@ it('returns a good reply with budgets in minor units', async () => {
   });
 });
 
-it('drops the suggestions with absurd budgets', async () => {
-  const absurdSuggestions = [-5, 10_000_000, 1e300, 'a lot', null].map((budget) => ({
+it('drops the suggestions with invalid budgets', async () => {
+  const invalidSuggestions = [-5, 10_000_000, 1e300, 'a lot', null].map((budget) => ({
     title: `Tiles for ${budget}`,
     kind: 'material',
     budget,
   }));
   const { client } = await createModelFixture(
-    respondWithOutput({ text: 'Buy these.', suggestions: [...absurdSuggestions, GROUT] }),
+    respondWithOutput({ text: 'Buy these.', suggestions: [...invalidSuggestions, GROUT] }),
   );
 
   expect((await client.sendMessage()).body.suggestedTasks).toMatchObject([{ title: 'Grout' }]);

@@ -53,8 +53,9 @@ export function createModelAssistant({
   ASSISTANT_CONTEXT_TOKENS: contextTokens,
 }: AssistantEnv): Assistant {
   // Given no baseURL, the client would send users' messages to api.openai.com.
-  if (!baseURL || !model)
+  if (!baseURL || !model) {
     return { generateReply: () => Promise.reject(new AssistantError('not_configured')) };
+  }
 
   const client = new OpenAI({
     baseURL,

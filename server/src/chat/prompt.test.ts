@@ -80,20 +80,20 @@ it('escapes control tokens in user text', () => {
 });
 
 it('fits the context for any request', () => {
-  const buildText = (maxLength) =>
+  const createTextArbitrary = (maxLength) =>
     fc
       .tuple(fc.constantFrom('a', '7', '壁', '<', '"'), fc.integer({ min: 1, max: maxLength }))
       .map(([character, length]) => character.repeat(length));
   const request = fc.record({
-    items: fc.array(fc.record({ title: buildText(120), kind: fc.constant('task') }), {
+    items: fc.array(fc.record({ title: createTextArbitrary(120), kind: fc.constant('task') }), {
       maxLength: 300,
       size: 'max',
     }),
-    history: fc.array(fc.record({ role: fc.constant('user'), text: buildText(4_000) }), {
+    history: fc.array(fc.record({ role: fc.constant('user'), text: createTextArbitrary(4_000) }), {
       maxLength: 19,
       size: 'max',
     }),
-    question: buildText(4_000),
+    question: createTextArbitrary(4_000),
     contextTokens: fc.constantFrom(4_096, 16_384),
   });
 

@@ -4,12 +4,13 @@ import { SYSTEM_PROMPT } from './systemPrompt';
 import { estimateTokenCount, truncateText } from './text';
 
 const CHAT_TEMPLATE_TOKENS = 64;
+const MAX_REPLY_TOKENS = 2_048;
 // Each truncation pass removes at least a tenth, which bounds the number of passes.
 const MAX_TRUNCATION_RATIO = 0.9;
 
 /** The part of the context that is kept free for the reply. */
 export function getMaxReplyTokens(contextTokens: number): number {
-  return Math.min(Math.floor(contextTokens / 4), 2_048);
+  return Math.min(Math.floor(contextTokens / 4), MAX_REPLY_TOKENS);
 }
 
 /** Escapes "<", so that a control token in user text, such as <|im_start|>, is not tokenized as one. */
@@ -21,7 +22,7 @@ function estimateDataTokens(data: unknown): number {
   return estimateTokenCount(serializeData(data));
 }
 
-function truncateToTokens(text: string, maxTokens: number): string {
+function truncateTextToTokens(text: string, maxTokens: number): string {
   let result = text;
   while (result.length > 1 && estimateDataTokens(result) > maxTokens) {
     const ratio = Math.min(maxTokens / estimateDataTokens(result), MAX_TRUNCATION_RATIO);
@@ -31,7 +32,7 @@ function truncateToTokens(text: string, maxTokens: number): string {
 }
 
 /** Returns the longest prefix of `elements` that fits `maxTokens`, counting a separator for each. */
-function takeWithinTokens<Element>(elements: Element[], maxTokens: number): Element[] {
+function takePrefixWithinTokens<Element>(elements: Element[], maxTokens: number): Element[] {
   let tokenCount = 0;
   for (const [index, element] of elements.entries()) {
     tokenCount += estimateDataTokens(element) + 1;
@@ -43,8 +44,11 @@ function takeWithinTokens<Element>(elements: Element[], maxTokens: number): Elem
 /** Keeps the newest messages. A long one is truncated, so that it cannot displace all the others. */
 function trimHistory(history: ChatTurn[], maxTokens: number): ChatTurn[] {
   if (estimateDataTokens(history) <= maxTokens) return history;
-  const messages = history.map(({ role, text }) => ({ role, text: truncateToTokens(text, maxTokens / 2) }));
-  return takeWithinTokens(messages.toReversed(), maxTokens).toReversed();
+  const messages = history.map(({ role, text }) => ({
+    role,
+    text: truncateTextToTokens(text, maxTokens / 2),
+  }));
+  return takePrefixWithinTokens(messages.toReversed(), maxTokens).toReversed();
 }
 
 function serializeInput(
@@ -72,14 +76,14 @@ export function buildUserPrompt(request: AssistantRequest, contextTokens: number
     estimateTokenCount(SYSTEM_PROMPT) -
     estimateTokenCount(serializeInput(request, { items: [], history: [], question: '' }));
 
-  const question = truncateToTokens(request.question, remainingTokens);
+  const question = truncateTextToTokens(request.question, remainingTokens);
   remainingTokens -= estimateDataTokens(question);
 
   // The items and the history get half each, and either may use what the other leaves.
   const allItems = request.project?.items ?? [];
-  const reservedItemTokens = estimateDataTokens(takeWithinTokens(allItems, remainingTokens / 2));
+  const reservedItemTokens = estimateDataTokens(takePrefixWithinTokens(allItems, remainingTokens / 2));
   const history = trimHistory(request.history, remainingTokens - reservedItemTokens);
-  const items = takeWithinTokens(allItems, remainingTokens - estimateDataTokens(history));
+  const items = takePrefixWithinTokens(allItems, remainingTokens - estimateDataTokens(history));
 
   return serializeInput(request, { items, history, question });
 }

@@ -26,7 +26,7 @@ async function createChatFixture(clientOptions = {}) {
   const secondServer = createTestServer(secondDatabase, overrides);
   const client = await createChatClient(server, clientOptions);
 
-  /** Resolves when the request has reached the assistant, where it waits for `succeed` or `fail`. */
+  /** Resolves when the request has reached the assistant, where it waits for `resolveReply` or `rejectReply`. */
   async function startRequest(body = buildChatRequest()) {
     let output;
     generateReply.mockImplementationOnce(
@@ -36,8 +36,8 @@ async function createChatFixture(clientOptions = {}) {
     await vi.waitUntil(() => output, WAIT_TIMEOUT_MS);
     return {
       response,
-      succeed: () => output.resolve(buildOutput()),
-      fail: () => output.reject(new AssistantError('request_failed')),
+      resolveReply: () => output.resolve(buildOutput()),
+      rejectReply: () => output.reject(new AssistantError('request_failed')),
     };
   }
 
@@ -49,10 +49,7 @@ async function createChatFixture(clientOptions = {}) {
     return { response };
   }
 
-  const changeCurrency = (currency) =>
-    server.sendRequest('PATCH', '/account', { token: client.token, body: { currency } });
-
-  return { client, server, secondServer, generateReply, startRequest, startBlockedRequest, changeCurrency };
+  return { client, server, secondServer, generateReply, startRequest, startBlockedRequest };
 }
 
 async function expireRequests({ user }) {
@@ -87,7 +84,7 @@ describe('the free limit', () => {
         ),
       );
 
-      const expectedStatuses = Array(20).fill(402).fill(200, 0, successCount);
+      const expectedStatuses = [...Array(successCount).fill(200), ...Array(20 - successCount).fill(402)];
       expect(responses.map(({ status }) => status).sort()).toEqual(expectedStatuses);
       expect(generateReply).toHaveBeenCalledTimes(successCount);
       expect(await client.readUsedCount()).toBe(20);
@@ -130,7 +127,7 @@ describe('a running request', () => {
     const first = await startRequest();
     const second = await startBlockedRequest();
 
-    first.fail();
+    first.rejectReply();
 
     expect(await second.response).toMatchObject({ status: 200 });
     expect(await client.readUsedCount()).toBe(20);
@@ -142,18 +139,18 @@ describe('a running request', () => {
     await expireRequests(client);
     await client.sendMessage();
 
-    stalled.succeed();
+    stalled.resolveReply();
 
     expect(await stalled.response).toMatchObject({ status: 504 });
     expect(await client.readUsedCount()).toBe(20);
   });
 
   it('fails uncounted when the currency changes', async () => {
-    const { client, startRequest, changeCurrency } = await createChatFixture();
+    const { client, startRequest } = await createChatFixture();
     const request = await startRequest();
-    await changeCurrency('JPY');
+    await client.changeCurrency('JPY');
 
-    request.succeed();
+    request.resolveReply();
 
     expect(await request.response).toMatchObject({ status: 409 });
     expect(await client.readUsedCount()).toBe(0);
@@ -164,7 +161,7 @@ describe('a running request', () => {
     const request = await startRequest();
     await server.sendRequest('DELETE', '/account', { token: client.token });
 
-    request.succeed();
+    request.resolveReply();
 
     expect(await request.response).toMatchObject({ status: 401 });
   });
@@ -187,7 +184,7 @@ describe('a repeated messageId', () => {
     const first = await startRequest(request);
     const second = await startBlockedRequest(request);
 
-    first.succeed();
+    first.resolveReply();
 
     expect(await second.response).toMatchObject({ status: 200, body: (await first.response).body });
     expect(generateReply).toHaveBeenCalledOnce();
@@ -236,20 +233,20 @@ describe('a repeated messageId', () => {
   });
 
   it('keeps the face value of budgets after a currency change', async () => {
-    const { client, changeCurrency } = await createChatFixture({ currency: 'USD' });
+    const { client } = await createChatFixture({ currency: 'USD' });
     const request = buildChatRequest();
     await client.sendMessage(request);
-    await changeCurrency('JPY');
+    await client.changeCurrency('JPY');
 
     expect((await client.sendMessage(request)).body.suggestedTasks).toMatchObject([{ budgetMinor: 1_250 }]);
   });
 
   it('drops a budget that exceeds the maximum in the new currency', async () => {
-    const { client, generateReply, changeCurrency } = await createChatFixture({ currency: 'JPY' });
+    const { client, generateReply } = await createChatFixture({ currency: 'JPY' });
     const request = buildChatRequest();
     generateReply.mockResolvedValueOnce(buildOutput(50_000_000));
     await client.sendMessage(request);
-    await changeCurrency('USD');
+    await client.changeCurrency('USD');
 
     expect((await client.sendMessage(request)).body).toEqual({ text: 'Start here.', suggestedTasks: null });
   });

@@ -97,8 +97,9 @@ export async function completeReservation(
       .update(chatRequests)
       .set({ reply, expiresAt: buildExpiry(STORED_REPLY_TTL) })
       .where(and(eq(chatRequests.id, reservationId), not(isExpired)));
-    if (rowCount === 0)
+    if (rowCount === 0) {
       throw new ApiError(504, 'assistant_timeout', 'The reservation expired before the reply.');
+    }
 
     await transaction
       .insert(usageCounters)

@@ -1,3 +1,4 @@
+import type { NotNull } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -8,6 +9,7 @@ import {
   text,
   timestamp,
   uuid,
+  type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
 
 export const users = pgTable('users', {
@@ -22,13 +24,18 @@ export const users = pgTable('users', {
 
 export type UserRow = typeof users.$inferSelect;
 
+/** Deleting the user deletes the row. */
+export function createUserIdColumn(name: string): NotNull<PgUUIDBuilderInitial<string>> {
+  return uuid(name)
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+}
+
 export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text('token_hash').primaryKey(),
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn('user_id'),
     lastUsedAt: timestamp('last_used_at', { withTimezone: true }).notNull(),
   },
   (table) => [index('sessions_user_id_index').on(table.userId)],
@@ -46,9 +53,7 @@ export const resetCodes = pgTable('reset_codes', {
 export const usageCounters = pgTable(
   'usage_counters',
   {
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn('user_id'),
     /** UTC month as YYYY-MM. */
     month: text('month').notNull(),
     aiMessages: integer('ai_messages').notNull().default(0),

@@ -1,6 +1,6 @@
 import { index, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import type { ChatReply } from '../chat/schemas';
-import { users } from './accounts';
+import { createUserIdColumn } from './accounts';
 
 /** A row is a reservation while `reply` is null, and a stored reply afterwards. Expired rows are ignored. */
 export const chatRequests = pgTable(
@@ -8,9 +8,7 @@ export const chatRequests = pgTable(
   {
     /** Differs between attempts at one message, so a late attempt cannot complete or release its successor. */
     id: uuid('id').primaryKey(),
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn('user_id'),
     messageId: uuid('message_id').notNull(),
     /** The currency of the amounts in `reply`. */
     currency: text('currency').notNull(),

@@ -1,5 +1,5 @@
 import { bigint, customType, integer, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { users } from './accounts';
+import { createUserIdColumn } from './accounts';
 
 const bytea = customType<{ data: Buffer<ArrayBuffer> }>({ dataType: () => 'bytea' });
 
@@ -7,9 +7,7 @@ const bytea = customType<{ data: Buffer<ArrayBuffer> }>({ dataType: () => 'bytea
 export const photoFiles = pgTable(
   'photo_files',
   {
-    ownerId: uuid('owner_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: createUserIdColumn('owner_id'),
     photoId: uuid('photo_id').notNull(),
     /** Null once erased. The row remains to distinguish an erased file from one not uploaded yet. */
     content: bytea('content'),

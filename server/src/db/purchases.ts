@@ -1,14 +1,12 @@
-import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { users } from './accounts';
+import { index, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+import { createUserIdColumn } from './accounts';
 
 /** The account that each purchase unlocks. Deleting the account frees the purchase for another. */
 export const purchases = pgTable(
   'purchases',
   {
     referenceHash: text('reference_hash').primaryKey(),
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn('user_id'),
     purchasedAt: timestamp('purchased_at', { withTimezone: true }).notNull(),
   },
   (table) => [index('purchases_user_id_index').on(table.userId)],

@@ -16,7 +16,7 @@ import {
   type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import pg from 'pg';
-import { users } from './accounts';
+import { createUserIdColumn } from './accounts';
 
 const parseTimestamp = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ) as (value: string) => Date;
 
@@ -30,18 +30,13 @@ const isoTimestamp = customType<{ data: string; driverData: string }>({
   fromDriver: (value) => parseTimestamp(value).toISOString(),
 });
 
+/** Exported for drizzle-kit, which generates migrations from this directory's exports. */
 export const revisionSequence = pgSequence('record_revision');
 export const NEXT_REVISION = sql`nextval('record_revision')`;
 
-function createOwnerColumn() {
-  return uuid('owner_id')
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
-}
-
 function createRecordColumns() {
   return {
-    ownerId: createOwnerColumn(),
+    ownerId: createUserIdColumn('owner_id'),
     id: uuid('id').notNull(),
     revision: bigint('revision', { mode: 'number' }).notNull().default(NEXT_REVISION),
     /** For each field, the `updatedAt` of the edit that set it, in epoch milliseconds. */
@@ -203,7 +198,7 @@ export const chatMessages = pgTable(
 
 /** A summary of an account's records, so that a pull skips unchanged tables and a push counts no rows. */
 export const syncStates = pgTable('sync_states', {
-  ownerId: createOwnerColumn().primaryKey(),
+  ownerId: createUserIdColumn('owner_id').primaryKey(),
   recordCount: integer('record_count').notNull(),
   /** The highest revision of each entity, by entity name. */
   latestRevisions: jsonb('latest_revisions').$type<Record<string, number>>().notNull(),
@@ -212,6 +207,6 @@ export const syncStates = pgTable('sync_states', {
 /** The edits that have been applied, so that a resend after a lost response changes nothing. */
 export const acceptedEdits = pgTable(
   'accepted_edits',
-  { ownerId: createOwnerColumn(), id: uuid('id').notNull() },
+  { ownerId: createUserIdColumn('owner_id'), id: uuid('id').notNull() },
   (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
 );

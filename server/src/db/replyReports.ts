@@ -1,13 +1,11 @@
 import { jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { users } from './accounts';
+import { createUserIdColumn } from './accounts';
 
 /** Copies of the assistant replies that users reported, so that a review reads no other message. */
 export const replyReports = pgTable(
   'reply_reports',
   {
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn('user_id'),
     replyId: uuid('reply_id').notNull(),
     text: text('text').notNull(),
     suggestedTasks: jsonb('suggested_tasks'),

@@ -9,11 +9,13 @@ import ipaddr from 'ipaddr.js';
 export function getClientAddress(context: Context, trustedProxyCount: number): string {
   const socketAddress = getConnInfo(context).remote.address ?? '0.0.0.0';
   const forwardedAddresses = context.req.header('X-Forwarded-For')?.split(',') ?? [];
-  const hopAddress = [socketAddress, ...forwardedAddresses.reverse()][trustedProxyCount]?.trim() ?? '';
+  const addressesNearestFirst = [socketAddress, ...forwardedAddresses.toReversed()];
+  const hopAddress = addressesNearestFirst[trustedProxyCount]?.trim() ?? '';
   const address = ipaddr.process(ipaddr.isValid(hopAddress) ? hopAddress : socketAddress);
 
   // An IPv6 subscriber controls a whole /64 network.
-  if (address.kind() === 'ipv6')
+  if (address.kind() === 'ipv6') {
     return ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`).toString();
+  }
   return address.toString();
 }

@@ -24,7 +24,8 @@ export const currencySchema = z
 /** Returns the ISO 4217 number of decimal digits: 2 for USD, 0 for JPY, 3 for KWD. */
 export function getCurrencyExponent(currency: string): number {
   const exponent = EXPONENT_BY_CURRENCY.get(currency);
-  if (exponent === undefined)
+  if (exponent === undefined) {
     throw new RangeError(`currency "${currency}" is not an ISO 4217 payment currency`);
+  }
   return exponent;
 }

@@ -4,12 +4,11 @@ import { createTestServer, TEST_PASSWORD } from '../../test/server';
 import { createRateLimiter, PRODUCTION_RATE_LIMITS } from '../auth/rateLimiter';
 
 const database = await createTestDatabase();
-const { sendRequest, signUp } = createTestServer(database, {
+const { getSyncStatus, sendRequest, signUp } = createTestServer(database, {
   rateLimiter: createRateLimiter(database, PRODUCTION_RATE_LIMITS),
   supportEmail: 'privacy@example.com',
 });
 
-const getSyncStatus = async (token) => (await sendRequest('GET', '/sync?since=0', { token })).status;
 const submitDeletion = (email, password) =>
   sendRequest('POST', '/delete-account', {
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },

@@ -6,7 +6,7 @@ import { photos } from '../db/records';
 import { ApiError } from '../http/errors';
 
 export const MAX_PHOTO_BYTES = 5 * 1024 ** 2;
-export const MAX_ACCOUNT_PHOTO_BYTES = 1024 ** 3;
+const MAX_ACCOUNT_PHOTO_BYTES = 1024 ** 3;
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -15,7 +15,7 @@ interface PhotoKey {
   photoId: string;
 }
 
-function matchFile({ ownerId, photoId }: PhotoKey): SQL | undefined {
+function buildFileCondition({ ownerId, photoId }: PhotoKey): SQL | undefined {
   return and(eq(photoFiles.ownerId, ownerId), eq(photoFiles.photoId, photoId));
 }
 
@@ -44,7 +44,7 @@ export async function savePhotoFile(
     if ((await transaction.$count(photos, isRecord)) === 0) {
       throw new ApiError(404, 'not_found', 'photoId: the account has no photo record with this id');
     }
-    const isStoredFile = and(matchFile(key), isNotNull(photoFiles.content));
+    const isStoredFile = and(buildFileCondition(key), isNotNull(photoFiles.content));
     if ((await transaction.$count(photoFiles, isStoredFile)) > 0) return;
 
     if ((await countStoredBytes(transaction, key.ownerId)) + content.length > MAX_ACCOUNT_PHOTO_BYTES) {
@@ -63,7 +63,7 @@ export async function readPhotoFile(database: Database, key: PhotoKey): Promise<
   const [file] = await database
     .select({ content: photoFiles.content })
     .from(photoFiles)
-    .where(matchFile(key));
+    .where(buildFileCondition(key));
   if (!file) throw new ApiError(404, 'not_found', 'photoId: the account has no file with this id');
   if (!file.content) throw new ApiError(410, 'erased', 'photoId: the file was erased after its deletion');
   return file.content;

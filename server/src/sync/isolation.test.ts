@@ -23,8 +23,9 @@ describe('a second account', () => {
 
     const { records } = await second.client.pullPage();
 
-    for (const entity of ENTITY_NAMES)
+    for (const entity of ENTITY_NAMES) {
       expect(records[entity]).toMatchObject([{ id: second[entity].recordId }]);
+    }
   });
 
   it.each(ENTITY_NAMES)("cannot update the first account's %s", async (entity) => {

@@ -98,8 +98,9 @@ async function selectChanges(
       .where(
         and(eq(table.ownerId, account.user.id), gt(table.revision, since), lte(table.revision, maxRevision)),
       );
-    for (const { revision, ...record } of rows)
+    for (const { revision, ...record } of rows) {
       changes.push({ entity, revision: revision as number, record });
+    }
   }
   return changes.sort((first, second) => first.revision - second.revision);
 }

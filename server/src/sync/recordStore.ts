@@ -20,7 +20,7 @@ export function createRecordMaps(): RecordMaps {
 /** PostgreSQL plans an unnamed statement for each call's values, instead of caching one plan for all. */
 const UNNAMED_STATEMENT = '';
 
-const getSelectQuery = mapEntities((entity) =>
+const selectQueryGetters = mapEntities((entity) =>
   definePreparedQuery((database) => {
     const { table } = ENTITIES[entity];
     const isSelected = or(
@@ -36,7 +36,7 @@ const getSelectQuery = mapEntities((entity) =>
 );
 
 /** Takes one array for each column, so the statement is the same for any number of records. */
-const getUpsertQuery = mapEntities((entity) =>
+const upsertQueryGetters = mapEntities((entity) =>
   definePreparedQuery((database) => {
     const { table } = ENTITIES[entity];
     const columns = Object.entries(getTableColumns(table));
@@ -82,7 +82,7 @@ export async function selectRecords(
   entity: EntityName,
   filter: { ownerId: string; ids: string[]; includeUndeleted: boolean },
 ): Promise<StoredRecord[]> {
-  return (await getSelectQuery[entity](transaction).execute(filter)) as StoredRecord[];
+  return (await selectQueryGetters[entity](transaction).execute(filter)) as StoredRecord[];
 }
 
 export async function getRecordCount(transaction: Transaction, ownerId: string): Promise<number> {
@@ -119,7 +119,7 @@ export async function saveRecords(
   for (const entity of ENTITY_NAMES) {
     if (records[entity].size === 0) continue;
     const rows = [...records[entity].values()].map((record) => ({ ...record, ownerId }));
-    const savedRows = await getUpsertQuery[entity](transaction).execute(buildColumnArrays(entity, rows));
+    const savedRows = await upsertQueryGetters[entity](transaction).execute(buildColumnArrays(entity, rows));
     latestRevisions[entity] = Math.max(...savedRows.map((row) => row.revision as number));
   }
   if (Object.keys(latestRevisions).length === 0) return;

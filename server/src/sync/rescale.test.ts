@@ -14,18 +14,14 @@ const MONEY_FIELDS = ENTITY_NAMES.flatMap((entity) =>
     .map((field) => [entity, field]),
 );
 
-function changeCurrency({ token }, currency) {
-  return server.sendRequest('PATCH', '/account', { token, body: { currency } });
-}
-
 describe('a currency change', () => {
   it('keeps the face value from USD through JPY to KWD', async () => {
     const { client, item } = await createSyncFixture(server);
 
-    await changeCurrency(client, 'JPY');
+    await client.changeCurrency('JPY');
     expect(await client.pullRecord(item)).toMatchObject({ budgetMinor: 1_000, actualMinor: null });
 
-    await changeCurrency(client, 'KWD');
+    await client.changeCurrency('KWD');
     expect(await client.pullRecord(item)).toMatchObject({ budgetMinor: 1_000_000, actualMinor: null });
   });
 
@@ -33,7 +29,7 @@ describe('a currency change', () => {
     const { client, item } = await createSyncFixture(server);
     await client.pushEdits(buildUpdate(item, { budgetMinor: 249, actualMinor: 250, unitPriceMinor: 50 }));
 
-    await changeCurrency(client, 'JPY');
+    await client.changeCurrency('JPY');
 
     expect(await client.pullRecord(item)).toMatchObject({
       budgetMinor: 2,
@@ -46,7 +42,7 @@ describe('a currency change', () => {
     const { client, [entity]: record } = await createSyncFixture(server);
     await client.pushEdits(buildUpdate(record, { [field]: 150_000 }));
 
-    await changeCurrency(client, 'JPY');
+    await client.changeCurrency('JPY');
 
     expect(await client.pullRecord(record)).toMatchObject({ [field]: 1_500 });
   });
@@ -56,7 +52,7 @@ describe('a currency change', () => {
     const task = { title: 'Tiles', kind: 'material', budgetMinor: 5_000 };
     await client.pushEdits(buildUpdate(chatMessage, { suggestedTasks: [task] }));
 
-    await changeCurrency(client, 'JPY');
+    await client.changeCurrency('JPY');
 
     expect((await client.pullRecord(chatMessage)).suggestedTasks).toEqual([{ ...task, budgetMinor: 50 }]);
   });
@@ -65,7 +61,7 @@ describe('a currency change', () => {
     const { client, item } = await createSyncFixture(server);
     await client.pushEdits(buildUpdate(item, { deletedAt: createTimestamp('09:00') }));
 
-    await changeCurrency(client, 'JPY');
+    await client.changeCurrency('JPY');
 
     expect(await client.pullRecord(item)).toMatchObject({ budgetMinor: 1_000 });
   });
@@ -74,7 +70,7 @@ describe('a currency change', () => {
     const { client, item } = await createSyncFixture(server);
     await client.pushEdits(...Array.from({ length: 500 }, () => buildCreate('item', item.fields)));
 
-    await changeCurrency(client, 'JPY');
+    await client.changeCurrency('JPY');
 
     const { records } = await client.pullPage();
     expect(records.item.map((record) => record.budgetMinor)).toEqual(Array(501).fill(1_000));
@@ -84,7 +80,7 @@ describe('a currency change', () => {
     const { client, item, payment, quote, priceChange } = await createSyncFixture(server);
     const { cursor } = await client.pullPage();
 
-    await changeCurrency(client, 'JPY');
+    await client.changeCurrency('JPY');
 
     const { records } = await client.pullPage(cursor);
     expect(Object.values(records).flat()).toMatchObject(
@@ -99,7 +95,7 @@ describe('a currency change', () => {
       await client.pushEdits(buildCreate('item', { ...item.fields, ...fields }));
       const { user, records } = await client.pullPage();
 
-      const response = await changeCurrency(client, 'KWD');
+      const response = await client.changeCurrency('KWD');
 
       expect(response).toMatchObject({ status: 409, body: { error: { code: 'amount_too_large' } } });
       expect(await client.pullPage()).toMatchObject({ user, records });

@@ -17,7 +17,7 @@ const operationSchemas = mapEntities((entity) => {
   };
 });
 
-function parseOrReject<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+function parseValueOrReject<Output>(schema: z.ZodType<Output>, value: unknown): Output {
   const result = schema.safeParse(value);
   if (!result.success) throw new EditRejection('invalid', formatValidationError(result.error));
   return result.data;
@@ -25,9 +25,9 @@ function parseOrReject<Output>(schema: z.ZodType<Output>, value: unknown): Outpu
 
 /** Returns the validated edit, or throws an `EditRejection` that names the invalid field. */
 export function parseEdit(unparsedEdit: UnparsedEdit): Edit {
-  const edit = parseOrReject(editSchema, unparsedEdit);
+  const edit = parseValueOrReject(editSchema, unparsedEdit);
   const entries = Object.entries(edit.fields).filter(([field]) => !IGNORED_FIELDS.has(field));
-  const { fields } = parseOrReject<{ fields: Fields }>(operationSchemas[edit.entity][edit.operation], {
+  const { fields } = parseValueOrReject<{ fields: Fields }>(operationSchemas[edit.entity][edit.operation], {
     fields: Object.fromEntries(entries),
   });
   return { ...edit, fields: edit.operation === 'create' ? { deletedAt: null, ...fields } : fields };
