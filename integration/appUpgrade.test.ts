@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { PullChangesResponse } from '../apps/mobile/lib/api/generated/schemas';
@@ -13,8 +12,8 @@ import { TEST_PASSWORD } from '../server/test/server';
 import previousState from './fixtures/schemaVersion0/appState.json';
 import signedInStorage from './fixtures/schemaVersion0/signedInStorage.json';
 import signedOutStorage from './fixtures/schemaVersion0/signedOutStorage.json';
-import { startInProcessServer, type InProcessServer } from './simulation/inProcessServer';
-import { buildPaymentEdit } from './support/testEdits';
+import { startInProcessServer, type InProcessServer } from './support/inProcessServer';
+import { buildPaymentEdit, completeEdit } from './support/testEdits';
 
 const { user } = previousState.account;
 const CURSOR_KEY = `lintel/v1/${user.id}/cursor`;
@@ -80,7 +79,7 @@ async function upgradePhone(storedValues: Record<string, string>, { isDiskFull =
 /** Returns the storage after version 0 pulled a payment: it dropped the record and advanced its cursor. */
 async function createSkippedPayment() {
   const payment = buildPaymentEdit({ recordId: previousState.records.item[0].id });
-  const edits = [{ ...payment, id: randomUUID(), currency: 'USD', updatedAt: new Date().toISOString() }];
+  const edits = [completeEdit(payment)];
   const token = await server.createToken(user.id);
   await server.sendRequest('POST', '/sync', { token, body: { edits } });
   const page = (await server.sendRequest('GET', '/sync?since=0', { token })).body;

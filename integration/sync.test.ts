@@ -137,8 +137,9 @@ describe('backlogs', () => {
       listItems(phone, projectId).filter((item) => item.kind === 'material' && item.status !== 'done');
     phoneA.device.setOnline(false);
 
-    for (const { id } of listOpenMaterials(phoneA).slice(0, 3))
+    for (const { id } of listOpenMaterials(phoneA).slice(0, 3)) {
       await phoneA.actions.updateItem(id, { status: 'done' });
+    }
     await phoneA.restartApp();
     await syncPhones(phoneA, phoneB);
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { it, onTestFinished, vi } from 'vitest';
 
-import { startInProcessServer } from './simulation/inProcessServer';
 import { scheduleArbitrary } from './simulation/schedule';
 import { Simulation } from './simulation/simulation';
+import { startInProcessServer } from './support/inProcessServer';
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 30);
 const SEED = Number(process.env.SYNC_SEED ?? 1);

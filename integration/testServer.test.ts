@@ -1,9 +1,21 @@
 import { Client } from 'pg';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { startTestServer } from './support/testServer';
 
 it("starts the server's dev entry on an empty database", async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+
+  const response = await fetch(`${server.apiUrl}/health`);
+
+  expect(response.status).toBe(200);
+});
+
+it("ignores the model server in the developer's shell", async () => {
+  vi.stubEnv('ASSISTANT_BASE_URL', 'invalid');
+  vi.stubEnv('ASSISTANT_MODEL', 'test-model');
+  onTestFinished(vi.unstubAllEnvs);
   const server = await startTestServer();
   onTestFinished(server.stop);
 

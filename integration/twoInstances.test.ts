@@ -1,19 +1,21 @@
 import axios from 'axios';
-import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { defineApiContractTests } from './support/apiContract';
-import { startProductionCluster, type ProductionCluster } from './support/productionCluster';
+import { buildServer } from './support/productionServer';
+import type { ServerProcess } from './support/serverProcess';
+import { createEmptyDatabase } from './support/temporaryDatabase';
 import { createTestAccount } from './support/testAccount';
-import { buildHomeEdit, buildProjectEdit } from './support/testEdits';
+import { buildHomeEdit, buildProjectEdit, completeEdit } from './support/testEdits';
 
-let cluster: ProductionCluster;
+let databaseUrl: string;
+let instances: ServerProcess[];
 let requestCount = 0;
 
 function getNextApiUrl() {
   requestCount += 1;
-  return cluster.apiUrls[requestCount % cluster.apiUrls.length];
+  return instances[requestCount % instances.length].apiUrl;
 }
 
 function postToNextInstance(path: string, body: unknown, headers = {}) {
@@ -21,13 +23,22 @@ function postToNextInstance(path: string, body: unknown, headers = {}) {
 }
 
 beforeAll(async () => {
-  cluster = await startProductionCluster(2);
-  return cluster.stop;
+  const database = await createEmptyDatabase();
+  databaseUrl = database.databaseUrl;
+  return database.dropDatabase;
+});
+
+beforeAll(async () => {
+  const build = await buildServer();
+  await build.migrateDatabase(databaseUrl);
+  const env = { DATABASE_URL: databaseUrl };
+  instances = await Promise.all([build.startInstance(env), build.startInstance(env)]);
+  return build.dispose;
 });
 
 // Every test signs up from the same address, which the production rate limits count.
 beforeEach(async () => {
-  const client = new Client(cluster.databaseUrl);
+  const client = new Client(databaseUrl);
   await client.connect();
   await client.query('delete from rate_limit_counters');
   await client.end();
@@ -50,12 +61,7 @@ describe('two built instances that serve alternate requests', () => {
     const account = await createTestAccount({ apiUrl: getNextApiUrl() });
     const home = buildHomeEdit();
     await account.pushEdits([home]);
-    const edits = Array.from({ length: 10 }, () => ({
-      ...buildProjectEdit(home),
-      id: randomUUID(),
-      currency: 'USD',
-      updatedAt: new Date().toISOString(),
-    }));
+    const edits = Array.from({ length: 10 }, () => completeEdit(buildProjectEdit(home)));
     const headers = { Authorization: `Bearer ${account.token}` };
 
     await Promise.all(edits.map((edit) => postToNextInstance('/sync', { edits: [edit] }, headers)));

@@ -1,6 +1,6 @@
-import { getDevDatabaseUrl } from '../../server/dev/localDatabase';
 import { startDatabaseProxy, startTcpProxy } from '../../server/test/tcpProxy';
-import { createMigratedDatabase, type ServerBuild } from '../support/productionServer';
+import type { ServerBuild } from '../support/productionServer';
+import { createMigratedDatabase } from '../support/temporaryDatabase';
 import { startTemporaryCluster, type ShutdownMode } from './temporaryCluster';
 
 /** The production entry on a database of its own, with one component that can fail. */
@@ -14,7 +14,7 @@ export interface Deployment {
 
 /** The outage kills the instance behind a proxy, and ends when a second instance takes its traffic. */
 export async function deployWithInstanceFailure(build: ServerBuild): Promise<Deployment> {
-  const database = await createMigratedDatabase(getDevDatabaseUrl());
+  const database = await createMigratedDatabase();
   const env = { DATABASE_URL: database.databaseUrl };
   const instances = await Promise.all([build.startInstance(env), build.startInstance(env)]);
   let activeInstance = instances[0];
@@ -33,14 +33,14 @@ export async function deployWithInstanceFailure(build: ServerBuild): Promise<Dep
     async dispose() {
       proxy.stopProxy();
       await Promise.all(instances.map((instance) => instance.kill()));
-      await database.drop();
+      await database.dropDatabase();
     },
   };
 }
 
 /** The outage cuts the instance's database connections and refuses new ones, as a restart does. */
 export async function deployWithConnectionFailure(build: ServerBuild): Promise<Deployment> {
-  const database = await createMigratedDatabase(getDevDatabaseUrl());
+  const database = await createMigratedDatabase();
   const proxy = await startDatabaseProxy(database.databaseUrl);
   const instance = await build.startInstance({ DATABASE_URL: proxy.proxyUrl });
 
@@ -52,7 +52,7 @@ export async function deployWithConnectionFailure(build: ServerBuild): Promise<D
     async dispose() {
       await instance.kill();
       proxy.stopProxy();
-      await database.drop();
+      await database.dropDatabase();
     },
   };
 }

@@ -9,7 +9,7 @@ const HOUR_MS = 3_600_000;
 
 type GeneratedValue<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-function generateStep<const Type extends string, Model extends Record<string, fc.Arbitrary<unknown>>>(
+function createStepArbitrary<const Type extends string, Model extends Record<string, fc.Arbitrary<unknown>>>(
   type: Type,
   model: Model,
 ) {
@@ -24,7 +24,7 @@ function generateStep<const Type extends string, Model extends Record<string, fc
 
 const editStep = fc.oneof(
   ...ENTITIES.map((entity) =>
-    generateStep('edit', {
+    createStepArbitrary('edit', {
       entity: fc.constant(entity),
       operation: fc.oneof(
         fc.constant('update'),
@@ -39,32 +39,34 @@ const editStep = fc.oneof(
   ),
 );
 
-const syncStep = generateStep('sync', {
+const faultlessSyncStep = createStepArbitrary('sync', {
+  faults: fc.constant([]),
+  concurrentSteps: fc.constant([]),
+});
+
+const syncStep = createStepArbitrary('sync', {
   /** The outcome of each request in turn. Further requests succeed. */
   faults: fc.array(fc.constantFrom(null, 'droppedRequest', 'lostResponse', 'portal'), { maxLength: 2 }),
   /** What happens while the response to each request in turn is in transit. */
-  concurrentSteps: fc.array(
-    fc.array(
-      fc.oneof(editStep, generateStep('sync', { faults: fc.constant([]), concurrentSteps: fc.constant([]) })),
-      {
-        maxLength: 2,
-      },
-    ),
-    { maxLength: 2 },
-  ),
+  concurrentSteps: fc.array(fc.array(fc.oneof(editStep, faultlessSyncStep), { maxLength: 2 }), {
+    maxLength: 2,
+  }),
 });
 
 const step = fc.oneof(
   { weight: 12, arbitrary: editStep },
   { weight: 5, arbitrary: syncStep },
-  { weight: 3, arbitrary: generateStep('writeFault', { isCrash: fc.boolean(), writeIndex: fc.nat(6) }) },
-  { weight: 1, arbitrary: generateStep('restart', {}) },
-  { weight: 1, arbitrary: generateStep('upgradeApp', {}) },
-  { weight: 1, arbitrary: generateStep('expireSession', {}) },
-  { weight: 1, arbitrary: generateStep('corruptShard', { shardIndex: fc.nat(9) }) },
+  {
+    weight: 3,
+    arbitrary: createStepArbitrary('writeFault', { isCrash: fc.boolean(), writeIndex: fc.nat(6) }),
+  },
+  { weight: 1, arbitrary: createStepArbitrary('restart', {}) },
+  { weight: 1, arbitrary: createStepArbitrary('upgradeApp', {}) },
+  { weight: 1, arbitrary: createStepArbitrary('expireSession', {}) },
+  { weight: 1, arbitrary: createStepArbitrary('corruptShard', { shardIndex: fc.nat(9) }) },
   {
     weight: 2,
-    arbitrary: generateStep('skewClock', { skewMs: fc.constantFrom(0, -HOUR_MS, HOUR_MS, -500, 500) }),
+    arbitrary: createStepArbitrary('skewClock', { skewMs: fc.constantFrom(0, -HOUR_MS, HOUR_MS, -500, 500) }),
   },
 );
 

@@ -4,9 +4,9 @@ import { expect, vi } from 'vitest';
 
 import type { User } from '../../apps/mobile/lib/api/generated/client';
 import { ENTITIES } from '../../apps/mobile/lib/store/entities';
+import type { InProcessServer } from '../support/inProcessServer';
 import { buildEditDrafts } from './editDrafts';
 import { FIELD_ARBITRARIES } from './entityFields';
-import type { InProcessServer } from './inProcessServer';
 import { Model } from './model';
 import { DEVICE_COUNT, type EditStep, type Step, type SyncStep } from './schedule';
 import { ignoreWriteFailure, SimulatedDevice } from './simulatedDevice';
@@ -20,14 +20,14 @@ const INITIAL_EDITS = ENTITIES.flatMap((entity) =>
     .map((fields) => ({ entity, operation: 'create', targetIndex: 0, fields })),
 );
 
-/** Runs one schedule on a new account, and throws when a device departs from the model. */
+/** Runs one schedule on a new account, and throws when a device diverges from the model. */
 export class Simulation {
   private readonly model = new Model();
   private readonly devices = Array.from(
     { length: DEVICE_COUNT },
     () => new SimulatedDevice(() => this.createId()),
   );
-  /** Errors of steps that ran inside a request, where the app would take them for network failures. */
+  /** Errors of steps that ran inside a request, where the app would treat them as network failures. */
   private readonly concurrentErrors: unknown[] = [];
   private idCount = 0;
 

@@ -12,15 +12,12 @@ import {
   buildProjectEdit,
   buildQuoteEdit,
   buildUpdateEdit,
+  completeEdit,
 } from './testEdits';
 
-export interface ContractTarget {
+interface ContractTarget {
   baseURL?: string;
   adapter?: AxiosAdapter;
-}
-
-function completeEdit(edit: TestEdit) {
-  return { id: randomUUID(), currency: 'USD', updatedAt: new Date().toISOString(), ...edit };
 }
 
 /**
@@ -240,9 +237,11 @@ export function defineApiContractTests(getTarget: () => ContractTarget): void {
   });
 
   it("does not return another account's records", async () => {
-    await (await signUp()).pushEdits(buildHomeEdit());
+    const owner = await signUp();
+    const otherAccount = await signUp();
+    await owner.pushEdits(buildHomeEdit());
 
-    const { records } = await (await signUp()).pullChanges();
+    const { records } = await otherAccount.pullChanges();
 
     expect(records.home).toEqual([]);
   });

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
+import { MAX_EDITS_PER_PUSH } from '../../server/src/sync/limits';
+import { completeEdit } from './testEdits';
 import type { ServerInfo } from './testServer';
 
 const PASSWORD = 'correct horse battery';
-const MAX_EDITS_PER_PUSH = 500;
 
 /** An edit of `POST /sync`. `pushEdits` supplies the optional properties. */
 export interface TestEdit {
@@ -31,7 +32,7 @@ async function requestJson(url: string, method: string, body?: unknown, token?: 
 }
 
 /** Signs up a new user through the API. */
-export async function createTestAccount(server: ServerInfo, { currency = 'USD' } = {}) {
+export async function createTestAccount(server: Pick<ServerInfo, 'apiUrl'>, { currency = 'USD' } = {}) {
   const credentials = { email: `${randomUUID().slice(0, 13)}@example.com`, password: PASSWORD };
   const { token, user } = await requestJson(`${server.apiUrl}/auth/signup`, 'POST', {
     ...credentials,
@@ -48,7 +49,7 @@ export async function createTestAccount(server: ServerInfo, { currency = 'USD' }
     for (let index = 0; index < testEdits.length; index += MAX_EDITS_PER_PUSH) {
       const edits = testEdits
         .slice(index, index + MAX_EDITS_PER_PUSH)
-        .map((edit) => ({ id: randomUUID(), currency, updatedAt: new Date().toISOString(), ...edit }));
+        .map((edit) => completeEdit({ currency, ...edit }));
       const { rejectedEdits } = await sendRequest('POST', '/sync', { edits });
       assert.deepEqual(rejectedEdits, []);
     }

@@ -108,3 +108,8 @@ export function buildPhotoEdit(item: TestEdit, fields: Fields = {}) {
 export function buildUpdateEdit({ entity, recordId }: TestEdit, fields: Fields): TestEdit {
   return { entity, operation: 'update', recordId, fields };
 }
+
+/** Supplies the optional properties that `edit` lacks. */
+export function completeEdit(edit: TestEdit): Required<TestEdit> {
+  return { id: randomUUID(), currency: 'USD', updatedAt: new Date().toISOString(), ...edit };
+}

@@ -1,13 +1,13 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
-import { randomBytes } from 'node:crypto';
 
-import { getDevDatabaseUrl, replaceDatabaseName, runMaintenanceQuery } from '../../server/dev/localDatabase';
+import { runMaintenanceQuery } from '../../server/dev/localDatabase';
 import { createSession } from '../../server/src/auth/sessions';
 import { createDatabase } from '../../server/src/db/client';
 import { createLogger } from '../../server/src/logger';
 import { applyMigrations } from '../../server/src/migrations';
 import { restoreDump } from '../../server/test/databaseDump';
 import { createTestServer } from '../../server/test/server';
+import { createEmptyDatabase } from './temporaryDatabase';
 
 export type InProcessServer = Awaited<ReturnType<typeof startInProcessServer>>;
 
@@ -16,9 +16,7 @@ export type InProcessServer = Awaited<ReturnType<typeof startInProcessServer>>;
  * empty, or restored from `dumpFile` and then migrated.
  */
 export async function startInProcessServer(dumpFile?: URL) {
-  const databaseName = `lintel_simulation_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), databaseName);
-  await runMaintenanceQuery(databaseUrl, `create database ${databaseName}`);
+  const { databaseName, databaseUrl, dropDatabase } = await createEmptyDatabase();
   // PostgreSQL never crashes here, so waiting for the disk would only cost time.
   await runMaintenanceQuery(databaseUrl, `alter database ${databaseName} set synchronous_commit = off`);
   if (dumpFile) await restoreDump(databaseUrl, dumpFile);
@@ -46,7 +44,7 @@ export async function startInProcessServer(dumpFile?: URL) {
     revokeToken: (token: string) => sendRequest('POST', '/auth/logout', { token }),
     async stop() {
       await database.$client.end();
-      await runMaintenanceQuery(databaseUrl, `drop database ${databaseName}`);
+      await dropDatabase();
     },
   };
 }
