@@ -5,16 +5,9 @@ import type { TestAccount } from '../integration/support/testAccount';
 import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
 import { signIn } from './support/device';
 import { expect, test } from './support/fixtures';
+import { clickButton, fillFields } from './support/itemForm';
 import { waitForResetCode } from './support/mail';
 import { readDeviceStorage } from './support/storage';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
@@ -28,10 +21,10 @@ function pushBudget(account: TestAccount, budgetMinor: number) {
 
 async function changeCurrency(page: Page, code: string) {
   await openTab(page, 'Settings');
-  await pressButton(page, /^Currency/);
-  await fillField(page, 'Search currencies', code);
+  await clickButton(page, /^Currency/);
+  await fillFields(page, { 'Search currencies': code });
   await page.getByRole('radio', { name: code }).click();
-  await pressButton(page, 'Change currency');
+  await clickButton(page, 'Change currency');
 }
 
 async function expectHomeBudget(page: Page, amount: string) {
@@ -42,17 +35,16 @@ async function expectHomeBudget(page: Page, amount: string) {
 test('a new account signs out and signs in again', async ({ page }) => {
   const credentials = { email: `${randomUUID()}@example.com`, password: 'correct horse' };
   await page.goto('/');
-  await pressButton(page, 'Create account');
+  await clickButton(page, 'Create account');
   await expect(page.getByRole('heading', { name: 'Create your account' })).toBeVisible();
-  await fillField(page, 'Email', credentials.email);
-  await fillField(page, 'Password', credentials.password);
-  await pressButton(page, 'Create account');
+  await fillFields(page, { Email: credentials.email, Password: credentials.password });
+  await clickButton(page, 'Create account');
 
   await openTab(page, 'Settings');
-  await pressButton(page, 'Sign out');
+  await clickButton(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
-  await fillField(page, 'Email', credentials.email);
+  await fillFields(page, { Email: credentials.email });
   await page.keyboard.press('Enter');
   await expect(page.getByRole('textbox', { name: 'Password' })).toBeFocused();
   await page.keyboard.type(credentials.password);
@@ -64,16 +56,15 @@ test('a resent reset code sets the password and signs in', async ({ page, accoun
   const password = 'another password';
   await pushBudget(account, 100_000);
   await page.goto('/');
-  await fillField(page, 'Email', account.email);
-  await pressButton(page, 'Forgot password?');
-  await pressButton(page, 'Send code');
+  await fillFields(page, { Email: account.email });
+  await clickButton(page, 'Forgot password?');
+  await clickButton(page, 'Send code');
   await waitForResetCode(server, account.email);
-  await pressButton(page, 'Send a new code');
+  await clickButton(page, 'Send a new code');
   const code = await waitForResetCode(server, account.email, 2);
 
-  await fillField(page, 'Code', ` ${code.slice(0, 4)} ${code.slice(4)} `);
-  await fillField(page, 'New password', password);
-  await pressButton(page, 'Change password');
+  await fillFields(page, { Code: ` ${code.slice(0, 4)} ${code.slice(4)} `, 'New password': password });
+  await clickButton(page, 'Change password');
 
   await expectHomeBudget(page, '$1,000.00');
   await expectHomeBudget(await openDevice({ ...account, password }), '$1,000.00');
@@ -98,7 +89,7 @@ test('a currency change past the money maximum is refused', async ({ account, op
   await changeCurrency(page, 'KWD');
 
   await expect(page.getByText('over the limit of KWD 999,999.999')).toBeVisible();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await expectHomeBudget(page, '$9,999,999.99');
 });
 
@@ -124,15 +115,14 @@ test('deleting the account erases the local copy and the credentials', async ({ 
   await expect.poll(readStorage).toContain('Cabinets');
 
   await openTab(page, 'Settings');
-  await pressButton(page, 'Delete account');
-  await fillField(page, 'Type DELETE to confirm', 'DELETE');
-  await pressButton(page, 'Delete my account');
+  await clickButton(page, 'Delete account');
+  await fillFields(page, { 'Type DELETE to confirm': 'DELETE' });
+  await clickButton(page, 'Delete my account');
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect(page.getByText('Your account was deleted')).toBeVisible();
   await expect.poll(readStorage).toBe('{}');
-  await fillField(page, 'Email', account.email);
-  await fillField(page, 'Password', account.password);
-  await pressButton(page, 'Sign in');
+  await fillFields(page, { Email: account.email, Password: account.password });
+  await clickButton(page, 'Sign in');
   await expect(page.getByText('That email and password don’t match.')).toBeVisible();
 });

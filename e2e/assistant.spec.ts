@@ -3,37 +3,28 @@ import type { Page } from '@playwright/test';
 import { buildHomeEdit, buildProjectEdit } from '../integration/support/testEdits';
 import { goOffline, goOnline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { clickButton } from './support/itemForm';
+import { waitForPush } from './support/push';
 
 test.beforeEach(async ({ account }) => {
   const home = buildHomeEdit({ name: 'Main house' });
   await account.pushEdits([home, buildProjectEdit(home, { name: 'Kitchen' })]);
 });
 
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openKitchenChat(page: Page) {
-  await pressButton(page, /Main house/);
-  await pressButton(page, /^Kitchen/);
-  await pressButton(page, 'Ask assistant');
+  await clickButton(page, /Main house/);
+  await clickButton(page, /^Kitchen/);
+  await clickButton(page, 'Ask assistant');
 }
 
 async function sendMessage(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await pressButton(page, 'Send');
+  await clickButton(page, 'Send');
 }
 
 async function addSuggestions(page: Page, titles: string[]) {
   for (const name of titles) await page.getByRole('checkbox', { name }).click();
-  await pressButton(page, `Add selected (${titles.length})`);
-}
-
-function waitForPush(page: Page, bodyText: string) {
-  return page.waitForResponse(
-    (response) =>
-      response.url().endsWith('/sync') && Boolean(response.request().postData()?.includes(bodyText)),
-  );
+  await clickButton(page, `Add selected (${titles.length})`);
 }
 
 test('acceptance check 9: only the 3 selected suggestions become items', async ({ account, openDevice }) => {
@@ -41,10 +32,10 @@ test('acceptance check 9: only the 3 selected suggestions become items', async (
   await openKitchenChat(page);
   const titles = ['Apply for permits', 'Remove old fittings', 'Primer and wall paint'];
 
-  await pressButton(page, 'Generate task list');
+  await clickButton(page, 'Generate task list');
   await addSuggestions(page, titles);
   await expect(page.getByText('19 of 20 free messages left this month')).toBeVisible();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 
   await expect(page.getByRole('radio', { name: /^All/ })).toHaveText(/3/);
   for (const name of titles) await expect(page.getByRole('button', { name }).first()).toBeVisible();
@@ -74,7 +65,7 @@ test('Retry answers a failed message after a restart', async ({ account, openDev
   await expect(page.getByRole('alert')).toBeVisible();
 
   await page.reload();
-  await pressButton(page, 'Retry');
+  await clickButton(page, 'Retry');
 
   await expect(page.getByText('Most renovations go in this order:')).toBeVisible();
   await expect(page.getByText('Where do I start?')).toHaveCount(1);
@@ -101,10 +92,10 @@ test('a request without a response times out after 30 seconds', async ({ account
 test('a reply can be reported as soon as it arrives', async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await openKitchenChat(page);
-  await pressButton(page, 'Design ideas');
+  await clickButton(page, 'Design ideas');
 
-  await pressButton(page, 'Report reply');
-  await pressButton(page, 'Send report');
+  await clickButton(page, 'Report reply');
+  await clickButton(page, 'Send report');
 
   await expect(page.getByText('Reply reported. Thank you.')).toBeVisible();
 });
@@ -112,12 +103,12 @@ test('a reply can be reported as soon as it arrives', async ({ account, openDevi
 test('a conversation and its added suggestions sync to a second device', async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await openKitchenChat(page);
-  await pressButton(page, 'Generate task list');
+  await clickButton(page, 'Generate task list');
   await Promise.all([waitForPush(page, '"entity":"item"'), addSuggestions(page, ['Apply for permits'])]);
 
   const secondPage = await openDevice(account);
   await secondPage.getByLabel('Assistant', { exact: true }).click();
-  await pressButton(secondPage, /^Kitchen.*Here is a plan/);
+  await clickButton(secondPage, /^Kitchen.*Here is a plan/);
 
   await expect(secondPage.getByLabel('Apply for permits, added')).toBeVisible();
   await expect(secondPage.getByRole('checkbox')).toHaveCount(5);
@@ -129,20 +120,20 @@ test('a stale device that adds the same suggestion keeps the other device’s ed
 }) => {
   const page = await openDevice(account);
   await openKitchenChat(page);
-  await Promise.all([waitForPush(page, '"role":"assistant"'), pressButton(page, 'Generate task list')]);
+  await Promise.all([waitForPush(page, '"role":"assistant"'), clickButton(page, 'Generate task list')]);
   const stalePage = await openDevice(account);
   await openKitchenChat(stalePage);
   await goOffline(stalePage);
   await addSuggestions(page, ['Apply for permits']);
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Apply for permits/);
-  await pressButton(page, 'Edit item');
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Apply for permits/);
+  await clickButton(page, 'Edit item');
   await page.getByRole('textbox', { name: 'Actual cost' }).fill('310');
-  await Promise.all([waitForPush(page, '"actualMinor":31000'), pressButton(page, 'Save')]);
+  await Promise.all([waitForPush(page, '"actualMinor":31000'), clickButton(page, 'Save')]);
 
   await addSuggestions(stalePage, ['Apply for permits']);
   await Promise.all([waitForPush(stalePage, '"entity":"item"'), goOnline(stalePage)]);
-  await pressButton(stalePage, 'Back');
+  await clickButton(stalePage, 'Back');
 
   await expect(stalePage.getByRole('button', { name: /^Apply for permits/ })).toContainText('$310.00');
 });

@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
-import { goOffline, goOnline } from './support/device';
+import { goOffline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { reconnectAndPushEdits } from './support/push';
 
 const DEPOSITS_PATH = path.join(import.meta.dirname, '../packages/spreadsheet/test/fixtures/deposits.csv');
 /** Saved by LibreOffice. Its sheet "Costs" has the sections Kitchen and Laundry, with a budget of 5,810. */
@@ -17,14 +18,6 @@ async function chooseFile(page: Page, filePath: string) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose a file').click();
   await (await fileChooser).setFiles(filePath);
-}
-
-async function reconnectAndPush(page: Page) {
-  const push = page.waitForResponse(
-    (response) => response.url().endsWith('/sync') && response.request().method() === 'POST',
-  );
-  await goOnline(page);
-  expect(await (await push).json()).toEqual({ rejectedEdits: [] });
 }
 
 test('a CSV imported offline into an empty account reaches a second device with its payments', async ({
@@ -41,7 +34,7 @@ test('a CSV imported offline into an empty account reaches a second device with 
   await expect(getButton(page, 'Undo import')).toBeVisible();
   await page.reload();
   await expect(getTile(page, 'Budget: $9,600.00')).toBeVisible();
-  await reconnectAndPush(page);
+  await reconnectAndPushEdits(page);
 
   const secondPage = await openDevice(account);
   await secondPage.getByText('My home').click();
@@ -73,7 +66,7 @@ test.describe('a workbook imported offline into a home', () => {
   });
 
   test('reaches a second device, in the project that the home had', async ({ account, openDevice }) => {
-    await reconnectAndPush(page);
+    await reconnectAndPushEdits(page);
 
     const secondPage = await openDevice(account);
 

@@ -57,12 +57,14 @@ test('materials ticked offline survive a restart and reach a second device', asy
   await expect(page.getByRole('checkbox')).toHaveCount(5);
   await goOffline(page);
 
-  for (const title of titles.slice(0, 3))
+  for (const title of titles.slice(0, 3)) {
     await page.getByRole('checkbox', { name: `Mark ${title} as bought` }).click();
+  }
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await page.reload();
 
   await expect(findVisibleText(page, 'You’re offline. 3 changes waiting to sync.')).toBeVisible();
+  await expect(page.getByLabel('To buy: 2 items')).toBeVisible();
 
   await goOnline(page);
   await waitUntilQueueIsEmpty(page);
@@ -70,4 +72,5 @@ test('materials ticked offline survive a restart and reach a second device', asy
 
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await expect(secondPage.getByRole('checkbox')).toHaveCount(2);
+  await expect(secondPage.getByLabel('To buy: 2 items')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
-import { goOffline, goOnline } from './support/device';
+import { goOffline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { reconnectAndPushEdits } from './support/push';
 
 const MATERIAL_TITLES = ['Tile', 'Grout', 'Sealant'];
 
@@ -30,11 +31,7 @@ test('a receipt entered offline after a restart reaches a second device to the c
   await expect(page.getByText(/^\$21\.6\d$/)).toHaveText(['$21.67', '$21.67', '$21.66']);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Receipt saved for 3 items')).toBeVisible();
-  const pushResponse = page.waitForResponse(
-    (response) => response.url().endsWith('/sync') && response.request().method() === 'POST',
-  );
-  await goOnline(page);
-  await pushResponse;
+  await reconnectAndPushEdits(page);
 
   const secondPage = await openDevice(account);
   await expect(secondPage.getByLabel('Actual: $65.00', { exact: true })).toBeVisible();
