@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { selectChildren } from '../lib/store/recordSelectors';
 import { createKitchenApp, type AppFixture } from './appFixture';
 import { pressButton, renderApp } from './renderApp';
@@ -10,10 +8,6 @@ export async function renderNewItemForm({ kind = 'task', currency = 'USD', local
   app.runtime.services.locale = locale;
   await renderApp(app, `/items/new?projectId=${app.projectId}&kind=${kind}`);
   return { ...app, listItems: () => selectChildren(app.getState(), 'item', app.projectId) };
-}
-
-export async function pressRadio(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export async function pickDueDate({ device }: AppFixture, dueAt: number): Promise<void> {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createSignedInApp, createSignedOutApp, CREDENTIALS } from '../../test/appFixture';
 import { createErrorResponse } from '../../test/memoryServer';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, pressButton, pressRadio, renderApp } from '../../test/renderApp';
 
 const RESET_CODE = '01234567';
 const NEW_PASSWORD = 'another password';
@@ -137,7 +137,7 @@ describe('Sign up', () => {
     await fillCredentials();
     await pressButton('Currency: US Dollar (USD)');
     await fillField('Search currencies', 'euro');
-    await fireEvent.press(screen.getByRole('radio', { name: 'Euro (EUR)' }));
+    await pressRadio('Euro (EUR)');
     await pressButton('Create account');
 
     await waitFor(() => expect(app.getState().account?.user.currency).toBe('EUR'));

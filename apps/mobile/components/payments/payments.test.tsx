@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressRadio } from '../../test/itemForm';
 import { BALANCE, BOUGHT_TILE, createPaymentApp, DEPOSIT, REFUND, TODAY } from '../../test/paymentFixture';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, pressButton, pressCheckbox, pressRadio, renderApp } from '../../test/renderApp';
 
 async function renderItem(payments = [], fields = {}) {
   const app = await createPaymentApp(payments, fields);
@@ -56,7 +55,7 @@ describe('the payment sheet', () => {
 
     await pressButton('Add payment');
     await fillField('Amount', '80');
-    await fireEvent.press(screen.getByRole('checkbox', { name: 'Take $80.00 off what’s scheduled' }));
+    await pressCheckbox('Take $80.00 off what’s scheduled');
     await pressButton('Save');
 
     await expectPayments(app, [DEPOSIT, { amountMinor: 8000 }, BALANCE]);
@@ -205,7 +204,7 @@ it('offers "Paid in full" when a material with a deposit is bought', async () =>
   const app = await createPaymentApp([DEPOSIT], { kind: 'material', title: 'Cabinets' });
   await renderApp(app, '/shopping');
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Mark Cabinets as bought' }));
+  await pressCheckbox('Mark Cabinets as bought');
   await pressButton('Paid in full');
 
   await expectPayments(app, [DEPOSIT, { amountMinor: 235_000, status: 'paid' }]);

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CORRUPT_IMAGE_URI } from '../../test/fakePhotoPicker';
 import { createErrorResponse } from '../../test/memoryServer';
 import { createPhotoApp, syncPhotos } from '../../test/photoFixture';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { pressButton, pressRadio, renderApp } from '../../test/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
@@ -49,7 +49,7 @@ describe('adding', () => {
   it('labels the thumbnail with the chosen kind', async () => {
     await openAddSheet();
 
-    await fireEvent.press(await screen.findByRole('radio', { name: 'Receipt' }));
+    await pressRadio('Receipt');
     await pressButton('Choose from library');
 
     expect(await findButton(/^Receipt photo/)).toHaveTextContent(/Receipt/);

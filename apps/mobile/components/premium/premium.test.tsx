@@ -4,13 +4,11 @@ import { selectIsPremium } from '../../lib/store/premiumSelectors';
 import { selectVisibleProjects } from '../../lib/store/recordSelectors';
 import { createErrorResponse } from '../../test/memoryServer';
 import { createAppAtFreeLimits } from '../../test/premiumFixture';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, finishAnimations, pressButton, renderApp } from '../../test/renderApp';
 import { rejectEdits } from '../../test/syncFixture';
 
 const BUY_LABEL = 'Buy Premium · $9.99';
 const PROJECT_LIMIT_TITLE = 'You’ve used your 3 free projects';
-
-const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(500));
 
 async function openPurchaseSheet(configureApp = () => undefined) {
   const app = await createAppAtFreeLimits();

@@ -2,8 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { createKitchenApp, createSignedOutApp, CREDENTIALS } from '../../test/appFixture';
-import { pressRadio } from '../../test/itemForm';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, pressButton, pressRadio, renderApp } from '../../test/renderApp';
 
 const TILE = { kind: 'material', title: 'Tile', actualMinor: null, quantity: 4, unitPriceMinor: 2_500 };
 

@@ -1,15 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createKitchenApp } from '../../test/appFixture';
-import { pressRadio, renderNewItemForm } from '../../test/itemForm';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { renderNewItemForm } from '../../test/itemForm';
+import {
+  fillField,
+  fillFields,
+  finishAnimations,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '../../test/renderApp';
 import { describeQuantity } from '../items/describeQuantity';
-
-const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(500));
-
-async function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) await fillField(label, text);
-}
 
 async function openCalculator(itemTexts, locale = 'en-US') {
   const app = await renderNewItemForm({ kind: 'material', locale });

@@ -1,16 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { launchApp } from '../../test/appFixture';
 import { createChatApp, TASK_LIST_REPLY } from '../../test/chatFixture';
 import { createErrorResponse } from '../../test/memoryServer';
 import { acceptPurchases } from '../../test/premiumFixture';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { advanceTime, fillField, pressButton, pressCheckbox, renderApp } from '../../test/renderApp';
 
 const REPLY_TEXT = TASK_LIST_REPLY.text;
 
 const renderChat = (app) => renderApp(app, `/chat?projectId=${app.projectId}`);
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function sendMessage(text: string) {
   await fillField('Message', text);
@@ -18,7 +17,7 @@ async function sendMessage(text: string) {
 }
 
 async function selectSuggestion(title: string) {
-  await fireEvent.press(await screen.findByRole('checkbox', { name: new RegExp(`^${title}`) }));
+  await pressCheckbox(new RegExp(`^${title}`));
 }
 
 it('hides the quick prompts while the keyboard is open', async () => {

@@ -1,12 +1,12 @@
 import { MAX_FILE_BYTES } from '@lintel/spreadsheet';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Buffer } from 'node:buffer';
 
 import { selectChildren, selectHomes, selectVisibleProjects } from '../../lib/store/recordSelectors';
 import { createKitchenApp, createSignedInApp, launchApp } from '../../test/appFixture';
 import { importRows, listTitlesByProject } from '../../test/importFixture';
 import { acceptPurchases, createAppAtFreeLimits } from '../../test/premiumFixture';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, finishAnimations, pressButton, pressRadio, renderApp } from '../../test/renderApp';
 
 const TWO_ITEMS = 'Item,Budget,Actual\nTiles,500,450\nPlumber,1200,';
 const FOUR_PROJECTS =
@@ -14,7 +14,6 @@ const FOUR_PROJECTS =
 const AMBIGUOUS_DATES = 'Item,Budget,Due date\nTiles,500,03/04/2027';
 const UNREADABLE_ROW = `${TWO_ITEMS}\nGrout,12abc34,`;
 
-const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(500));
 const listItems = (app) =>
   selectVisibleProjects(app.getState()).flatMap(({ id }) => selectChildren(app.getState(), 'item', id));
 
@@ -23,10 +22,6 @@ async function pressButtons(...names) {
     await pressButton(name);
     await finishAnimations();
   }
-}
-
-async function selectRadio(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 async function chooseFile(app, content, name = 'Budget.csv') {
@@ -176,7 +171,7 @@ describe('the preview', () => {
   it('reads a column in the format that the user picks', async () => {
     const app = await renderPreview(AMBIGUOUS_DATES);
 
-    await selectRadio('Apr 3, 2027');
+    await pressRadio('Apr 3, 2027');
     await pressButtons('Import 1 item');
 
     expect(listItems(app)[0].dueAt).toMatch(/^2027-04-03/);
@@ -201,7 +196,7 @@ describe('the preview', () => {
   it('imports a skipped row that the user overrules', async () => {
     await renderPreview(`${TWO_ITEMS}\nTotal,1700,450`);
 
-    await selectRadio(/^Skipped/);
+    await pressRadio(/^Skipped/);
     await pressButtons(/A total, which would count costs twice/, 'Import as an item');
 
     expect(screen.getByLabelText('Budget: $3,400.00')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { createKitchenApp } from '../../test/appFixture';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, pressButton, pressCheckbox, renderApp } from '../../test/renderApp';
 import { dropRow } from '../../test/rowEvents';
 
 async function renderItem(fields = {}, entryTexts = []) {
@@ -13,10 +13,6 @@ async function renderItem(fields = {}, entryTexts = []) {
   await renderApp(app, `/items/${itemId}`);
   await screen.findByRole('heading', { name: 'Checklist' });
   return { ...app, itemId, getStatus: () => app.getItem(itemId).status };
-}
-
-function toggleEntry(name) {
-  return fireEvent.press(screen.getByRole('checkbox', { name }));
 }
 
 async function submitEntry(text) {
@@ -113,14 +109,14 @@ describe('ticking', () => {
   it('acceptance check 6: ticks move the progress and the status, and the last one asks "Mark done?"', async () => {
     await renderItem({}, ['Measure', 'Cut', 'Fit', 'Test']);
 
-    await toggleEntry('Measure');
-    await toggleEntry('Cut');
+    await pressCheckbox('Measure');
+    await pressCheckbox('Cut');
     expect(getProgressBar()).toHaveAccessibilityValue({ now: 50 });
     expect(screen.getByText('In progress')).toBeVisible();
 
-    await toggleEntry('Fit');
+    await pressCheckbox('Fit');
     expect(screen.queryByText('Mark done?')).toBeNull();
-    await toggleEntry('Test');
+    await pressCheckbox('Test');
     expect(await screen.findByRole('heading', { name: 'Mark done?' })).toBeOnTheScreen();
   });
 
@@ -129,7 +125,7 @@ describe('ticking', () => {
     ['Not yet', 'in_progress'],
   ])('answering "%s" leaves the status at %s', async (buttonName, expectedStatus) => {
     const app = await renderItem({}, ['Measure']);
-    await toggleEntry('Measure');
+    await pressCheckbox('Measure');
     await screen.findByText('Mark done?');
 
     await pressButton(buttonName);
@@ -140,7 +136,7 @@ describe('ticking', () => {
   it('does not ask about an item that is already done', async () => {
     await renderItem({ status: 'done' }, ['Measure']);
 
-    await toggleEntry('Measure');
+    await pressCheckbox('Measure');
 
     expect(screen.getByRole('checkbox', { name: 'Measure' })).toBeChecked();
     expect(screen.queryByText('Mark done?')).toBeNull();
@@ -148,9 +144,9 @@ describe('ticking', () => {
 
   it('lowers the progress when a step is unticked', async () => {
     await renderItem({}, ['Measure', 'Cut']);
-    await toggleEntry('Measure');
+    await pressCheckbox('Measure');
 
-    await toggleEntry('Measure');
+    await pressCheckbox('Measure');
 
     expect(getProgressBar()).toHaveAccessibilityValue({ now: 0 });
   });

@@ -1,16 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 
-import { pickDueDate, pickReminder, pressRadio, renderNewItemForm } from '../../test/itemForm';
-import { fillField, pressButton } from '../../test/renderApp';
-
-async function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) await fillField(label, text);
-}
+import { pickDueDate, pickReminder, renderNewItemForm } from '../../test/itemForm';
+import { advanceTime, fillField, fillFields, pressButton, pressRadio } from '../../test/renderApp';
 
 const getLastFocusedLabel = () =>
   jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1)?.props['aria-label'];
-const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(0));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -172,7 +167,7 @@ describe('focus', () => {
     await renderNewItemForm({ kind });
 
     await fireEvent(screen.getByLabelText(label), 'submitEditing');
-    await flushTimers();
+    await advanceTime(0);
 
     expect(getLastFocusedLabel()).toBe(nextLabel);
   });
@@ -184,7 +179,7 @@ describe('focus', () => {
     await fillFields({ Title: 'Tile', Quantity: 'many', Notes: 'x'.repeat(4001) });
 
     await pressButton('Save');
-    await flushTimers();
+    await advanceTime(0);
 
     expect(getLastFocusedLabel()).toBe('Quantity');
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 200 });
@@ -197,7 +192,7 @@ describe('Save and add another', () => {
     await pressRadio('Material');
     await fillFields({ Title: 'Tile', Budget: '150', Quantity: '4' });
     await pressButton('Save and add another');
-    await flushTimers();
+    await advanceTime(0);
     return app;
   }
 
@@ -238,7 +233,7 @@ it('creates one item for a double tap on Save', async () => {
 
   await pressButton('Save');
   await pressButton('Save');
-  await act(() => jest.advanceTimersByTimeAsync(200));
+  await advanceTime(200);
 
   expect(app.listItems()).toHaveLength(1);
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { lightTheme } from '../../constants/theme';
 import { createKitchenApp, launchApp } from '../../test/appFixture';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { pressButton, pressRadio, renderApp } from '../../test/renderApp';
 import { dropRow, runAccessibilityAction, swipeRow } from '../../test/rowEvents';
 import { ItemRow } from '../items/ItemRow';
 
@@ -36,10 +36,6 @@ function listTitles() {
 
 function expectTitles(titles) {
   return waitFor(() => expect(listTitles()).toEqual(titles));
-}
-
-function selectFilter(name) {
-  return fireEvent.press(screen.getByRole('radio', { name }));
 }
 
 describe('content', () => {
@@ -118,7 +114,7 @@ describe('filter', () => {
       { title: 'Tile', kind: 'material', status: 'done' },
     ]);
 
-    await selectFilter(name);
+    await pressRadio(name);
 
     await expectTitles(expectedTitles);
   });
@@ -143,14 +139,14 @@ describe('filter', () => {
   ])('has an empty state for "%s"', async (name, expectedHeading, kind) => {
     await renderProject([{ title: 'Tile', kind }]);
 
-    await selectFilter(name);
+    await pressRadio(name);
 
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeVisible();
   });
 
   it('starts a new item as a material under Materials', async () => {
     await renderProject([{ title: 'Demolition' }]);
-    await selectFilter('Materials 0');
+    await pressRadio('Materials 0');
 
     await pressButton('Add item');
 
@@ -161,7 +157,7 @@ describe('filter', () => {
 describe('order', () => {
   it('keeps a drag under a filter, and the order of the hidden items, after a restart', async () => {
     const app = await renderProject(MIXED_ITEMS);
-    await selectFilter('Materials 3');
+    await pressRadio('Materials 3');
 
     await dropRow(getRow('M3'), { from: 2, to: 1 });
     await expectTitles(['M1', 'M3', 'M2']);
@@ -193,7 +189,7 @@ describe('order', () => {
 
   it('moves an item past its visible neighbour with the "Move up" action', async () => {
     await renderProject(MIXED_ITEMS);
-    await selectFilter('Materials 3');
+    await pressRadio('Materials 3');
 
     await runAccessibilityAction(getRow('M2'), 'Move up');
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FLUSH_TIMEOUT_MS } from '../../lib/actions/accountActions';
 import { createKitchenApp, createSignedInApp, CREDENTIALS } from '../../test/appFixture';
 import { createErrorResponse } from '../../test/memoryServer';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { advanceTime, fillField, pressButton, renderApp } from '../../test/renderApp';
 
 async function listUserStorageKeys({ device, account }) {
   return (await device.storage.getAllKeys()).filter((key) => key.includes(account.user.id));
@@ -102,7 +102,7 @@ describe('sign out', () => {
     await renderApp(app, '/settings');
 
     await pressButton('Sign out');
-    await act(() => jest.advanceTimersByTimeAsync(FLUSH_TIMEOUT_MS));
+    await advanceTime(FLUSH_TIMEOUT_MS);
 
     expect(await screen.findByRole('heading', { name: 'Sign out and lose 2 changes?' })).toBeOnTheScreen();
   });

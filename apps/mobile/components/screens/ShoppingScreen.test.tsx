@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { createKitchenApp, createSignedInApp } from '../../test/appFixture';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, pressButton, pressCheckbox, pressRadio, renderApp } from '../../test/renderApp';
 
 async function createShoppingApp() {
   const app = await createKitchenApp({ premium: true });
@@ -33,7 +33,7 @@ async function renderShoppingList() {
 }
 
 async function markBought(title: string) {
-  await fireEvent.press(await screen.findByRole('checkbox', { name: `Mark ${title} as bought` }));
+  await pressCheckbox(`Mark ${title} as bought`);
 }
 
 it('groups the open materials by project', async () => {
@@ -158,7 +158,7 @@ it('switches to another home', async () => {
   await app.actions.createHome('Lake cabin');
   await renderApp(app, '/shopping');
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Lake cabin' }));
+  await pressRadio('Lake cabin');
 
   expect(await screen.findByText('Nothing to buy yet')).toBeOnTheScreen();
 });

@@ -1,12 +1,11 @@
 import { allocateTemplateBudgets, PROJECT_TEMPLATES } from '@lintel/budget';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectChildren, selectVisibleProjects } from '../../lib/store/recordSelectors';
 import { createSignedInApp } from '../../test/appFixture';
 import { createAppAtFreeLimits } from '../../test/premiumFixture';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, finishAnimations, pressButton, pressCheckbox, renderApp } from '../../test/renderApp';
 
-const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(500));
 const listProjects = (app) => selectVisibleProjects(app.getState());
 const listNewItems = (app) => selectChildren(app.getState(), 'item', listProjects(app).at(-1).id);
 
@@ -62,7 +61,7 @@ it('omits an unticked item and keeps the total', async () => {
   const app = await openTemplate();
   await fillField('Total budget', '30000');
 
-  await fireEvent.press(screen.getByRole('checkbox', { name: /^Appliances/ }));
+  await pressCheckbox(/^Appliances/);
   await pressButton('Create project');
 
   expect(await screen.findByLabelText('Budget: $30,000.00')).toBeOnTheScreen();

@@ -2,8 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { lightTheme } from '../../constants/theme';
 import { createKitchenApp, createSignedInApp } from '../../test/appFixture';
-import { pressRadio } from '../../test/itemForm';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, pressButton, pressRadio, renderApp } from '../../test/renderApp';
 
 async function openKitchen(app) {
   await renderApp(app, `/homes/${app.homeId}`);

@@ -1,14 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createKitchenApp, launchApp } from '../../test/appFixture';
 import { DEPOSIT } from '../../test/paymentFixture';
-import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { fillField, pressButton, pressCheckbox, renderApp } from '../../test/renderApp';
 
 const FOUR_DAYS_MS = 4 * 24 * 60 * 60 * 1000;
-
-async function pressCheckbox(name: string) {
-  await fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
 
 /** Renders Shopping and ticks Tile ($100.00) and Grout. */
 async function buyMaterials(groutFields = { actualMinor: 5_000 }) {
