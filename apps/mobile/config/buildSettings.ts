@@ -43,7 +43,7 @@ const storeBuildSchema = z.object({
     .default(DEFAULT_APPLICATION_ID),
 });
 
-export interface BuildSettings {
+interface BuildSettings {
   applicationId: string;
   buildNumber: number;
 }

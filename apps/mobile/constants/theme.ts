@@ -66,7 +66,7 @@ const darkColors: Record<ColorName, string> = {
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 
-export const radii = { sm: 8, md: 10, lg: 12, segment: 14, xl: 16, pill: 999 } as const;
+export const radii = { md: 10, lg: 12, segment: 14, xl: 16, pill: 999 } as const;
 
 export const sizes = {
   touchTarget: 44,

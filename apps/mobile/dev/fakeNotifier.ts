@@ -5,7 +5,7 @@ import type {
   Reminder,
 } from '../lib/services/notifier';
 
-export interface FakeNotifier extends Notifier {
+interface FakeNotifier extends Notifier {
   permission: NotificationPermission;
   /** The user's answer to the permission prompt. */
   promptAnswer: 'granted' | 'denied';

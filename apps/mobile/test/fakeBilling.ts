@@ -1,6 +1,6 @@
 import { BillingError, type Billing, type BillingResult, type Buyer } from '../lib/services/billing';
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** How the next checkouts end. */
   checkoutOutcome: 'success' | 'cancel' | 'failure' | 'pending';
   /** Null makes `getProduct` fail. */

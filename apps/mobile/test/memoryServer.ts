@@ -1,10 +1,9 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import type { Edit, RejectedEdit, User } from '../lib/api/generated/client';
-import { ENTITY_DEFINITIONS, getParentId, type Entity } from '../lib/store/entities';
-import { mapEntities } from '../lib/store/tables';
+import { mapEntities, ENTITY_DEFINITIONS, getParentId, type Entity } from '../lib/store/entities';
 
-export interface MemoryAccount {
+interface MemoryAccount {
   user: User;
   password: string;
   aiMessages: number;
@@ -13,7 +12,7 @@ export interface MemoryAccount {
   acceptedEditIds: Set<string>;
 }
 
-export interface MemoryRequest {
+interface MemoryRequest {
   body: any;
   params: any;
   token: string;
@@ -26,7 +25,7 @@ export interface MemoryResponse {
   data?: unknown;
 }
 
-export type MemoryRoute = (request: MemoryRequest) => MemoryResponse | Promise<MemoryResponse>;
+type MemoryRoute = (request: MemoryRequest) => MemoryResponse | Promise<MemoryResponse>;
 export type MemoryServer = ReturnType<typeof createMemoryServer>;
 
 export const FREE_LIMITS = { homes: 1, projects: 3, aiMessages: 20 };

@@ -9,7 +9,7 @@ import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage, createMemoryTokenStore } from './memoryStorage';
 
 /** `hang` never answers, `portal` answers 200 with HTML, and `lostResponse` fails after the server has acted. */
-export type NetworkFault = 'unreachable' | 'hang' | 'portal' | 'lostResponse';
+type NetworkFault = 'unreachable' | 'hang' | 'portal' | 'lostResponse';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 

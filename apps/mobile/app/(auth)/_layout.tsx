@@ -1,3 +1,3 @@
-export { SignedOutNavigator as default } from '../../components/account/SignedOutNavigator';
+export { SignedOutNavigator as default } from '../../components/navigation/SignedOutNavigator';
 
 export const unstable_settings = { anchor: 'sign-in' };

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { useActions } from '../app/runtimeContext';
 import { FormTextField } from '../forms/FormTextField';
+import { getNextKeyProps } from '../forms/nextKeyProps';
 import { FormScrollView, Screen, Text, useToast } from '../ui';
 import { resetConfirmationSchema } from './accountSchemas';
 import { NEW_PASSWORD_PROPS } from './newPasswordProps';
@@ -57,9 +58,7 @@ export function ResetConfirmationStep({ email, onBack }: ResetConfirmationStepPr
           keyboardType="number-pad"
           autoComplete="one-time-code"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
+          {...getNextKeyProps(form, 'password')}
         />
         <FormTextField
           {...NEW_PASSWORD_PROPS}

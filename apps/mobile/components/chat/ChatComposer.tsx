@@ -24,7 +24,7 @@ export function ChatComposer({ projectId }: { projectId: string | null }): React
   // On a small phone, the keyboard and a composer of three rows would leave no room for the messages.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const runAction = useRunAction();
-  const runSingleFlight = useSingleFlight();
+  const runOnce = useSingleFlight();
   const canSend = useAppStore((state) => state.isOnline && !selectIsReplyPending(state, projectId));
   const [draft, setDraft] = useState('');
   const { data: draftText = '', error } = messageSchema.safeParse(draft);
@@ -32,7 +32,7 @@ export function ChatComposer({ projectId }: { projectId: string | null }): React
 
   // Saving and asking are separate actions, so the one that is repeated after a purchase duplicates nothing.
   function sendMessage(text: string, onSaved?: () => void): void {
-    void runSingleFlight(async () => {
+    void runOnce(async () => {
       const messageId = createId();
       if (!(await runAction(() => createChatMessage(projectId, messageId, text)))) return;
       onSaved?.();

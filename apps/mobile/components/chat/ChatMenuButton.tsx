@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Button, IconButton, Stack, Text, useMenu, useSheet } from '../ui';
+import { Button, MenuButton, type MenuOption, Stack, Text, useSheet } from '../ui';
 import { describeSentData, PRIVACY_NOTICE_TITLE } from './privacyNotice';
 import { useDeleteConversation } from './useDeleteConversation';
 
 export function ChatMenuButton({ projectId }: { projectId: string | null }): ReactElement {
   const deleteConversation = useDeleteConversation(projectId);
-  const showMenu = useMenu();
   const showSheet = useSheet();
 
   function showPrivacyNotice(): void {
@@ -21,19 +20,10 @@ export function ChatMenuButton({ projectId }: { projectId: string | null }): Rea
     );
   }
 
-  function openMenu(): void {
-    showMenu({
-      options: [
-        { label: PRIVACY_NOTICE_TITLE, icon: 'lock-closed-outline', onPress: showPrivacyNotice },
-        {
-          label: 'Delete conversation',
-          icon: 'trash-outline',
-          isDestructive: true,
-          onPress: deleteConversation,
-        },
-      ],
-    });
-  }
+  const options: MenuOption[] = [
+    { label: PRIVACY_NOTICE_TITLE, icon: 'lock-closed-outline', onPress: showPrivacyNotice },
+    { label: 'Delete conversation', icon: 'trash-outline', isDestructive: true, onPress: deleteConversation },
+  ];
 
-  return <IconButton icon="ellipsis-horizontal" label="More actions" onPress={openMenu} />;
+  return <MenuButton options={options} />;
 }

@@ -22,7 +22,7 @@ export function ReplyStatus({ messageId }: { messageId: string }): ReactElement 
 
   if (status === 'pending') return <TypingIndicator />;
   return (
-    <Card tone={status && 'danger'}>
+    <Card tone={status ? 'danger' : undefined}>
       {status ? (
         <Text role="alert" aria-live="polite" color="danger">
           {FAILURE_MESSAGES[status]}

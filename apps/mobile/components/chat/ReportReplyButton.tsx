@@ -12,7 +12,7 @@ export function ReportReplyButton({ replyId }: { replyId: string }): ReactElemen
   const { reportReply } = useActions();
   const confirm = useConfirm();
   const runAction = useRunAction();
-  const runSingleFlight = useSingleFlight();
+  const runOnce = useSingleFlight();
   const showToast = useToast();
   const [isSending, setIsSending] = useState(false);
   const label = isSending ? 'Sending report…' : 'Report reply';
@@ -34,7 +34,7 @@ export function ReportReplyButton({ replyId }: { replyId: string }): ReactElemen
     <Touchable
       aria-label={label}
       disabled={isSending}
-      onPress={() => void runSingleFlight(confirmReport)}
+      onPress={() => void runOnce(confirmReport)}
       style={styles.button}
     >
       <Icon name="flag-outline" size="sm" color="textSecondary" />

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import type { SuggestedTask } from '../../lib/api/generated/client';
 import { useMoney } from '../common/useMoney';
 import { KIND_LABELS } from '../items/itemLabels';
-import { ListRow, Text, Touchable } from '../ui';
-import { ListRowContent } from '../ui/ListRowContent';
+import { CheckboxRow, ListRow, Text } from '../ui';
 
 /** A longer amount goes below the title, which it would squeeze on a small phone. */
 const MAX_INLINE_BUDGET_LENGTH = 10;
@@ -44,25 +41,13 @@ export function SuggestionRow({
     );
   }
   return (
-    <Touchable
-      role="checkbox"
+    <CheckboxRow
       aria-label={`${title}, ${KIND_LABELS[kind]}, estimated ${budget}`}
-      aria-checked={isSelected}
-      haptic="selection"
-      onPress={onToggle}
-      style={styles.row}
-    >
-      <ListRowContent
-        icon={isSelected ? 'checkbox' : 'square-outline'}
-        iconColor={isSelected ? 'accent' : 'placeholder'}
-        title={title}
-        captions={[KIND_LABELS[kind], !isInline && estimate]}
-        trailing={trailing}
-      />
-    </Touchable>
+      isChecked={isSelected}
+      onToggle={onToggle}
+      title={title}
+      captions={[KIND_LABELS[kind], !isInline && estimate]}
+      trailing={trailing}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-});

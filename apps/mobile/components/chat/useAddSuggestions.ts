@@ -1,22 +1,23 @@
 import type { ChatMessage, Project } from '../../lib/api/generated/client';
 import { formatCount } from '../../lib/format/counts';
 import { selectMessageThread } from '../../lib/store/chatSelectors';
-import { selectVisibleProjects, selectVisibleRecord } from '../../lib/store/recordSelectors';
+import { selectVisibleProjects } from '../../lib/store/recordSelectors';
 import { useRuntime } from '../app/runtimeContext';
 import { useRunAction } from '../common/useRunAction';
 import { useSingleFlight } from '../forms/useSingleFlight';
+import { buildProjectOptions } from '../projects/buildProjectOptions';
 import { useMenu, useToast } from '../ui';
 
 /** The returned function adds suggestions to the thread's project. In the general thread it asks for one. */
 export function useAddSuggestions(reply: ChatMessage, onAdded: () => void): (indexes: number[]) => void {
   const { store, actions } = useRuntime();
   const runAction = useRunAction();
-  const runSingleFlight = useSingleFlight();
+  const runOnce = useSingleFlight();
   const showMenu = useMenu();
   const showToast = useToast();
 
   function addToProject(indexes: number[], project: Project): void {
-    void runSingleFlight(async () => {
+    void runOnce(async () => {
       if (!(await runAction(() => actions.addSuggestedItems(reply, indexes, project.id)))) return;
       onAdded();
       showToast(`${formatCount(indexes.length, 'item')} added to ${project.name}`);
@@ -35,12 +36,7 @@ export function useAddSuggestions(reply: ChatMessage, onAdded: () => void): (ind
     } else {
       showMenu({
         title: 'Add to which project?',
-        options: projects.map((project) => ({
-          label: project.name,
-          caption: selectVisibleRecord(state, 'home', project.homeId)?.name,
-          icon: 'folder-outline',
-          onPress: () => addToProject(indexes, project),
-        })),
+        options: buildProjectOptions(state, projects, (project) => addToProject(indexes, project)),
       });
     }
   };

@@ -2,14 +2,15 @@ import { RESTORE_PERIOD_DAYS } from '../../lib/store/deletedSelectors';
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { useRuntime } from '../app/runtimeContext';
 import { useRunAction } from '../common/useRunAction';
-import { useConfirm, useToast } from '../ui';
+import { useUndoToast } from '../common/useUndoToast';
+import { useConfirm } from '../ui';
 
 /** The returned function asks, deletes every thread of the conversation and offers Undo. */
 export function useDeleteConversation(projectId: string | null): () => Promise<void> {
   const { store, actions } = useRuntime();
   const confirm = useConfirm();
   const runAction = useRunAction();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   return async () => {
     const isConfirmed = await confirm({
@@ -20,10 +21,8 @@ export function useDeleteConversation(projectId: string | null): () => Promise<v
     });
     const threads = selectChildren(store.getState(), 'chatThread', projectId);
     if (!isConfirmed || !(await runAction(() => actions.deleteConversation(projectId)))) return;
-    showToast('Conversation deleted', {
-      actionLabel: 'Undo',
-      onAction: () =>
-        runAction(() => actions.restoreRecords(threads.map((record) => ({ entity: 'chatThread', record })))),
-    });
+    showUndoToast('Conversation deleted', () =>
+      actions.restoreRecords(threads.map((record) => ({ entity: 'chatThread', record }))),
+    );
   };
 }

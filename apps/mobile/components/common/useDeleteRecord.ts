@@ -1,9 +1,12 @@
+import upperFirst from 'lodash/upperFirst';
+
 import type { Entity } from '../../lib/store/entities';
 import { useActions } from '../app/runtimeContext';
-import { useConfirm, useToast } from '../ui';
+import { useConfirm } from '../ui';
 import { useRunAction } from './useRunAction';
+import { useUndoToast } from './useUndoToast';
 
-export interface DeleteRequest {
+interface DeleteRequest {
   entity: Entity;
   id: string;
   /** What the user calls this kind of record, in lower case. */
@@ -17,7 +20,7 @@ export function useDeleteRecord(): (request: DeleteRequest) => Promise<boolean> 
   const { deleteRecord, restoreRecord } = useActions();
   const confirm = useConfirm();
   const runAction = useRunAction();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   return async ({ entity, id, noun, message }) => {
     const isConfirmed = await confirm({
@@ -27,10 +30,7 @@ export function useDeleteRecord(): (request: DeleteRequest) => Promise<boolean> 
       isDestructive: true,
     });
     if (!isConfirmed || !(await runAction(() => deleteRecord(entity, id)))) return false;
-    showToast(`${noun.charAt(0).toUpperCase()}${noun.slice(1)} deleted`, {
-      actionLabel: 'Undo',
-      onAction: () => runAction(() => restoreRecord(entity, id)),
-    });
+    showUndoToast(`${upperFirst(noun)} deleted`, () => restoreRecord(entity, id));
     return true;
   };
 }

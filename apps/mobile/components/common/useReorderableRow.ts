@@ -11,7 +11,7 @@ export interface RowPosition {
 
 export const RowPositionContext = createContext<RowPosition | null>(null);
 
-export interface ReorderableRow {
+interface ReorderableRow {
   /** For the `onLongPress` of the row or of its drag handle. */
   startDrag(): void;
   /** The alternative to dragging: for the row's menu and for `buildAccessibilityActionProps`. */

@@ -4,7 +4,7 @@ import { useToast } from '../ui';
 import { describeError } from './describeError';
 
 /** Resolves to whether `action` succeeded, and never rejects. */
-export type RunAction = (action: () => unknown) => Promise<boolean>;
+type RunAction = (action: () => unknown) => Promise<boolean>;
 
 /**
  * Every action that a screen starts goes through the returned function, so no failure is silent.

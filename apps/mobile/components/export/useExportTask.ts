@@ -19,7 +19,7 @@ interface ExportTaskState {
 export function useExportTask(signal: AbortSignal, onDone: () => void): ExportTaskState {
   const [progress, setProgress] = useState<number | null>(null);
   const [notice, setNotice] = useState<ExportTaskState['notice']>(null);
-  const runSingleFlight = useSingleFlight();
+  const runOnce = useSingleFlight();
 
   function showNotice(message: string, tone: BannerProps['tone']): void {
     // A cancelled task rejects while its sheet is sliding away.
@@ -36,5 +36,5 @@ export function useExportTask(signal: AbortSignal, onDone: () => void): ExportTa
     );
   }
 
-  return { progress, notice, runTask: (task) => runSingleFlight(() => startTask(task)) };
+  return { progress, notice, runTask: (task) => runOnce(() => startTask(task)) };
 }

@@ -1,14 +1,13 @@
 import { parseAmount } from '@lintel/budget';
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { useMoney } from '../common/useMoney';
 import { AmountField, type TextFieldProps } from '../ui';
+import { type TextControlProps, useControlledText } from './useControlledText';
 
-type FormAmountFieldProps<Input extends FieldValues, Output> = TextFieldProps & {
-  control: Control<Input, unknown, Output>;
-  name: FieldPathByValue<Input, string>;
-};
+type FormAmountFieldProps<Input extends FieldValues, Output> = TextFieldProps &
+  TextControlProps<Input, Output>;
 
 /** A money field that, once left, shows how its text was read: "1,500" becomes "$1,500.00". */
 export function FormAmountField<Input extends FieldValues, Output>({
@@ -16,24 +15,14 @@ export function FormAmountField<Input extends FieldValues, Output>({
   name,
   ...fieldProps
 }: FormAmountFieldProps<Input, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const { ref: registerInput, value, onChange, onBlur } = field;
+  const inputProps = useControlledText({ control, name });
   const money = useMoney();
 
   function handleBlur(): void {
-    const result = parseAmount(value, money);
-    if (result.ok) onChange(money.formatAmount(result.amountMinor));
-    onBlur();
+    const result = parseAmount(inputProps.value, money);
+    if (result.ok) inputProps.onChangeText(money.formatAmount(result.amountMinor));
+    inputProps.onBlur();
   }
 
-  return (
-    <AmountField
-      ref={registerInput}
-      value={value}
-      onChangeText={onChange}
-      onBlur={handleBlur}
-      error={fieldState.error?.message}
-      {...fieldProps}
-    />
-  );
+  return <AmountField {...inputProps} onBlur={handleBlur} {...fieldProps} />;
 }

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 
 import { truncateText } from '../../lib/format/truncateText';
 import { selectSupplierNames, suggestSuppliers } from '../../lib/store/supplierSuggestions';
 import { useAppStore } from '../app/runtimeContext';
 import { Chip, Row, Stack, TextField, type TextFieldProps } from '../ui';
+import { type TextControlProps, useControlledText } from './useControlledText';
 
 /** A longer label would hide the next suggestion, and with it the cue that the row scrolls. */
 const MAX_CHIP_LABEL_LENGTH = 28;
 
-type FormSupplierFieldProps<Input extends FieldValues, Output> = Omit<TextFieldProps, 'label'> & {
-  control: Control<Input, unknown, Output>;
-  name: FieldPathByValue<Input, string>;
-};
+type FormSupplierFieldProps<Input extends FieldValues, Output> = Omit<TextFieldProps, 'label'> &
+  TextControlProps<Input, Output>;
 
 /** A supplier's name, with the matching names used before offered under it. */
 export function FormSupplierField<Input extends FieldValues, Output>({
@@ -21,22 +20,17 @@ export function FormSupplierField<Input extends FieldValues, Output>({
   name,
   ...fieldProps
 }: FormSupplierFieldProps<Input, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const { ref: registerInput, value, onChange, onBlur } = field;
-  const suggestions = suggestSuppliers(useAppStore(selectSupplierNames), value);
+  const inputProps = useControlledText({ control, name });
+  const suggestions = suggestSuppliers(useAppStore(selectSupplierNames), inputProps.value);
 
   return (
     <Stack gap="xs">
       <TextField
-        ref={registerInput}
         label="Supplier"
         placeholder="Contractor or store"
         autoCapitalize="words"
         autoCorrect={false}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        error={fieldState.error?.message}
+        {...inputProps}
         {...fieldProps}
       />
       {suggestions.length > 0 && (
@@ -47,7 +41,7 @@ export function FormSupplierField<Input extends FieldValues, Output>({
                 key={supplier}
                 label={truncateText(supplier, MAX_CHIP_LABEL_LENGTH)}
                 aria-label={`Use ${supplier}`}
-                onPress={() => onChange(supplier)}
+                onPress={() => inputProps.onChangeText(supplier)}
               />
             ))}
           </Row>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { AmountField, TextField, type TextFieldProps } from '../ui';
+import { type TextControlProps, useControlledText } from './useControlledText';
 
-type FormTextFieldProps<Input extends FieldValues, Output> = TextFieldProps & {
-  control: Control<Input, unknown, Output>;
-  name: FieldPathByValue<Input, string>;
-  /** Shows the decimal keypad, for money or a quantity. */
-  isNumeric?: boolean;
-};
+type FormTextFieldProps<Input extends FieldValues, Output> = TextFieldProps &
+  TextControlProps<Input, Output> & {
+    /** Shows the decimal keypad, for money or a quantity. */
+    isNumeric?: boolean;
+  };
 
 export function FormTextField<Input extends FieldValues, Output>({
   control,
@@ -16,17 +16,7 @@ export function FormTextField<Input extends FieldValues, Output>({
   isNumeric,
   ...fieldProps
 }: FormTextFieldProps<Input, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const { ref: registerInput, value, onChange, onBlur } = field;
+  const inputProps = useControlledText({ control, name });
   const FieldComponent = isNumeric ? AmountField : TextField;
-  return (
-    <FieldComponent
-      ref={registerInput}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...fieldProps}
-    />
-  );
+  return <FieldComponent {...inputProps} {...fieldProps} />;
 }

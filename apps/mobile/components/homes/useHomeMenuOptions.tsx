@@ -30,7 +30,7 @@ export function useHomeMenuOptions(
     void showSheet(
       (close) => (
         <HomeForm
-          home={home}
+          initialName={home.name}
           onSubmit={(input) => updateRecord('home', home.id, pickChangedFields(home, input))}
           onDone={close}
         />

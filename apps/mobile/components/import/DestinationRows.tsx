@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '../../lib/format/counts';
 import type { ImportTarget } from '../../lib/import/importPlan';
+import { NameForm } from '../forms/NameForm';
 import { HomeForm } from '../homes/HomeForm';
+import { projectSchema } from '../projects/projectSchema';
 import { ListRow, useMenu, useSheet } from '../ui';
-import { ProjectNameForm } from './ProjectNameForm';
+import { formatNameList } from './importLabels';
 import type { ImportPlanState } from './useImportPlan';
 
 const MAX_LISTED_PROJECTS = 6;
@@ -16,9 +18,8 @@ interface DestinationRowsProps {
 }
 
 function describeProjects(projects: readonly ImportTarget[]): string {
-  const names = projects.slice(0, MAX_LISTED_PROJECTS).map((project) => project.name);
-  const otherCount = projects.length - names.length;
-  return names.join(', ') + (otherCount > 0 ? ` and ${otherCount} more` : '');
+  const names = projects.map((project) => project.name);
+  return formatNameList(names, MAX_LISTED_PROJECTS);
 }
 
 export function DestinationRows({ planState, unassignedCount }: DestinationRowsProps): ReactElement {
@@ -32,7 +33,11 @@ export function DestinationRows({ planState, unassignedCount }: DestinationRowsP
   function openHomeForm(): void {
     void showSheet(
       (close) => (
-        <HomeForm home={plan.home} onSubmit={async ({ name }) => setHomeName(name)} onDone={close} />
+        <HomeForm
+          initialName={plan.home.name}
+          onSubmit={async ({ name }) => setHomeName(name)}
+          onDone={close}
+        />
       ),
       { title: 'Name your home' },
     );
@@ -41,9 +46,11 @@ export function DestinationRows({ planState, unassignedCount }: DestinationRowsP
   function openProjectForm(): void {
     void showSheet(
       (close) => (
-        <ProjectNameForm
-          name={defaultProject.id === null ? defaultProject.name : ''}
-          onSubmit={(name) => setDefaultProject({ id: null, name })}
+        <NameForm
+          nameSchema={projectSchema.shape.name}
+          selectTextOnFocus
+          initialName={defaultProject.id === null ? defaultProject.name : ''}
+          onSubmit={async ({ name }) => setDefaultProject({ id: null, name })}
           onDone={close}
         />
       ),

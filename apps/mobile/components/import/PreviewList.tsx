@@ -25,7 +25,7 @@ const EMPTY_STATES = {
 } as const;
 
 /** In screen heights. Every override re-renders all the mounted rows. */
-const LIST_WINDOW_SIZE = 5;
+const PREVIEW_WINDOW_SIZE = 5;
 
 interface PreviewListProps {
   preview: ImportPreview;
@@ -35,20 +35,20 @@ interface PreviewListProps {
 
 export function PreviewList({ preview, planState, onOverride }: PreviewListProps): ReactElement {
   const [filter, setFilter] = useState<PreviewFilter>('items');
-  const list = useRef<FlatList<PreviewEntry>>(null);
-  const filterOffset = useRef(0);
+  const listRef = useRef<FlatList<PreviewEntry>>(null);
+  const filterOffsetRef = useRef(0);
   const showRowMenu = useRowMenu(preview.headerRowIndex, onOverride);
   const entries = groupPreviewEntries(preview);
   const { duplicateRowIndexes } = planState;
 
   function showFlaggedRows(): void {
     setFilter('flagged');
-    list.current?.scrollToOffset({ offset: filterOffset.current });
+    listRef.current?.scrollToOffset({ offset: filterOffsetRef.current });
   }
 
   return (
     <FlatList
-      ref={list}
+      ref={listRef}
       data={entries[filter]}
       keyExtractor={({ row }) => String(row.rowIndex)}
       renderItem={({ item: entry }) => (
@@ -58,7 +58,7 @@ export function PreviewList({ preview, planState, onOverride }: PreviewListProps
           onPress={showRowMenu}
         />
       )}
-      windowSize={LIST_WINDOW_SIZE}
+      windowSize={PREVIEW_WINDOW_SIZE}
       contentContainerStyle={contentStyles.list}
       ListEmptyComponent={<EmptyState {...EMPTY_STATES[filter]} />}
       ListHeaderComponent={
@@ -90,7 +90,7 @@ export function PreviewList({ preview, planState, onOverride }: PreviewListProps
             />
             <ColumnsRow columns={preview.columns} onOverride={onOverride} />
           </View>
-          <View onLayout={({ nativeEvent }) => (filterOffset.current = nativeEvent.layout.y)}>
+          <View onLayout={({ nativeEvent }) => (filterOffsetRef.current = nativeEvent.layout.y)}>
             <SegmentedControl
               label="Rows"
               value={filter}

@@ -17,7 +17,7 @@ interface PreviewRowProps {
   onPress(row: PreviewEntry['row']): void;
 }
 
-const toWarning = (text: string): ListRowCaption => ({ text, tone: 'warning' });
+const createWarning = (text: string): ListRowCaption => ({ text, tone: 'warning' });
 const joinParts = (parts: readonly (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
 export function PreviewRow({ entry, isDuplicate, onPress }: PreviewRowProps): ReactElement {
@@ -27,7 +27,7 @@ export function PreviewRow({ entry, isDuplicate, onPress }: PreviewRowProps): Re
   const warnings = [
     ...issues.map(describeCellIssue),
     ...mismatches.map((mismatch) => describeMismatch(mismatch, formatAmount)),
-  ].map(toWarning);
+  ].map(createWarning);
 
   if (isSkippedRow(row)) {
     const reason = `Row ${row.rowNumber} · ${SKIP_REASON_LABELS[row.reason]}`;
@@ -36,7 +36,7 @@ export function PreviewRow({ entry, isDuplicate, onPress }: PreviewRowProps): Re
         icon="remove-circle-outline"
         title={truncateText(row.text, MAX_ROW_TEXT_LENGTH)}
         titleColor="textSecondary"
-        captions={[isUnreadableRow(row) ? toWarning(`${reason}, so it’s skipped`) : reason, ...warnings]}
+        captions={[isUnreadableRow(row) ? createWarning(`${reason}, so it’s skipped`) : reason, ...warnings]}
         hasChevron
         onPress={() => onPress(row)}
       />
@@ -60,7 +60,7 @@ export function PreviewRow({ entry, isDuplicate, onPress }: PreviewRowProps): Re
           row.supplier,
           row.dueAt && `Due ${formatDate(row.dueAt, 'date')}`,
         ]),
-        isDuplicate && toWarning('Already in this home'),
+        isDuplicate && createWarning('Already in this home'),
         ...warnings,
       ]}
       hasChevron

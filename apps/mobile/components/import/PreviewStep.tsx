@@ -1,5 +1,5 @@
 import type { ImportPreview, Sheet } from '@lintel/spreadsheet';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useReducer, type ReactElement } from 'react';
 
 import { reduceOverrides } from '../../lib/import/importOverrides';
@@ -7,11 +7,10 @@ import type { ImportTarget } from '../../lib/import/importPlan';
 import { AppScreen } from '../common/AppScreen';
 import { useScreenDiscardGuard } from '../forms/useScreenDiscardGuard';
 import { openHome } from '../navigation/routes';
-import { EmptyState, LoadingState, ScreenScrollView, useConfirmDiscard } from '../ui';
+import { EmptyState, LoadingState, ScreenScrollView, useAndroidBack, useConfirmDiscard } from '../ui';
 import { ImportFooter } from './ImportFooter';
 import { ImportProgress } from './ImportProgress';
 import { PreviewList } from './PreviewList';
-import { useHardwareBack } from './useHardwareBack';
 import { useImportPlan } from './useImportPlan';
 import { useImportPreview } from './useImportPreview';
 import { useSaveImport } from './useSaveImport';
@@ -44,7 +43,19 @@ export function PreviewStep({ title, sheet, home, onBack }: PreviewStepProps): R
   async function leaveStep(): Promise<void> {
     if (!isSaving && (!hasOverrides || (await confirmDiscard()))) onBack();
   }
-  useHardwareBack(leaveStep);
+  useAndroidBack(useIsFocused(), leaveStep);
+
+  function renderFooter(): ReactElement | null {
+    if (progress !== null) return <ImportProgress label="Checking the rows" progress={progress} />;
+    if (!preview) return null;
+    return (
+      <ImportFooter
+        preview={preview}
+        planState={planState}
+        onImport={(plan) => savePlan(plan, planState.duplicateRowIndexes.size)}
+      />
+    );
+  }
 
   if (isSaving) {
     return (
@@ -55,23 +66,7 @@ export function PreviewStep({ title, sheet, home, onBack }: PreviewStepProps): R
   }
 
   return (
-    <AppScreen
-      title={title}
-      onBack={leaveStep}
-      footer={
-        progress === null ? (
-          preview && (
-            <ImportFooter
-              preview={preview}
-              planState={planState}
-              onImport={(plan) => savePlan(plan, planState.duplicateRowIndexes.size)}
-            />
-          )
-        ) : (
-          <ImportProgress label="Checking the rows" progress={progress} />
-        )
-      }
-    >
+    <AppScreen title={title} onBack={leaveStep} footer={renderFooter()}>
       {preview && <PreviewList preview={preview} planState={planState} onOverride={dispatchOverride} />}
       {!preview && progress !== null && <LoadingState label="Preparing the preview" />}
       {!preview && progress === null && (

@@ -1,11 +1,11 @@
 import { countNonEmptyRows, type Sheet } from '@lintel/spreadsheet';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { formatCount } from '../../lib/format/counts';
 import { AppScreen } from '../common/AppScreen';
-import { contentStyles, ListRow, SectionHeader } from '../ui';
-import { useHardwareBack } from './useHardwareBack';
+import { contentStyles, ListRow, SectionHeader, useAndroidBack } from '../ui';
 
 interface SheetStepProps {
   sheets: readonly Sheet[];
@@ -14,7 +14,7 @@ interface SheetStepProps {
 }
 
 export function SheetStep({ sheets, onSelect, onBack }: SheetStepProps): ReactElement {
-  useHardwareBack(onBack);
+  useAndroidBack(useIsFocused(), onBack);
   return (
     <AppScreen title="Import" onBack={onBack}>
       <FlatList

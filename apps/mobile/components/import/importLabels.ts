@@ -68,12 +68,18 @@ export function quoteCell(text: string): string {
   return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
 }
 
+/** Returns "A, B and 2 more" for four `names` and a `maxCount` of 2. */
+export function formatNameList(names: readonly string[], maxCount: number): string {
+  const listText = names.slice(0, maxCount).join(', ');
+  return names.length > maxCount ? `${listText} and ${names.length - maxCount} more` : listText;
+}
+
 /** Returns the header, or else the column's letters, from "Column A" to "Column ZZ". */
 export function getColumnName({ header, columnIndex }: ImportColumn): string {
-  const letters =
-    ALPHABET.charAt(Math.floor(columnIndex / ALPHABET.length) - 1) +
-    ALPHABET.charAt(columnIndex % ALPHABET.length);
-  return truncateText(header, MAX_QUOTED_LENGTH) || `Column ${letters}`;
+  const cycleCount = Math.floor(columnIndex / ALPHABET.length);
+  const prefix = cycleCount === 0 ? '' : ALPHABET.charAt(cycleCount - 1);
+  const letter = ALPHABET.charAt(columnIndex % ALPHABET.length);
+  return truncateText(header, MAX_QUOTED_LENGTH) || `Column ${prefix}${letter}`;
 }
 
 export function describeUnmappedColumn({ isDerived }: ImportColumn): string {
@@ -87,9 +93,7 @@ export function describeUncountedColumns({ columns, columnIndexes }: ImportPrevi
     .filter(({ columnIndex }) => columnIndex > (columnIndexes.title ?? -1))
     .map((column) => `“${getColumnName(column)}”`);
   if (names.length === 0) return null;
-  const unnamedCount = names.length - MAX_NAMED_COLUMN_COUNT;
-  const nameList =
-    names.slice(0, MAX_NAMED_COLUMN_COUNT).join(', ') + (unnamedCount > 0 ? ` and ${unnamedCount} more` : '');
+  const nameList = formatNameList(names, MAX_NAMED_COLUMN_COUNT);
   return `The numbers under ${nameList} go in the notes and aren’t counted. Check columns to change that.`;
 }
 

@@ -45,8 +45,10 @@ export function useSaveImport(onSaved: (homeId: string) => void): SaveImportStat
     showToast(`Imported ${formatCount(savedImport.itemIds.length, 'item')}`);
   }
 
+  const buildProgress = progress === null ? null : progress * BUILD_PROGRESS_SHARE;
+
   return {
-    saveProgress: isSaved ? 1 : progress && progress * BUILD_PROGRESS_SHARE,
+    saveProgress: isSaved ? 1 : buildProgress,
     savePlan: (plan, duplicateCount) =>
       runOnce(async () => {
         if (duplicateCount === 0 || (await confirmDuplicates(plan, duplicateCount)))

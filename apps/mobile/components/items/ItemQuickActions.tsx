@@ -33,7 +33,7 @@ function QuickAction({ label, icon, onPress }: QuickActionProps): ReactElement {
   );
 }
 
-/** The ways to start each optional section. They stay in place as the sections fill. */
+/** One button for each optional section. They do not move as the sections fill. */
 export function ItemQuickActions({ item }: { item: Item }): ReactElement {
   const { addPayment } = usePaymentSheet();
   const addPhoto = useAddPhoto();

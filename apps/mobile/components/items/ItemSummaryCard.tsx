@@ -57,7 +57,7 @@ export function ItemSummaryCard({ item }: { item: Item }): ReactElement {
   const projectName = useAppStore((state) => selectVisibleRecord(state, 'project', item.projectId)?.name);
   const money = useMoney();
   const progress = calculateItemProgress(item.status, entries);
-  const quantityText = item.kind === 'material' ? describeQuantity(item, money) : null;
+  const quantityText = describeQuantity(item, money);
   const isEstimate = item.budgetMinor > 0 && item.status !== 'done' && !hasItemActual(item);
 
   return (

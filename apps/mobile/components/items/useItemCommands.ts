@@ -7,7 +7,7 @@ import { openEditItemForm } from './itemRoutes';
 import { useMoveItem } from './useMoveItem';
 import { useSetItemDone } from './useSetItemDone';
 
-export interface ItemCommands {
+interface ItemCommands {
   /** "Mark done", or "Reopen" for an item that is done. */
   statusOption: MenuOption;
   deleteOption: MenuOption;

@@ -42,7 +42,7 @@ function describeBalance(item: Item, payments: readonly Payment[], money: Money)
     : balanceText;
 }
 
-function toFormValues(input: PaymentInput, today: string, money: Money): PaymentFormValues {
+function buildFormValues(input: PaymentInput, today: string, money: Money): PaymentFormValues {
   const { kind, amountMinor, date, status, note } = input;
   return {
     kind,
@@ -72,7 +72,7 @@ export function PaymentForm({ item, payment, onSubmit, onDelete, onDone }: Payme
 
   const amountMinor = calculateOfferedAmount(item, payments);
   const newInput: PaymentInput = { kind: 'payment', amountMinor, date: today, status: 'paid', note: '' };
-  const defaultValues = toFormValues(payment ?? newInput, today, money);
+  const defaultValues = buildFormValues(payment ?? newInput, today, money);
   const form = useForm({
     resolver: zodResolver(createPaymentFormSchema({ item, payments, paymentId: payment?.id, today, money })),
     defaultValues,

@@ -8,7 +8,7 @@ import { useDeleteRecord } from '../common/useDeleteRecord';
 import { useFormatDate } from '../common/useFormatDate';
 import { useRunAction } from '../common/useRunAction';
 import { goBack } from '../navigation/routes';
-import { Banner, IconButton, Row, Text, useMenu } from '../ui';
+import { Banner, IconButton, MenuButton, type MenuOption, Row, Text } from '../ui';
 import { PHOTO_KIND_LABELS, UPLOAD_STATUS_LABELS } from './photoLabels';
 import { PhotoPager } from './PhotoPager';
 
@@ -24,7 +24,6 @@ export function PhotoViewer({ photos, photo, onIndexChange }: PhotoViewerProps):
   const deleteRecord = useDeleteRecord();
   const formatDate = useFormatDate();
   const runAction = useRunAction();
-  const showMenu = useMenu();
   const uploadStatus = useAppStore((state) => state.photoUploads[photo.id]);
   const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null);
   const index = photos.indexOf(photo);
@@ -49,19 +48,15 @@ export function PhotoViewer({ photos, photo, onIndexChange }: PhotoViewerProps):
     if (isDeleted && photos.length === 1) goBack();
   }
 
-  function openMenu(): void {
-    const otherKind = photo.kind === 'receipt' ? 'progress' : 'receipt';
-    showMenu({
-      options: [
-        {
-          label: `Label as ${PHOTO_KIND_LABELS[otherKind]}`,
-          icon: 'pricetag-outline',
-          onPress: () => runAction(() => updateRecord('photo', photo.id, { kind: otherKind })),
-        },
-        { label: 'Delete photo', icon: 'trash-outline', isDestructive: true, onPress: deletePhoto },
-      ],
-    });
-  }
+  const otherKind = photo.kind === 'receipt' ? 'progress' : 'receipt';
+  const menuOptions: MenuOption[] = [
+    {
+      label: `Label as ${PHOTO_KIND_LABELS[otherKind]}`,
+      icon: 'pricetag-outline',
+      onPress: () => runAction(() => updateRecord('photo', photo.id, { kind: otherKind })),
+    },
+    { label: 'Delete photo', icon: 'trash-outline', isDestructive: true, onPress: deletePhoto },
+  ];
 
   return (
     <AppScreen
@@ -74,7 +69,7 @@ export function PhotoViewer({ photos, photo, onIndexChange }: PhotoViewerProps):
             label={isZoomed ? 'Zoom out' : 'Zoom in'}
             onPress={() => setIsZoomed(!isZoomed)}
           />
-          <IconButton icon="ellipsis-horizontal" label="More actions" onPress={openMenu} />
+          <MenuButton options={menuOptions} />
         </>
       }
       banner={

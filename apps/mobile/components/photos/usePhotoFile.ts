@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { PhotoLoadResult } from '../../lib/photos/photoLoader';
 import { useActions, useAppStore } from '../app/runtimeContext';
 
-export type PhotoFile = PhotoLoadResult | { status: 'loading' };
+type PhotoFile = PhotoLoadResult | { status: 'loading' };
 
 /** Loads a photo's file, and after a failure tries again with each sync. Key the component by `photoId`. */
 export function usePhotoFile(photoId: string): PhotoFile {

@@ -3,13 +3,13 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { FreeLimit } from '../../lib/actions/freeLimits';
 
-export interface PurchaseRequest {
+interface PurchaseRequest {
   /** Null when the user asked for Premium without reaching a limit. */
   limit: FreeLimit | null;
   onClosed(): void;
 }
 
-export type PurchaseSheetStore = StoreApi<{ request: PurchaseRequest | null }>;
+type PurchaseSheetStore = StoreApi<{ request: PurchaseRequest | null }>;
 
 export function createPurchaseSheetStore(): PurchaseSheetStore {
   return createStore<{ request: PurchaseRequest | null }>(() => ({ request: null }));

@@ -9,7 +9,7 @@ import { useNow } from '../common/useNow';
 import { openNewItemForm } from '../items/itemRoutes';
 import { ItemRow } from '../items/ItemRow';
 import { useItemCommands } from '../items/useItemCommands';
-import { FLOATING_BUTTON_LIST_PADDING, FloatingAddButton, SegmentedControl, Stack, useMenu } from '../ui';
+import { contentStyles, FloatingAddButton, SegmentedControl, Stack, useMenu } from '../ui';
 import { ProjectEmptyState } from './ProjectEmptyState';
 import { ProjectTotalsCard } from './ProjectTotalsCard';
 
@@ -60,7 +60,7 @@ export function ProjectItemList({ projectId }: { projectId: string }): ReactElem
         ListEmptyComponent={
           <ProjectEmptyState projectId={projectId} filter={hasItems ? filter : 'all'} onAddItem={addItem} />
         }
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, contentStyles.aboveAddButton]}
       />
       {hasItems && <FloatingAddButton label="Add item" onPress={addItem} />}
     </>
@@ -69,6 +69,6 @@ export function ProjectItemList({ projectId }: { projectId: string }): ReactElem
 
 const styles = StyleSheet.create({
   // No side padding, so that a swiped row slides to the screen's edge.
-  content: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_LIST_PADDING },
+  content: { flexGrow: 1 },
   header: { padding: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -4,13 +4,12 @@ import { pickChangedFields } from '../../lib/actions/changedFields';
 import type { Quote } from '../../lib/api/generated/client';
 import { useActions } from '../app/runtimeContext';
 import { useDeleteRecord } from '../common/useDeleteRecord';
-import { IconButton, useMenu, useSheet } from '../ui';
+import { MenuButton, type MenuOption, useSheet } from '../ui';
 import { QuoteForm } from './QuoteForm';
 
 export function QuoteMenuButton({ quote }: { quote: Quote }): ReactElement {
   const { updateRecord } = useActions();
   const deleteRecord = useDeleteRecord();
-  const showMenu = useMenu();
   const showSheet = useSheet();
 
   function editQuote(): void {
@@ -35,22 +34,17 @@ export function QuoteMenuButton({ quote }: { quote: Quote }): ReactElement {
     });
   }
 
-  function openMenu(): void {
-    showMenu({
-      title: quote.supplier,
-      options: [
-        { label: 'Edit quote', icon: 'create-outline', onPress: editQuote },
-        { label: 'Delete quote', icon: 'trash-outline', isDestructive: true, onPress: deleteQuote },
-      ],
-    });
-  }
+  const options: MenuOption[] = [
+    { label: 'Edit quote', icon: 'create-outline', onPress: editQuote },
+    { label: 'Delete quote', icon: 'trash-outline', isDestructive: true, onPress: deleteQuote },
+  ];
 
   return (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label={`Edit or delete quote from ${quote.supplier}`}
+    <MenuButton
       variant="plain"
-      onPress={openMenu}
+      label={`Edit or delete quote from ${quote.supplier}`}
+      title={quote.supplier}
+      options={options}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Home } from '../../lib/api/generated/client';
 import { selectChildren, selectVisibleRecord } from '../../lib/store/recordSelectors';
@@ -11,23 +10,22 @@ import { ReorderableRecordList } from '../common/ReorderableRecordList';
 import { useNow } from '../common/useNow';
 import { BudgetChartCard } from '../homes/BudgetChartCard';
 import { HomeSummaryCard } from '../homes/HomeSummaryCard';
-import { ProjectRow } from '../homes/ProjectRow';
-import { useAddProject } from '../homes/useAddProject';
 import { useHomeMenuOptions } from '../homes/useHomeMenuOptions';
 import { openImport } from '../import/importRoutes';
 import { useImportUndo } from '../import/useImportUndo';
 import { goBack, openProject } from '../navigation/routes';
+import { ProjectRow } from '../projects/ProjectRow';
+import { useAddProject } from '../projects/useAddProject';
 import {
   Banner,
   contentStyles,
   EmptyState,
-  FLOATING_BUTTON_LIST_PADDING,
   FloatingAddButton,
   IconButton,
+  MenuButton,
   SectionHeader,
   Stack,
   TextButton,
-  useMenu,
 } from '../ui';
 import { MissingRecordScreen } from './MissingRecordScreen';
 
@@ -43,7 +41,6 @@ function HomeDetail({ home }: { home: Home }): ReactElement {
   const now = useNow();
   const importUndo = useImportUndo(home.id, now);
   const options = useHomeMenuOptions(home, { onDeleted: goBack, importUndo });
-  const showMenu = useMenu();
   const hasProjects = projects.length > 0;
 
   return (
@@ -57,11 +54,7 @@ function HomeDetail({ home }: { home: Home }): ReactElement {
             label="Shopping list"
             onPress={() => router.navigate(`/shopping?homeId=${home.id}`)}
           />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label="More actions"
-            onPress={() => showMenu({ title: home.name, options })}
-          />
+          <MenuButton title={home.name} options={options} />
         </>
       }
     >
@@ -69,7 +62,7 @@ function HomeDetail({ home }: { home: Home }): ReactElement {
         entity="project"
         records={projects}
         renderRow={(project) => <ProjectRow project={project} now={now} />}
-        contentContainerStyle={[contentStyles.list, hasProjects && styles.aboveAddButton]}
+        contentContainerStyle={[contentStyles.list, hasProjects && contentStyles.aboveAddButton]}
         ListHeaderComponent={
           hasProjects ? (
             <Stack>
@@ -106,5 +99,3 @@ function HomeDetail({ home }: { home: Home }): ReactElement {
     </AppScreen>
   );
 }
-
-const styles = StyleSheet.create({ aboveAddButton: { paddingBottom: FLOATING_BUTTON_LIST_PADDING } });

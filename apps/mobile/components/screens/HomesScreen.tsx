@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { selectHomes } from '../../lib/store/recordSelectors';
 import { selectNextUpcomingRow } from '../../lib/store/upcomingSelectors';
@@ -16,7 +16,6 @@ import { openHome } from '../navigation/routes';
 import {
   contentStyles,
   EmptyState,
-  FLOATING_BUTTON_LIST_PADDING,
   FloatingAddButton,
   IconButton,
   SectionHeader,
@@ -51,7 +50,7 @@ export function HomesScreen(): ReactElement {
     >
       <FlatList
         data={homes}
-        contentContainerStyle={[contentStyles.stack, hasHomes && styles.aboveAddButton]}
+        contentContainerStyle={[contentStyles.stack, hasHomes && contentStyles.aboveAddButton]}
         renderItem={({ item: home }) => <HomeCard home={home} />}
         ListHeaderComponent={hasHomes ? HomesListHeader : undefined}
         ListEmptyComponent={
@@ -73,5 +72,3 @@ export function HomesScreen(): ReactElement {
     </AppScreen>
   );
 }
-
-const styles = StyleSheet.create({ aboveAddButton: { paddingBottom: FLOATING_BUTTON_LIST_PADDING } });

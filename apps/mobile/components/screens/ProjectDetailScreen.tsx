@@ -8,7 +8,7 @@ import { AppScreen } from '../common/AppScreen';
 import { goBack } from '../navigation/routes';
 import { ProjectItemList } from '../projects/ProjectItemList';
 import { useProjectMenuOptions } from '../projects/useProjectMenuOptions';
-import { IconButton, useMenu } from '../ui';
+import { MenuButton } from '../ui';
 import { MissingRecordScreen } from './MissingRecordScreen';
 
 /** From iOS 26 a right swipe anywhere goes back by default. Here only the edge may, as rows use that swipe. */
@@ -16,14 +16,7 @@ const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 function ProjectMenuButton({ project }: { project: Project }): ReactElement {
   const options = useProjectMenuOptions(project, { onDeleted: goBack });
-  const showMenu = useMenu();
-  return (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label="More actions"
-      onPress={() => showMenu({ title: project.name, options })}
-    />
-  );
+  return <MenuButton title={project.name} options={options} />;
 }
 
 export function ProjectDetailScreen(): ReactElement {

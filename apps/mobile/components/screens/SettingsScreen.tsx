@@ -7,7 +7,7 @@ import { useAppStore, useServices } from '../app/runtimeContext';
 import { AppScreen } from '../common/AppScreen';
 import { ExportAccountRow } from '../export/ExportAccountRow';
 import { PremiumStatus } from '../premium/PremiumStatus';
-import { NotificationStatusRow } from '../reminders/NotificationStatusRow';
+import { NotificationStatusRows } from '../reminders/NotificationStatusRows';
 import { DeleteAccountButton } from '../settings/DeleteAccountButton';
 import { SettingsSection } from '../settings/SettingsSection';
 import { SignOutButton } from '../settings/SignOutButton';
@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactElement | null {
             hasChevron
             onPress={() => router.navigate('/currency')}
           />
-          <NotificationStatusRow />
+          <NotificationStatusRows />
         </SettingsSection>
         <SettingsSection title="Sync">
           <SyncStatusRows />

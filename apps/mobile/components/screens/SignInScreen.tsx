@@ -12,6 +12,7 @@ import { SubmitButton } from '../account/SubmitButton';
 import { useAccountSubmission } from '../account/useAccountSubmission';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { FormTextField } from '../forms/FormTextField';
+import { getNextKeyProps } from '../forms/nextKeyProps';
 import { Banner, Button, FormScrollView, Logo, Screen, Stack, Text, TextButton } from '../ui';
 
 /** The distance from the email field's caret to below the Sign in button, which stays above the keyboard. */
@@ -42,12 +43,7 @@ export function SignInScreen(): ReactElement {
           </Text>
         </Stack>
         {hasSessionExpired && <Banner isInline message={SESSION_EXPIRED_MESSAGE} />}
-        <EmailField
-          control={form.control}
-          name="email"
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
+        <EmailField control={form.control} name="email" {...getNextKeyProps(form, 'password')} />
         <FormTextField
           control={form.control}
           name="password"

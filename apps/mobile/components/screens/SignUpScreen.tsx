@@ -13,6 +13,7 @@ import { useAccountSubmission } from '../account/useAccountSubmission';
 import { useOpenPrivacyPolicy } from '../account/useOpenPrivacyPolicy';
 import { useActions, useServices } from '../app/runtimeContext';
 import { FormTextField } from '../forms/FormTextField';
+import { getNextKeyProps } from '../forms/nextKeyProps';
 import { FormScrollView, Row, Screen, Text, TextButton } from '../ui';
 
 export function SignUpScreen(): ReactElement {
@@ -36,13 +37,7 @@ export function SignUpScreen(): ReactElement {
         <Text color="textSecondary">
           An account backs up your plans and keeps them the same on all your devices.
         </Text>
-        <EmailField
-          control={form.control}
-          name="email"
-          autoFocus
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
+        <EmailField control={form.control} name="email" autoFocus {...getNextKeyProps(form, 'password')} />
         <FormTextField
           {...NEW_PASSWORD_PROPS}
           control={form.control}

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Home, Item } from '../../lib/api/generated/client';
 import { selectChildren } from '../../lib/store/recordSelectors';
@@ -12,15 +11,8 @@ import { useFocusedAppStore } from '../common/useFocusedAppStore';
 import { useMoney } from '../common/useMoney';
 import { useNow } from '../common/useNow';
 import { useRunAction } from '../common/useRunAction';
-import { useAddProject } from '../homes/useAddProject';
-import {
-  DoubleTapGuard,
-  EmptyState,
-  FLOATING_BUTTON_LIST_PADDING,
-  FloatingAddButton,
-  IconButton,
-  useSheet,
-} from '../ui';
+import { useAddProject } from '../projects/useAddProject';
+import { contentStyles, DoubleTapGuard, EmptyState, FloatingAddButton, IconButton, useSheet } from '../ui';
 import { NewMaterialForm } from './NewMaterialForm';
 import { ReceiptOffer } from './ReceiptOffer';
 import { ShoppingListHeader } from './ShoppingListHeader';
@@ -101,7 +93,7 @@ export function HomeShoppingList({ home }: { home: Home }): ReactElement {
         sections={list.sections}
         getSectionTitle={({ project }) => project.name}
         renderItem={({ item }) => <ShoppingRow item={item} now={now} onTick={recordTick} />}
-        contentContainerStyle={hasMaterials && styles.aboveAddButton}
+        contentContainerStyle={hasMaterials && contentStyles.aboveAddButton}
         ListHeaderComponent={<ShoppingListHeader homeId={home.id} list={list} />}
         ListEmptyComponent={<FirstDownloadGate>{emptyState}</FirstDownloadGate>}
       />
@@ -111,5 +103,3 @@ export function HomeShoppingList({ home }: { home: Home }): ReactElement {
     </AppScreen>
   );
 }
-
-const styles = StyleSheet.create({ aboveAddButton: { paddingBottom: FLOATING_BUTTON_LIST_PADDING } });

@@ -7,6 +7,7 @@ import type { Project } from '../../lib/api/generated/client';
 import { useActions } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
 import { FormTextField } from '../forms/FormTextField';
+import { getNextKeyProps } from '../forms/nextKeyProps';
 import { SheetForm } from '../forms/SheetForm';
 import { createItemSchema, type ItemFormResult } from '../itemForm/itemFormSchema';
 import { buildFormValues } from '../itemForm/itemFormValues';
@@ -52,9 +53,7 @@ export function NewMaterialForm({
             name="title"
             label="Title"
             autoFocus
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('quantity')}
+            {...getNextKeyProps(form, 'quantity')}
           />
           <QuantityFields form={form} onSubmit={submit} />
           {projects.length > 1 && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FormAmountField } from '../forms/FormAmountField';
 import { FormTextField } from '../forms/FormTextField';
+import { getNextKeyProps } from '../forms/nextKeyProps';
 import type { ItemFormMethods } from '../itemForm/itemFormSchema';
 import { FieldRow } from '../ui';
 
@@ -20,9 +21,7 @@ export function QuantityFields({ form, onSubmit }: QuantityFieldsProps): ReactEl
         placeholder="1"
         hint={form.getValues('unit')}
         isNumeric
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('unitPriceMinor')}
+        {...getNextKeyProps(form, 'unitPriceMinor')}
       />
       <FormAmountField
         control={form.control}

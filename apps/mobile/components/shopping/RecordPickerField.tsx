@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PickerField, useMenu } from '../ui';
 
-export interface RecordPickerFieldProps {
+interface RecordPickerFieldProps {
   label: string;
   records: readonly { id: string; name: string }[];
   selectedId: string;

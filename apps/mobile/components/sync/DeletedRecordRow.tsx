@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../lib/format/counts';
@@ -9,7 +10,7 @@ import { useFormatDate } from '../common/useFormatDate';
 import { useMoney } from '../common/useMoney';
 import { useRunAction } from '../common/useRunAction';
 import { ListRow, TextButton, useConfirm, useIsLargeText, useToast } from '../ui';
-import { capitalizeText, ENTITY_LABELS, getRecordName, getRecordNoun } from './recordLabels';
+import { ENTITY_LABELS, getRecordName, getRecordNoun } from './recordLabels';
 
 const MAX_PARENT_NAME_LENGTH = 40;
 
@@ -33,10 +34,10 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
   const noun = isGroup
     ? `group of ${formatCount(groupedRecords.length + 1, ENTITY_LABELS[entity].noun)}`
     : getRecordNoun(entity, record);
-  const amount = 'amountMinor' in record ? ` of ${formatAmount(record.amountMinor)}` : '';
+  const amountText = 'amountMinor' in record ? ` of ${formatAmount(record.amountMinor)}` : '';
   const name = getRecordName(entity, record) + (isGroup ? ` and ${groupedRecords.length} more` : '');
   const [parent] = ancestors;
-  const location = parent
+  const locationText = parent
     ? ` in “${truncateText(getRecordName(parent.entity, parent.record), MAX_PARENT_NAME_LENGTH)}”`
     : '';
 
@@ -58,7 +59,7 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
     const isRestored = await runAction(() =>
       restoreRecords([...deletedAncestors, deletedRecord, ...groupedRecords]),
     );
-    if (isRestored) showToast(`${capitalizeText(noun)} restored`);
+    if (isRestored) showToast(`${upperFirst(noun)} restored`);
   }
 
   return (
@@ -66,7 +67,7 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
       icon={ENTITY_LABELS[entity].icon}
       title={name}
       captions={[
-        `${capitalizeText(noun)}${amount}${location}`,
+        `${upperFirst(noun)}${amountText}${locationText}`,
         `Deleted ${formatDate(deletedAt, 'dateTime')}`,
       ]}
       isActionBelow={isLargeText}

@@ -1,3 +1,5 @@
+import upperFirst from 'lodash/upperFirst';
+
 import type { Entity } from '../../lib/store/entities';
 import type { IconName } from '../ui';
 
@@ -22,10 +24,6 @@ export const ENTITY_LABELS: Record<Entity, EntityLabels> = {
   chatMessage: { noun: 'message', icon: 'chatbubble-outline' },
 };
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Returns the entity's noun, except that a payment record of kind `refund` is a refund. */
 export function getRecordNoun(entity: Entity, fields: object): string {
   return 'kind' in fields && fields.kind === 'refund' ? 'refund' : ENTITY_LABELS[entity].noun;
@@ -35,7 +33,6 @@ export function getRecordNoun(entity: Entity, fields: object): string {
 export function getRecordName(entity: Entity, fields: object): string {
   const { nameField } = ENTITY_LABELS[entity];
   return (
-    (nameField && (fields as Record<string, string>)[nameField]) ||
-    capitalizeText(getRecordNoun(entity, fields))
+    (nameField && (fields as Record<string, string>)[nameField]) || upperFirst(getRecordNoun(entity, fields))
   );
 }

@@ -1,8 +1,10 @@
+import upperFirst from 'lodash/upperFirst';
+
 import { formatCount } from '../../lib/format/counts';
 import type { QueuedEdit } from '../../lib/store/edits';
 import { ENTITIES } from '../../lib/store/entities';
 import type { RejectedChange } from '../../lib/store/queueSelectors';
-import { capitalizeText, ENTITY_LABELS, getRecordNoun } from './recordLabels';
+import { ENTITY_LABELS, getRecordNoun } from './recordLabels';
 
 const FIELD_LABELS: Record<string, string> = {
   name: 'name',
@@ -39,8 +41,8 @@ export function describeEdit({ entity, operation, fields }: QueuedEdit): string 
   if (operation === 'create') return `New ${noun}`;
   const { deletedAt, ...changes } = fields;
   const labels = new Set(Object.keys(changes).map((field) => FIELD_LABELS[field] ?? 'details'));
-  if (labels.size === 0) return `${capitalizeText(noun)} ${deletedAt ? 'deleted' : 'restored'}`;
-  return `${capitalizeText(noun)} edited: ${[...labels].join(', ')}`;
+  if (labels.size === 0) return `${upperFirst(noun)} ${deletedAt ? 'deleted' : 'restored'}`;
+  return `${upperFirst(noun)} edited: ${[...labels].join(', ')}`;
 }
 
 /** The server uses `limit_reached` for the size of an account too, which Premium does not lift. */

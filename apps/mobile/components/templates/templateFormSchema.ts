@@ -8,7 +8,7 @@ import { projectSchema } from '../projects/projectSchema';
 
 type TemplateFields<Amount> = ProjectInput & { totalMinor: Amount; excludedTitles: string[] };
 
-export type TemplateFormValues = TemplateFields<string>;
+type TemplateFormValues = TemplateFields<string>;
 export type TemplateFormResult = TemplateFields<number>;
 export type TemplateFormControl = Control<TemplateFormValues, unknown, TemplateFormResult>;
 

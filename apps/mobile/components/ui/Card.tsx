@@ -3,31 +3,14 @@ import { View, type ViewProps } from 'react-native';
 import { createStyles, getToneStyle, useTheme, type Tone } from '../../constants/theme';
 import { Touchable } from './Touchable';
 
-type CardProps = Pick<
-  ViewProps,
-  | 'children'
-  | 'style'
-  | 'aria-label'
-  | 'accessibilityActions'
-  | 'onAccessibilityAction'
-  | 'onLayout'
-  | 'testID'
-> & {
+type CardProps = Pick<ViewProps, 'children' | 'style'> & {
   tone?: Tone;
   hasAccentEdge?: boolean;
   /** Makes the whole card one button, so `children` must then hold no control. */
   onPress?: () => void;
-  onLongPress?: () => void;
 };
 
-export function Card({
-  tone,
-  hasAccentEdge,
-  onPress,
-  onLongPress,
-  style,
-  ...viewProps
-}: CardProps): ReactElement {
+export function Card({ tone, hasAccentEdge, onPress, style, children }: CardProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const cardStyle = [
@@ -36,8 +19,12 @@ export function Card({
     hasAccentEdge && { borderLeftWidth: theme.spacing.xs, borderLeftColor: theme.colors.accent },
     style,
   ];
-  if (!onPress) return <View style={cardStyle} {...viewProps} />;
-  return <Touchable onPress={onPress} onLongPress={onLongPress} style={cardStyle} {...viewProps} />;
+  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  return (
+    <Touchable onPress={onPress} style={cardStyle}>
+      {children}
+    </Touchable>
+  );
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({

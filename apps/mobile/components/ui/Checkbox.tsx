@@ -11,22 +11,14 @@ interface CheckboxProps {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   isLabelVisible?: boolean;
-  isDisabled?: boolean;
 }
 
-export function Checkbox({
-  label,
-  isChecked,
-  onChange,
-  isLabelVisible,
-  isDisabled,
-}: CheckboxProps): ReactElement {
+export function Checkbox({ label, isChecked, onChange, isLabelVisible }: CheckboxProps): ReactElement {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={isDisabled}
       haptic="selection"
       onPress={() => onChange(!isChecked)}
       style={[styles.checkbox, !isLabelVisible && styles.centered]}

@@ -5,9 +5,6 @@ import { Icon } from './Icon';
 import { useToastHeight } from './overlay/hooks';
 import { Touchable } from './Touchable';
 
-/** The bottom padding that keeps a list's last row clear of the button. */
-export const FLOATING_BUTTON_LIST_PADDING = sizes.floatingButton + 2 * spacing.lg;
-
 interface FloatingAddButtonProps {
   /** The accessible name, such as "Add project". */
   label: string;

@@ -3,7 +3,7 @@ import { createStyles, type ColorName } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type IconButtonProps = Omit<TouchableProps, 'children' | 'disabled'> & {
+export type IconButtonProps = Omit<TouchableProps, 'children' | 'disabled'> & {
   icon: IconName;
   /** The accessible name. */
   label: string;

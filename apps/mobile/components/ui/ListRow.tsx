@@ -4,7 +4,7 @@ import { createStyles } from '../../constants/theme';
 import { ListRowContent, type ListRowContentProps } from './ListRowContent';
 import { Touchable } from './Touchable';
 
-export type ListRowProps = ListRowContentProps &
+type ListRowProps = ListRowContentProps &
   Pick<ViewProps, 'aria-label' | 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'> & {
     /** A 44-point control, such as a `Checkbox`, rendered before the row's button and outside it. */
     leading?: ReactNode;
@@ -13,7 +13,6 @@ export type ListRowProps = ListRowContentProps &
     /** Moves `trailingAction` to its own line. Not for a row with `leading`. */
     isActionBelow?: boolean;
     hasDivider?: boolean;
-    isDisabled?: boolean;
     onPress?: () => void;
     onLongPress?: () => void;
   };
@@ -23,7 +22,6 @@ export function ListRow({
   trailingAction,
   isActionBelow = false,
   hasDivider = true,
-  isDisabled,
   onPress,
   onLongPress,
   'aria-label': ariaLabel,
@@ -45,7 +43,7 @@ export function ListRow({
     <View style={[!isActionBelow && styles.row, hasDivider && styles.divider]}>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       {onPress || onLongPress ? (
-        <Touchable disabled={isDisabled} onPress={onPress} onLongPress={onLongPress} {...bodyProps}>
+        <Touchable onPress={onPress} onLongPress={onLongPress} {...bodyProps}>
           {content}
         </Touchable>
       ) : (

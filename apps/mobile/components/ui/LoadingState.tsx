@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../../constants/theme';
 import { Text } from './Text';
 
-export function LoadingState({ label = 'Loading…' }: { label?: string }): ReactElement {
+export function LoadingState({ label }: { label: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <View accessible role="progressbar" aria-label={label} aria-busy style={styles.container}>

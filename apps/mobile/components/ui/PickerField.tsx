@@ -10,7 +10,6 @@ interface PickerFieldProps {
   label: string;
   /** The display text of the selection, or null when there is none. */
   value: string | null;
-  placeholder?: string;
   icon?: IconName;
   hint?: string;
   error?: string;
@@ -23,7 +22,6 @@ interface PickerFieldProps {
 export function PickerField({
   label,
   value,
-  placeholder = 'None',
   icon = 'chevron-down',
   hint,
   error,
@@ -32,7 +30,7 @@ export function PickerField({
   onClear,
 }: PickerFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
-  const displayText = value || placeholder;
+  const displayText = value || 'None';
   const isClearable = Boolean(value && onClear);
   return (
     <Field label={label} hint={hint} error={error}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, useTheme, type ColorName } from '../../constants/theme';
+import { createStyles } from '../../constants/theme';
 
 const TRACK_HEIGHT = 6;
 
@@ -9,14 +9,12 @@ interface ProgressBarProps {
   progress: number;
   /** The accessible name. */
   label: string;
-  color?: ColorName;
   /** Takes the remaining width of a `Row`. */
   fill?: boolean;
 }
 
-export function ProgressBar({ progress, label, color = 'accent', fill }: ProgressBarProps): ReactElement {
+export function ProgressBar({ progress, label, fill }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   // Rounding must not report unfinished work as 100%.
   const percent = progress >= 1 ? 100 : Math.min(99, Math.max(0, Math.round(progress * 100)));
   return (
@@ -29,7 +27,7 @@ export function ProgressBar({ progress, label, color = 'accent', fill }: Progres
       aria-valuenow={percent}
       style={[styles.track, fill && styles.fill]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.bar, { width: `${percent}%` }]} />
     </View>
   );
 }
@@ -37,5 +35,5 @@ export function ProgressBar({ progress, label, color = 'accent', fill }: Progres
 const useStyles = createStyles(({ colors, radii, sizes }) => ({
   track: { height: TRACK_HEIGHT, backgroundColor: colors.border, borderRadius: radii.pill },
   fill: { flex: 1, minWidth: sizes.touchTarget },
-  bar: { height: TRACK_HEIGHT, borderRadius: radii.pill },
+  bar: { height: TRACK_HEIGHT, backgroundColor: colors.accent, borderRadius: radii.pill },
 }));

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useTheme, type ColorName, type TextVariant } from '../../constants/theme';
 import { MAX_FONT_SCALE } from './fontScale';
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

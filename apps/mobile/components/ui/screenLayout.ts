@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 
 /** True inside the tab navigator, whose tab bar applies the bottom safe-area inset. */
 export const TabBarContext = createContext(false);
@@ -11,4 +11,6 @@ export const FooterHeightContext = createContext(0);
 export const contentStyles = StyleSheet.create({
   list: { flexGrow: 1, padding: spacing.lg },
   stack: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
+  /** Keeps the last row clear of a `FloatingAddButton`. */
+  aboveAddButton: { paddingBottom: sizes.floatingButton + 2 * spacing.lg },
 });

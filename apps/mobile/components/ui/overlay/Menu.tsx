@@ -16,7 +16,6 @@ export interface MenuOption {
   icon?: IconName;
   isDestructive?: boolean;
   isSelected?: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -38,7 +37,6 @@ export function Menu({ options, onSelect }: MenuProps): ReactElement {
           aria-label={option.label}
           aria-selected={option.isSelected}
           accessibilityHint={option.caption}
-          disabled={option.isDisabled}
           onPress={() => onSelect(option)}
           style={styles.option}
         >

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useAndroidBack } from '../useAndroidBack';
 import { useConfirmDiscard } from './hooks';
 import { SheetDirtyContext, useOverlayStore, type SheetEntry } from './overlayStore';
 import { SHEET_ANIMATION_MS, SheetFrame } from './SheetFrame';
@@ -21,16 +21,7 @@ export function Sheet({ sheet, isActive }: SheetProps): ReactElement {
     if (!isDirty || (await confirmDiscard())) sheet.onDismiss();
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    void requestDismiss();
-    return true;
-  });
-
-  useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isActive]);
+  useAndroidBack(isActive, requestDismiss);
 
   useEffect(() => {
     if (!isClosing) return;

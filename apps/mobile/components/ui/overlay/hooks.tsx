@@ -13,7 +13,7 @@ import {
 /** Called once, outside React's render phase, so it must not call hooks. */
 type RenderSheet<Result> = (close: (result?: Result) => void) => ReactNode;
 
-export type ShowSheet = <Result = void>(
+type ShowSheet = <Result = void>(
   renderContent: RenderSheet<Result>,
   options?: SheetOptions,
 ) => Promise<Result | undefined>;

@@ -1,8 +1,8 @@
 import { useActions } from '../app/runtimeContext';
 import { useRunAction } from '../common/useRunAction';
-import { ProjectForm } from '../projects/ProjectForm';
 import { openTemplate } from '../templates/templateRoutes';
 import { useSheet } from '../ui';
+import { ProjectForm } from './ProjectForm';
 
 /** The returned function opens the form for a new project in the home. At the free limit it offers Premium first. */
 export function useAddProject(homeId: string, onCreated?: (projectId: string) => void): () => void {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { EmailDraftContext } from '../account/emailDraft';
 import { useAppStore } from '../app/runtimeContext';
-import { StackNavigator } from '../navigation/StackNavigator';
-import { EmailDraftContext } from './emailDraft';
+import { StackNavigator } from './StackNavigator';
 
 export function SignedOutNavigator(): ReactElement {
   const expiredSessionEmail = useAppStore((state) => state.expiredSessionEmail);

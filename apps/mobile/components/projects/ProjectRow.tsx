@@ -10,14 +10,13 @@ import { useMoney } from '../common/useMoney';
 import { useReorderableRow } from '../common/useReorderableRow';
 import { VarianceBadge } from '../common/VarianceBadge';
 import { openProject } from '../navigation/routes';
-import { useProjectMenuOptions } from '../projects/useProjectMenuOptions';
-import { IconButton, ListRow, useMenu } from '../ui';
+import { ListRow, MenuButton } from '../ui';
+import { useProjectMenuOptions } from './useProjectMenuOptions';
 
 export function ProjectRow({ project, now }: { project: Project; now: number }): ReactElement {
   const totals = useFocusedAppStore((state) => selectProjectTotals(state, project.id));
   const money = useMoney();
   const formatDate = useFormatDate();
-  const showMenu = useMenu();
   const { startDrag, moveOptions, isLast } = useReorderableRow();
   const options = [...moveOptions, ...useProjectMenuOptions(project)];
 
@@ -34,12 +33,13 @@ export function ProjectRow({ project, now }: { project: Project; now: number }):
       captions={[hasItems && amountsText, startText ? `${progressText} · ${startText}` : progressText]}
       trailing={hasItems && <VarianceBadge varianceMinor={totals.varianceMinor} />}
       trailingAction={
-        <IconButton
+        <MenuButton
           variant="plain"
           icon="ellipsis-vertical"
           color="placeholder"
           label={`Actions for ${name}`}
-          onPress={() => showMenu({ title: name, options })}
+          title={name}
+          options={options}
         />
       }
       hasDivider={!isLast}

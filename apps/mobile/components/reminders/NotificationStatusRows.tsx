@@ -46,7 +46,7 @@ function PermissionRow({ title, icon, status, onPress }: PermissionRowProps): Re
 }
 
 /** The Settings rows for the notification permission and, on Android, for exact alarms. */
-export function NotificationStatusRow(): ReactElement {
+export function NotificationStatusRows(): ReactElement {
   const permission = useAppStore((state) => state.notificationPermission ?? 'undetermined');
   const exactAlarmPermission = useAppStore((state) => state.exactAlarmPermission);
   const { openSystemSettings } = useServices();
