@@ -8,6 +8,7 @@ export * from './moneySummary';
 export { parseDecimal, type ParseErrorCode } from './parseDecimal';
 export * from './payments';
 export type { RecordedPayment } from './paymentSchedule';
+export * from './priceAdjustments';
 export { calculateItemProgress, getStatusAfterTick, toProgressPercent, type ItemStatus } from './progress';
 export * from './quantity';
 export * from './receipt';
