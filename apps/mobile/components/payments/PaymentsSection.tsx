@@ -1,6 +1,6 @@
 import {
+  calculateCostIncrease,
   calculateExcessRefund,
-  calculateExpectedCost,
   calculateItemForecast,
   findRaisedActual,
   hasItemActual,
@@ -22,7 +22,7 @@ function RaiseActualOffer({ item, actualMinor }: { item: Item; actualMinor: numb
   const money = useMoney();
   const runUndoableAction = useUndoableAction();
   const actualText = money.formatAmount(actualMinor);
-  const excessText = money.formatAmount(actualMinor - calculateExpectedCost(item));
+  const excessText = money.formatAmount(calculateCostIncrease(item, actualMinor));
   const hasActual = hasItemActual(item);
   const comparison = hasActual
     ? `which is ${excessText} more than the actual cost`

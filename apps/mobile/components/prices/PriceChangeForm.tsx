@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { calculateItemActual } from '@lintel/budget';
+import { calculateItemActual, type PriceOperation } from '@lintel/budget';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -12,12 +12,7 @@ import { FormTextField } from '../forms/FormTextField';
 import { getNextKeyProps } from '../forms/nextKeyProps';
 import { SheetForm } from '../forms/SheetForm';
 import { SegmentedControl, type SegmentOption } from '../ui';
-import {
-  createPriceChangeSchema,
-  type PriceChangeInput,
-  type PriceChangeValues,
-  type PriceOperation,
-} from './priceChangeSchema';
+import { createPriceChangeSchema, type PriceChangeInput, type PriceChangeValues } from './priceChangeSchema';
 
 const OPERATION_OPTIONS: SegmentOption<PriceOperation>[] = [
   { value: 'add', label: 'Add' },

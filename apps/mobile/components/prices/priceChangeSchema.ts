@@ -1,10 +1,14 @@
-import { formatAmount, MAX_AMOUNT_MINOR, type MoneyFormat } from '@lintel/budget';
+import {
+  applyPriceOperation,
+  formatAmount,
+  MAX_AMOUNT_MINOR,
+  type MoneyFormat,
+  type PriceOperation,
+} from '@lintel/budget';
 import * as z from 'zod';
 
 import { MAX_PRICE_REASON_LENGTH } from '../../lib/api/fieldLimits';
 import { createRequiredAmountSchema, createTextSchema, type FormSchema } from '../forms/fieldSchemas';
-
-export type PriceOperation = 'add' | 'subtract' | 'replace';
 
 export interface PriceChangeValues {
   operation: PriceOperation;
@@ -15,11 +19,6 @@ export interface PriceChangeValues {
 export interface PriceChangeInput {
   actualMinor: number;
   reason: string;
-}
-
-function applyOperation(currentMinor: number, operation: PriceOperation, amountMinor: number): number {
-  if (operation === 'replace') return amountMinor;
-  return operation === 'add' ? currentMinor + amountMinor : currentMinor - amountMinor;
 }
 
 export function createPriceChangeSchema(
@@ -33,7 +32,7 @@ export function createPriceChangeSchema(
       reason: createTextSchema(MAX_PRICE_REASON_LENGTH),
     })
     .transform(({ operation, amountMinor, reason }) => ({
-      actualMinor: applyOperation(currentMinor, operation, amountMinor),
+      actualMinor: applyPriceOperation(currentMinor, operation, amountMinor),
       reason,
     }))
     .refine(({ actualMinor }) => actualMinor !== currentMinor, {

@@ -1,3 +1,4 @@
+import { calculateItemVariance } from '@lintel/budget';
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
@@ -43,7 +44,7 @@ export function QuoteCard({ item, quote, style }: QuoteCardProps): ReactElement 
   const { acceptQuote } = useActions();
   const money = useMoney();
   const runUndoableAction = useUndoableAction();
-  const varianceMinor = quote.amountMinor - item.budgetMinor;
+  const varianceMinor = calculateItemVariance({ ...item, actualMinor: quote.amountMinor });
 
   return (
     <Card tone={isAccepted ? 'info' : undefined} style={[styles.card, style]}>

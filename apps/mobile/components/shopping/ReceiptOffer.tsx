@@ -1,4 +1,4 @@
-import type { ReceiptLine } from '@lintel/budget';
+import { calculatePriceAfterReturns, type ReceiptLine } from '@lintel/budget';
 import type { ReactElement } from 'react';
 
 import { getToneStyle, useTheme } from '../../constants/theme';
@@ -24,7 +24,7 @@ export function ReceiptOffer({ items, addTicks, removeTicks }: JustBought): Reac
   async function saveReceipt(lines: readonly ReceiptLine<BoughtMaterial>[]): Promise<void> {
     const prices = lines.map(({ item, amountMinor }) => ({
       itemId: item.id,
-      actualMinor: Math.max(0, amountMinor - item.returnedMinor),
+      actualMinor: calculatePriceAfterReturns(amountMinor, item.returnedMinor),
     }));
     const itemIds = prices.map(({ itemId }) => itemId);
     const undoPrices = await setItemPrices(prices, 'Receipt total');

@@ -1,12 +1,11 @@
 import {
   calculateExpectedCost,
-  calculateItemActual,
+  calculateReceiptDifference,
   formatAmount,
   hasItemActual,
   type MoneyFormat,
   type ReceiptLine,
 } from '@lintel/budget';
-import sumBy from 'lodash/sumBy';
 
 import type { Item } from '../../lib/api/generated/client';
 import { truncateText } from '../../lib/format/truncateText';
@@ -48,7 +47,7 @@ export function describeReceipt(lines: readonly ReceiptLine<Item>[], format: Mon
   if (lines.length === 0) return 'What you paid, after tax and discounts.';
   if (!lines.every(({ item }) => hasItemActual(item)))
     return 'Items without a price get theirs from this total.';
-  const differenceMinor = sumBy(lines, ({ item, amountMinor }) => amountMinor - calculateItemActual(item));
+  const differenceMinor = calculateReceiptDifference(lines);
   if (differenceMinor === 0) return 'That matches the prices below.';
   const differenceText = formatAmount(Math.abs(differenceMinor), format);
   return differenceMinor > 0
