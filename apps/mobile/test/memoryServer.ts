@@ -1,7 +1,7 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import type { Edit, RejectedEdit, User } from '../lib/api/generated/client';
-import { mapEntities, ENTITY_DEFINITIONS, getParentId, type Entity } from '../lib/store/entities';
+import { ENTITY_DEFINITIONS, getParentId, mapEntities, type Entity } from '../lib/store/entities';
 
 interface MemoryAccount {
   user: User;

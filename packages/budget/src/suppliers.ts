@@ -42,27 +42,40 @@ export function getSupplierKey(name: string): string {
   return name.normalize('NFKC').replace(/\s/g, '').replace(/[‘’]/g, "'").toUpperCase();
 }
 
-/** Groups the items that have an actual and a balance. The supplier who is owed most comes first. */
+/** Merges the entries that share a key. The supplier who is owed most comes first; the key breaks ties. */
+export function mergeSupplierBalances<Item>(
+  entries: readonly SupplierBalance<Item>[],
+): SupplierBalance<Item>[] {
+  const suppliersByKey = new Map<string, SupplierBalance<Item>>();
+  for (const { key, name, owedMinor, payableMinor, balances } of entries) {
+    const supplier = suppliersByKey.get(key) ?? { key, name, owedMinor: 0, payableMinor: 0, balances: [] };
+    supplier.owedMinor += owedMinor;
+    supplier.payableMinor += payableMinor;
+    for (const balance of balances) supplier.balances.push(balance);
+    suppliersByKey.set(key, supplier);
+  }
+  return Array.from(suppliersByKey.values()).sort(
+    (first, second) => second.owedMinor - first.owedMinor || (first.key < second.key ? -1 : 1),
+  );
+}
+
+/** Groups the items that have an actual and a balance by supplier. */
 export function calculateSupplierBalances<Item extends SupplierItem>(
   items: readonly Item[],
   getPayments: (item: Item) => readonly PaymentFields[],
 ): SupplierBalance<Item>[] {
-  const suppliersByKey = new Map<string, SupplierBalance<Item>>();
   const getCachedKey = memoize(getSupplierKey);
-  for (const item of items.filter(hasItemActual)) {
+  const entries = items.filter(hasItemActual).map((item) => {
     const owedMinor = calculateItemForecast(item, getPayments(item)).outstandingMinor;
-    if (owedMinor === 0) continue;
-    const key = getCachedKey(item.supplier);
-    let supplier = suppliersByKey.get(key);
-    if (!supplier) {
-      supplier = { key, name: item.supplier.trim(), owedMinor: 0, payableMinor: 0, balances: [] };
-      suppliersByKey.set(key, supplier);
-    }
-    supplier.owedMinor += owedMinor;
-    supplier.payableMinor += Math.max(owedMinor, 0);
-    supplier.balances.push({ item, owedMinor });
-  }
-  return Array.from(suppliersByKey.values()).sort((first, second) => second.owedMinor - first.owedMinor);
+    return {
+      key: getCachedKey(item.supplier),
+      name: item.supplier.trim(),
+      owedMinor,
+      payableMinor: Math.max(owedMinor, 0),
+      balances: [{ item, owedMinor }],
+    };
+  });
+  return mergeSupplierBalances(entries.filter(({ owedMinor }) => owedMinor !== 0));
 }
 
 /** Splits `totalMinor` over the supplier's items in proportion to their positive balances. */

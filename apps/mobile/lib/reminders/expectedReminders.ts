@@ -1,4 +1,4 @@
-import { formatAmount } from '@lintel/budget';
+import { formatAmount, type MoneyFormat } from '@lintel/budget';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
@@ -8,8 +8,9 @@ import { weakMapMemoize } from 'reselect';
 import type { Item, Payment } from '../api/generated/client';
 import type { Reminder } from '../services/notifier';
 import type { AppState } from '../store/appStore';
-import { selectScheduledPayments } from '../store/paymentSelectors';
-import { selectChildren, selectVisibleProjects } from '../store/recordSelectors';
+import { selectProjectBatches, selectVisibleBatches } from '../store/batchSelectors';
+import type { ItemBatch } from '../store/itemBatches';
+import { selectVisibleProjects } from '../store/recordSelectors';
 
 /** In the device's time zone, on the payment's date. */
 const PAYMENT_REMINDER_HOUR = 9;
@@ -32,7 +33,7 @@ function hasReminder(item: Item): item is Item & { dueAt: string; reminderOffset
   return item.status !== 'done' && item.dueAt !== null && item.reminderOffsetMin !== null;
 }
 
-const listItemReminders = weakMapMemoize((items: readonly Item[], projectName: string): Reminder[] =>
+const listItemReminders = weakMapMemoize(({ items }: ItemBatch, projectName: string): Reminder[] =>
   items.filter(hasReminder).map(({ id, title, dueAt, reminderOffsetMin }) => ({
     id,
     itemId: id,
@@ -42,36 +43,45 @@ const listItemReminders = weakMapMemoize((items: readonly Item[], projectName: s
   })),
 );
 
-const describePayment = weakMapMemoize(
-  ({ kind, amountMinor, note }: Payment, supplier: string, currency: string, locale: string) => {
-    const amountText = formatAmount(amountMinor, { currency, locale });
-    const dueText = kind === 'refund' ? `${amountText} refund expected today` : `${amountText} due today`;
-    return [dueText, supplier, note].filter(Boolean).join(' · ');
-  },
+function describePayment(
+  { kind, amountMinor, note }: Payment,
+  supplier: string,
+  format: MoneyFormat,
+): string {
+  const amountText = formatAmount(amountMinor, format);
+  const dueText = kind === 'refund' ? `${amountText} refund expected today` : `${amountText} due today`;
+  return [dueText, supplier, note].filter(Boolean).join(' · ');
+}
+
+/** Has a `date` instead of `fireAt`, which depends on the time zone and so cannot be memoized. */
+const listUntimedPaymentReminders = weakMapMemoize(
+  ({ items, getPayments }: ItemBatch, currency: string, locale: string) =>
+    items.flatMap((item) =>
+      getPayments(item)
+        .filter(({ status }) => status === 'scheduled')
+        .map((payment) => ({
+          id: payment.id,
+          itemId: item.id,
+          title: item.title,
+          body: describePayment(payment, item.supplier, { currency, locale }),
+          date: payment.date,
+        })),
+    ),
 );
 
 function listPaymentReminders(state: AppState, locale: string): Reminder[] {
   if (state.account === null) return [];
   const { currency } = state.account.user;
-  // Cached for this call only, because the time zone can change between calls.
   const getFireTime = memoize((date: string) => setHours(parseISO(date), PAYMENT_REMINDER_HOUR).getTime());
-  return selectScheduledPayments(state).flatMap((payment) => {
-    const item = state.tables.item.getRecord(payment.itemId);
-    if (!item) return [];
-    return {
-      id: payment.id,
-      itemId: item.id,
-      title: item.title,
-      body: describePayment(payment, item.supplier, currency, locale),
-      fireAt: getFireTime(payment.date),
-    };
-  });
+  return selectVisibleBatches(state)
+    .flatMap((batch) => listUntimedPaymentReminders(batch, currency, locale))
+    .map(({ id, itemId, title, body, date }) => ({ id, itemId, title, body, fireAt: getFireTime(date) }));
 }
 
 /** Returns every reminder that the visible records define, past ones too, in no order. */
 export function listExpectedReminders(state: AppState, locale: string): Reminder[] {
-  const itemReminders = selectVisibleProjects(state).flatMap((project) =>
-    listItemReminders(selectChildren(state, 'item', project.id), project.name),
+  const itemReminders = selectVisibleProjects(state).flatMap(({ id, name }) =>
+    selectProjectBatches(state, id).flatMap((batch) => listItemReminders(batch, name)),
   );
   return [...itemReminders, ...listPaymentReminders(state, locale)];
 }

@@ -1,5 +1,4 @@
-import type { Entity, FieldsOf } from '../store/entities';
-import { mapEntities } from '../store/tables';
+import { mapEntities, type Entity, type FieldsOf } from '../store/entities';
 
 /** For each entity that a release extends, the defaults of its new fields. A new entity has `{}`. */
 type SchemaChange = { [E in Entity]?: Partial<FieldsOf<E>> };

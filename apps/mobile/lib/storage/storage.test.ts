@@ -1,6 +1,6 @@
 import { createMemoryStorage, type MemoryStorage } from '../../test/memoryStorage';
 import { failWrites } from '../../test/syncFixture';
-import { mapEntities } from '../store/tables';
+import { mapEntities } from '../store/entities';
 import { QueueStorage } from './queueStorage';
 import { INITIAL_CURSOR, RecordStorage } from './recordStorage';
 import { getUserKeys } from './storageKeys';

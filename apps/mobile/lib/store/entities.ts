@@ -30,6 +30,10 @@ export const ENTITY_DEFINITIONS: { [E in Entity]: EntityDefinition<E> } = {
 
 export const ENTITIES = Object.keys(ENTITY_DEFINITIONS) as Entity[];
 
+export function mapEntities<Value>(getValue: (entity: Entity) => Value): Record<Entity, Value> {
+  return Object.fromEntries(ENTITIES.map((entity) => [entity, getValue(entity)])) as Record<Entity, Value>;
+}
+
 /** Returns the parent id in a record or in an edit's fields, or null when there is none. */
 export function getParentId(entity: Entity, fields: object): string | null {
   const { parent } = ENTITY_DEFINITIONS[entity];

@@ -1,8 +1,8 @@
 import type { AccountData, ExportSource } from '@lintel/spreadsheet';
 
 import type { AppState } from './appStore';
+import { mapEntities } from './entities';
 import { selectChildren, selectVisibleRecord } from './recordSelectors';
-import { mapEntities } from './tables';
 
 export type ExportTarget = { homeId: string } | { projectId: string };
 

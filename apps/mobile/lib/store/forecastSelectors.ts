@@ -1,6 +1,7 @@
 import {
-  calculateMoneySummary,
+  calculateMoneyFigures,
   calculateProjectForecast,
+  combineMoneyFigures,
   sumForecasts,
   type ForecastTotals,
   type MoneySummary,
@@ -8,44 +9,43 @@ import {
 } from '@lintel/budget';
 import { weakMapMemoize } from 'reselect';
 
-import type { Home, Item, Payment, Project } from '../api/generated/client';
+import type { Home, Item, Payment } from '../api/generated/client';
 import type { AppState } from './appStore';
-import type { Tables } from './tables';
+import { selectHomeBatches, selectProjectBatches } from './batchSelectors';
+import type { ItemBatch } from './itemBatches';
 
 export type HomeMoneySummary = MoneySummary<Item, Payment>;
 
-const getProjectForecast = weakMapMemoize((items: readonly Item[], payments: Tables['payment']) =>
-  calculateProjectForecast(items, (item) => payments.listChildren(item.id)),
+const getBatchForecast = weakMapMemoize(({ items, getPayments }: ItemBatch) =>
+  calculateProjectForecast(items, getPayments),
 );
 
-const getHomeForecast = weakMapMemoize(
-  (projects: readonly Project[], items: Tables['item'], payments: Tables['payment']) =>
-    sumForecasts(projects.map((project) => getProjectForecast(items.listChildren(project.id), payments))),
+const getForecast = weakMapMemoize((batches: readonly ItemBatch[]) =>
+  sumForecasts(batches.map((batch) => getBatchForecast(batch))),
 );
 
-const listHomeItems = weakMapMemoize((projects: readonly Project[], items: Tables['item']) =>
-  projects.flatMap((project) => items.listChildren(project.id)),
+const getBatchMoneyFigures = weakMapMemoize(({ items, getPayments }: ItemBatch) =>
+  calculateMoneyFigures(items, getPayments),
 );
 
-const getMoneySummary = weakMapMemoize((home: Home, items: readonly Item[], payments: Tables['payment']) =>
-  calculateMoneySummary(home, items, (item) => payments.listChildren(item.id)),
-);
-
-export function selectProjectForecast({ tables }: AppState, projectId: string): ForecastTotals {
-  return getProjectForecast(tables.item.listChildren(projectId), tables.payment);
-}
-
-export function selectHomeForecast({ tables }: AppState, homeId: string): ForecastTotals {
-  return getHomeForecast(tables.project.listChildren(homeId), tables.item, tables.payment);
-}
-
-/** Reads every item of the home after each edit, so a hidden screen must not subscribe to it. */
-export function selectMoneySummary({ tables }: AppState, home: Home): HomeMoneySummary {
-  return getMoneySummary(
+const getMoneySummary = weakMapMemoize((batches: readonly ItemBatch[], home: Home) =>
+  combineMoneyFigures(
     home,
-    listHomeItems(tables.project.listChildren(home.id), tables.item),
-    tables.payment,
-  );
+    batches.map((batch) => getBatchMoneyFigures(batch)),
+  ),
+);
+
+export function selectProjectForecast(state: AppState, projectId: string): ForecastTotals {
+  return getForecast(selectProjectBatches(state, projectId));
+}
+
+export function selectHomeForecast(state: AppState, homeId: string): ForecastTotals {
+  return getForecast(selectHomeBatches(state, homeId));
+}
+
+/** Sorts lists of the whole home after each edit, so a hidden screen must not subscribe to it. */
+export function selectMoneySummary(state: AppState, home: Home): HomeMoneySummary {
+  return getMoneySummary(selectHomeBatches(state, home.id), home);
 }
 
 /** Returns undefined once none of the supplier's items has a balance. */

@@ -1,10 +1,11 @@
 import { causesExcessRefund } from '@lintel/budget';
 import { weakMapMemoize } from 'reselect';
 
-import type { Payment, Project } from '../api/generated/client';
+import type { Payment } from '../api/generated/client';
 import type { AppState } from './appStore';
-import { selectChildren, selectVisibleProjects } from './recordSelectors';
-import type { Tables } from './tables';
+import { selectVisibleBatches } from './batchSelectors';
+import type { ItemBatch } from './itemBatches';
+import { selectChildren } from './recordSelectors';
 
 /** Within a day, a payment precedes a refund: the two can be created at the same instant. */
 function comparePayments(first: Payment, second: Payment): number {
@@ -19,24 +20,17 @@ export function selectItemPayments(state: AppState, itemId: string): readonly Pa
   return sortPayments(selectChildren(state, 'payment', itemId));
 }
 
-const listScheduledRecords = weakMapMemoize((payments: Tables['payment']) =>
-  payments.listRecords().filter(({ status, deletedAt }) => status === 'scheduled' && deletedAt === null),
+const listBatchScheduledPayments = weakMapMemoize(({ items, getPayments }: ItemBatch) =>
+  items.flatMap(getPayments).filter(({ status }) => status === 'scheduled'),
 );
 
-const filterVisiblePayments = weakMapMemoize(
-  (payments: readonly Payment[], items: Tables['item'], projects: readonly Project[]) => {
-    const projectIds = new Set(projects.map(({ id }) => id));
-    return payments.filter(({ itemId }) => {
-      const item = items.getRecord(itemId);
-      return item?.deletedAt === null && projectIds.has(item.projectId);
-    });
-  },
+const listScheduledPayments = weakMapMemoize((batches: readonly ItemBatch[]) =>
+  batches.flatMap((batch) => listBatchScheduledPayments(batch)),
 );
 
-/** Returns the scheduled payments and expected refunds of every home, in no order. */
+/** Returns the scheduled payments and expected refunds of every home, in the order of their items. */
 export function selectScheduledPayments(state: AppState): readonly Payment[] {
-  const { payment, item } = state.tables;
-  return filterVisiblePayments(listScheduledRecords(payment), item, selectVisibleProjects(state));
+  return listScheduledPayments(selectVisibleBatches(state));
 }
 
 /** Returns whether restoring the deleted record `paymentId` would take refunds past what was paid. */

@@ -1,23 +1,22 @@
 import { calculateProjectTotals, sumTotals, type Totals } from '@lintel/budget';
 import { weakMapMemoize } from 'reselect';
 
-import type { Item, Project } from '../api/generated/client';
 import type { AppState } from './appStore';
-import type { Tables } from './tables';
+import { selectHomeBatches, selectProjectBatches } from './batchSelectors';
+import type { ItemBatch } from './itemBatches';
 
-const getProjectTotals = weakMapMemoize((items: readonly Item[], entries: Tables['checklistEntry']) =>
-  calculateProjectTotals(items, (item) => entries.listChildren(item.id)),
+const getBatchTotals = weakMapMemoize(({ items, getEntries }: ItemBatch) =>
+  calculateProjectTotals(items, getEntries),
 );
 
-const getHomeTotals = weakMapMemoize(
-  (projects: readonly Project[], items: Tables['item'], entries: Tables['checklistEntry']) =>
-    sumTotals(projects.map((project) => getProjectTotals(items.listChildren(project.id), entries))),
+const getTotals = weakMapMemoize((batches: readonly ItemBatch[]) =>
+  sumTotals(batches.map((batch) => getBatchTotals(batch))),
 );
 
-export function selectProjectTotals({ tables }: AppState, projectId: string): Totals {
-  return getProjectTotals(tables.item.listChildren(projectId), tables.checklistEntry);
+export function selectProjectTotals(state: AppState, projectId: string): Totals {
+  return getTotals(selectProjectBatches(state, projectId));
 }
 
-export function selectHomeTotals({ tables }: AppState, homeId: string): Totals {
-  return getHomeTotals(tables.project.listChildren(homeId), tables.item, tables.checklistEntry);
+export function selectHomeTotals(state: AppState, homeId: string): Totals {
+  return getTotals(selectHomeBatches(state, homeId));
 }

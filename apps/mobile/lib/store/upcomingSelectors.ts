@@ -6,11 +6,11 @@ import memoize from 'lodash/memoize';
 import minBy from 'lodash/minBy';
 import { weakMapMemoize } from 'reselect';
 
-import type { Item, Payment, Project } from '../api/generated/client';
+import type { Item, Payment } from '../api/generated/client';
 import type { AppState } from './appStore';
+import { selectVisibleBatches } from './batchSelectors';
+import type { ItemBatch } from './itemBatches';
 import { selectScheduledPayments } from './paymentSelectors';
-import { selectVisibleProjects } from './recordSelectors';
-import type { Tables } from './tables';
 
 export type DueItem = Item & { dueAt: string };
 
@@ -37,35 +37,26 @@ function compareDueTimes(first: UpcomingRow, second: UpcomingRow): number {
   return first.dueAt < second.dueAt ? -1 : 1;
 }
 
-const listProjectDueItems = weakMapMemoize((items: readonly Item[]) =>
+const listBatchDueItems = weakMapMemoize(({ items }: ItemBatch) =>
   items
     .filter((item): item is DueItem => item.dueAt !== null && item.status !== 'done')
     .sort(compareDueTimes),
 );
 
-const listDueItems = weakMapMemoize((projects: readonly Project[], items: Tables['item']) =>
-  projects.flatMap((project) => listProjectDueItems(items.listChildren(project.id))).sort(compareDueTimes),
-);
-
-/** Returns the open items of every home that have a due date, earliest first. */
-export function selectDueItems(state: AppState): readonly DueItem[] {
-  return listDueItems(selectVisibleProjects(state), state.tables.item);
+function listDuePayments(payments: readonly Payment[]): DuePayment[] {
+  const getDayEnd = memoize((date: string) => endOfDay(parseISO(date)).toISOString());
+  return payments.map((payment) => ({ id: payment.id, dueAt: getDayEnd(payment.date), payment }));
 }
 
-const listDuePayments = weakMapMemoize((payments: readonly Payment[]): DuePayment[] => {
-  const getDayEnd = memoize((date: string) => endOfDay(parseISO(date)).toISOString());
-  return payments
-    .map((payment) => ({ id: payment.id, dueAt: getDayEnd(payment.date), payment }))
-    .sort(compareDueTimes);
-});
-
-const mergeUpcomingRows = weakMapMemoize((items: readonly DueItem[], payments: readonly Payment[]) =>
-  [...items, ...listDuePayments(payments)].sort(compareDueTimes),
+const listUpcomingRows = weakMapMemoize((batches: readonly ItemBatch[], payments: readonly Payment[]) =>
+  [...batches.flatMap((batch) => listBatchDueItems(batch)), ...listDuePayments(payments)].sort(
+    compareDueTimes,
+  ),
 );
 
-/** Returns the due items and the scheduled payments of every home, earliest first. */
+/** Returns the open items with a due date and the scheduled payments of every home, earliest first. */
 export function selectUpcomingRows(state: AppState): readonly UpcomingRow[] {
-  return mergeUpcomingRows(selectDueItems(state), selectScheduledPayments(state));
+  return listUpcomingRows(selectVisibleBatches(state), selectScheduledPayments(state));
 }
 
 const listFirstDuePayment = weakMapMemoize((payments: readonly Payment[]) => {
@@ -73,13 +64,11 @@ const listFirstDuePayment = weakMapMemoize((payments: readonly Payment[]) => {
   return payment ? listDuePayments([payment]) : [];
 });
 
-/** Returns the first of `selectUpcomingRows` without merging the projects' items. */
+/** Returns the first of `selectUpcomingRows` without sorting them. */
 export function selectNextUpcomingRow(state: AppState): UpcomingRow | undefined {
-  const firstItems = selectVisibleProjects(state).flatMap((project) =>
-    listProjectDueItems(state.tables.item.listChildren(project.id)).slice(0, 1),
-  );
+  const firstItems = selectVisibleBatches(state).flatMap((batch) => listBatchDueItems(batch).slice(0, 1));
   const firstPayments = listFirstDuePayment(selectScheduledPayments(state));
-  return [...firstItems, ...firstPayments].sort(compareDueTimes)[0];
+  return minBy([...firstItems, ...firstPayments], ({ dueAt }) => dueAt);
 }
 
 /**

@@ -3,8 +3,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { RecordsByEntity } from '../storage/recordStorage';
 import { addMissingFields } from '../storage/schemaChanges';
 import type { QueuedEdit } from '../store/edits';
-import { ENTITIES, type AnyRecord, type Entity } from '../store/entities';
-import { EMPTY_TABLES, mapEntities, TableIndex, type Tables } from '../store/tables';
+import { ENTITIES, mapEntities, type AnyRecord, type Entity } from '../store/entities';
+import { RecordIndex, type Tables } from '../store/tables';
 
 /** Returns the record as screens show it. A rejected edit applies only while the server lacks the record. */
 function applyQueuedEdits(
@@ -30,9 +30,8 @@ export class Replica {
     editsByRecordId: new Map<string, QueuedEdit[]>(),
     /** The records whose row in `index` is out of date. */
     staleIds: [] as string[],
-    index: new TableIndex(entity),
   }));
-  private tables = EMPTY_TABLES;
+  private readonly index = new RecordIndex();
 
   setServerRecords(entity: Entity, records: readonly AnyRecord[]): void {
     const { serverRecords, staleIds } = this.entities[entity];
@@ -79,18 +78,19 @@ export class Replica {
    * confirms an edit does not render it a second time.
    */
   refreshTables(): Tables {
-    for (const entity of ENTITIES) {
-      const { serverRecords, editsByRecordId, staleIds, index } = this.entities[entity];
-      if (staleIds.length === 0) continue;
-      const changes = new Map<string, AnyRecord | undefined>();
-      for (const id of staleIds.splice(0)) {
-        const record = applyQueuedEdits(serverRecords.get(id), editsByRecordId.get(id) ?? []);
-        if (!shallow(record, this.tables[entity].getRecord(id))) changes.set(id, record);
-      }
-      if (changes.size === 0) continue;
-      index.applyChanges(changes);
-      this.tables = { ...this.tables, [entity]: index.createView() };
+    this.index.applyChanges(mapEntities((entity) => this.collectChanges(entity)));
+    return this.index.getTables();
+  }
+
+  /** Empties `staleIds`, and returns those of its records that differ from the index. */
+  private collectChanges(entity: Entity): Map<string, AnyRecord | undefined> {
+    const { serverRecords, editsByRecordId, staleIds } = this.entities[entity];
+    const table = this.index.getTables()[entity];
+    const changes = new Map<string, AnyRecord | undefined>();
+    for (const id of staleIds.splice(0)) {
+      const record = applyQueuedEdits(serverRecords.get(id), editsByRecordId.get(id) ?? []);
+      if (!shallow(record, table.getRecord(id))) changes.set(id, record);
     }
-    return this.tables;
+    return changes;
   }
 }
