@@ -9,6 +9,7 @@ export { parseDecimal, type ParseErrorCode } from './parseDecimal';
 export * from './payments';
 export type { RecordedPayment } from './paymentSchedule';
 export * from './priceAdjustments';
+export * from './priceHistory';
 export { calculateItemProgress, getStatusAfterTick, toProgressPercent, type ItemStatus } from './progress';
 export * from './quantity';
 export * from './receipt';

@@ -1,9 +1,9 @@
+import { isAgreedPriceChange } from '@lintel/budget';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View, type ViewProps } from 'react-native';
 
 import type { ItemInput } from '../../lib/actions/itemActions';
-import { isAgreedPriceChange } from '../../lib/store/priceHistory';
 import { useMoney } from '../common/useMoney';
 import { FormTextField } from '../forms/FormTextField';
 import { createCostSchema, type ItemFormMethods } from './itemFormSchema';

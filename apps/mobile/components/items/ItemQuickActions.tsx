@@ -1,8 +1,8 @@
+import { hasAgreedPrice } from '@lintel/budget';
 import type { ReactElement } from 'react';
 
 import { createStyles } from '../../constants/theme';
 import type { Item } from '../../lib/api/generated/client';
-import { hasAgreedPrice } from '../../lib/store/priceHistory';
 import { usePaymentSheet } from '../payments/usePaymentSheet';
 import { useAddPhoto } from '../photos/useAddPhoto';
 import { usePriceSheet } from '../prices/usePriceSheet';

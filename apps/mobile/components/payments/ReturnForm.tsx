@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { calculateExpectedCost } from '@lintel/budget';
+import { calculateExpectedCost, RETURN_REASON_PREFIX } from '@lintel/budget';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import { MAX_PAYMENT_NOTE_LENGTH, MAX_PRICE_REASON_LENGTH } from '../../lib/api/fieldLimits';
 import type { Item } from '../../lib/api/generated/client';
-import { RETURN_REASON_PREFIX } from '../../lib/store/priceHistory';
 import { useActions } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
 import { useUndoToast } from '../common/useUndoToast';

@@ -1,6 +1,6 @@
+import type { PriceHistoryEntry } from '@lintel/budget';
 import type { ReactElement } from 'react';
 
-import type { PriceHistoryEntry } from '../../lib/store/priceHistory';
 import { useDeleteRecord } from '../common/useDeleteRecord';
 import { useFormatDate } from '../common/useFormatDate';
 import { useMoney } from '../common/useMoney';

@@ -1,9 +1,8 @@
-import { calculateItemActual, hasItemActual } from '@lintel/budget';
+import { buildPriceHistory, calculateItemActual, hasItemActual } from '@lintel/budget';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Item } from '../../lib/api/generated/client';
-import { buildPriceHistory } from '../../lib/store/priceHistory';
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { useAppStore } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';

@@ -1,5 +1,5 @@
+import { hasAgreedPrice } from '@lintel/budget';
 import type { Item } from '../../lib/api/generated/client';
-import { hasAgreedPrice } from '../../lib/store/priceHistory';
 import { useSheet } from '../ui';
 import { FirstCostForm } from './FirstCostForm';
 import { PriceChangeForm } from './PriceChangeForm';

@@ -1,4 +1,5 @@
 import {
+  buildReturnReason,
   calculateCancelledActual,
   calculateExpectedCost,
   calculateItemForecast,
@@ -15,7 +16,6 @@ import {
 import type { Item, Payment } from '../api/generated/client';
 import { toIsoDate } from '../format/dates';
 import { buildDeleteEdit, buildUpdateEdit, type EditDraft } from '../store/edits';
-import { buildReturnReason } from '../store/priceHistory';
 import type { ActionContext } from './actionContext';
 import {
   buildOverlappingPaymentEdits,

@@ -1,8 +1,7 @@
-import { calculateItemActual } from '@lintel/budget';
+import { calculateItemActual, isAgreedPriceChange } from '@lintel/budget';
 
 import type { Item } from '../api/generated/client';
 import { buildCreateEdit, buildUpdateEdit, type EditDraft } from '../store/edits';
-import { isAgreedPriceChange } from '../store/priceHistory';
 import type { ActionContext } from './actionContext';
 import { getNextCreatedAt } from './creationTime';
 

@@ -2,13 +2,13 @@ import {
   calculateItemActual,
   calculateShoppingTotals,
   isImplicitlyPaid,
+  sumLatestReturns,
   type ShoppingTotals,
 } from '@lintel/budget';
 import { weakMapMemoize } from 'reselect';
 
 import type { Item, PriceChange, Project } from '../api/generated/client';
 import type { AppState } from './appStore';
-import { sumLatestReturns } from './priceHistory';
 import { selectChildren, selectVisibleRecord } from './recordSelectors';
 import type { Tables } from './tables';
 

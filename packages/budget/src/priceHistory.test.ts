@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import sum from 'lodash/sum';
+import { describe, expect, it } from 'vitest';
 
-import { buildPriceHistory, buildReturnReason, sumLatestReturns } from './priceHistory';
+import { buildPriceHistory, buildReturnReason, sumLatestReturns } from './index';
 
 function summarizeHistory(actualMinor, steps) {
   const changes = steps.map(([previousMinor, amountMinor]) => ({ previousMinor, amountMinor }));
@@ -72,5 +73,11 @@ describe('sumLatestReturns', () => {
     const correction = { previousMinor: 75, amountMinor: 60, reason: 'Discount' };
 
     expect(sumLatestReturns(60, [firstReturn, correction])).toBe(0);
+  });
+
+  it('is 0 after an increase whose typed reason starts like a return', () => {
+    const fee = { previousMinor: 100, amountMinor: 105, reason: 'Return: restocking fee' };
+
+    expect(sumLatestReturns(105, [fee])).toBe(0);
   });
 });

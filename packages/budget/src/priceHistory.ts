@@ -1,8 +1,16 @@
-import { calculateItemActual, hasItemActual } from '@lintel/budget';
+import { calculateItemActual, hasItemActual } from './itemCost';
+import type { BudgetItem } from './totals';
 
-import type { Item, PriceChange } from '../api/generated/client';
+type PricedItem = Omit<BudgetItem, 'budgetMinor'>;
 
-type PricedItem = Pick<Item, 'kind' | 'status' | 'actualMinor' | 'quantity' | 'unitPriceMinor'>;
+interface PriceChange {
+  id: string;
+  previousMinor: number;
+  amountMinor: number;
+  reason: string;
+  /** ISO timestamp. */
+  createdAt: string;
+}
 
 /** An entered actual is agreed. Quantity × unit price is only a plan until the material is ordered or bought. */
 export function hasAgreedPrice(item: PricedItem): boolean {
@@ -66,7 +74,7 @@ export function buildPriceHistory(actualMinor: number, changes: readonly PriceCh
   return { originalMinor: priceMinor, entries: entries.reverse() };
 }
 
-/** A price change has no kind, so a return is recognized by the start of its reason. */
+/** A price change has no kind, so a return is recognized by the start of its reason, also a typed one. */
 const RETURN_REASON = 'Return';
 export const RETURN_REASON_PREFIX = `${RETURN_REASON}: `;
 
@@ -80,10 +88,11 @@ function isReturn({ reason }: PriceChange): boolean {
 
 /** Returns the value of the returns that led to `actualMinor` since the price was last set in another way. */
 export function sumLatestReturns(actualMinor: number, changes: readonly PriceChange[]): number {
-  return buildPriceHistory(actualMinor, changes)
-    .entries.filter(({ isSuperseded }) => !isSuperseded)
-    .reduce(
-      (sum, { change, differenceMinor }) => (change && isReturn(change) ? sum - differenceMinor : 0),
-      0,
-    );
+  let returnedMinor = 0;
+  for (const { change, differenceMinor, isSuperseded } of buildPriceHistory(actualMinor, changes).entries) {
+    if (isSuperseded) continue;
+    returnedMinor = change && isReturn(change) ? returnedMinor - differenceMinor : 0;
+  }
+  // A typed reason such as "Return: restocking fee" can raise the price.
+  return Math.max(returnedMinor, 0);
 }
