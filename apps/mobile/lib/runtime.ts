@@ -46,7 +46,7 @@ export function createAppRuntime(entryServices: Services): AppRuntime {
     if (state.account?.user.id === previousState.account?.user.id) return;
     void actions.recoverPurchases();
     // A failed deletion is repeated at the next launch.
-    services.documents.deleteTemporaryFiles().catch(() => {});
+    services.documents.deleteTemporaryFiles().catch(() => undefined);
   }
 
   function removeSubscriptions(): void {

@@ -1,4 +1,4 @@
-import { MAX_SENT_MESSAGE_COUNT } from '../../lib/chat/chatRequest';
+import { MAX_SENT_MESSAGE_COUNT } from '../../lib/api/fieldLimits';
 
 export const PRIVACY_NOTICE_TITLE = 'What the assistant sees';
 

@@ -12,7 +12,7 @@ import {
 } from '@lintel/budget';
 import * as z from 'zod';
 
-import { removeUnstorableCharacters } from '../../lib/format/text';
+import { removeUnstorableCharacters } from '../../lib/format/unstorableCharacters';
 
 // The app stays on Zod 3: Metro bundles Zod 4 whole, with every locale, which adds 0.6 MB.
 export type FormSchema<Output, Input> = z.ZodType<Output, z.ZodTypeDef, Input>;

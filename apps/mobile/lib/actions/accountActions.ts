@@ -61,8 +61,11 @@ export function createAccountActions({
         await signIn(credentials);
       } catch (error) {
         const isCodeInvalid = error instanceof ApiError && error.code === 'invalid_code';
-        if (!isCodeInvalid) interruptedResetCode = code;
-        if (!isCodeInvalid || code !== interruptedResetCode) throw error;
+        if (!isCodeInvalid) {
+          interruptedResetCode = code;
+          throw error;
+        }
+        if (code !== interruptedResetCode) throw error;
         // A code is single-use, so the interrupted attempt may have consumed it and set the password.
         await signIn(credentials).catch(() => Promise.reject(error));
       }

@@ -1,6 +1,8 @@
+import type { User } from '../api/generated/client';
 import type { Services } from '../services/services';
 import type { AppStore } from '../store/appStore';
 import type { EditDraft } from '../store/edits';
+import { SessionEndedError } from '../sync/localCopy';
 import type { SessionManager } from '../sync/sessionManager';
 import { assertEditsWithinFreeLimits } from './freeLimits';
 
@@ -8,6 +10,8 @@ export interface ActionContext {
   services: Services;
   store: AppStore;
   sessions: SessionManager;
+  /** Throws `SessionEndedError` while nobody is signed in. */
+  getUser(): User;
   /** Returns the current time by the server's clock, as an ISO string. */
   getTimestamp(): string;
   /**
@@ -26,6 +30,11 @@ export function createActionContext(
     services,
     store,
     sessions,
+    getUser() {
+      const { account } = store.getState();
+      if (!account) throw new SessionEndedError();
+      return account.user;
+    },
     getTimestamp: () => new Date(sessions.getSession().localCopy.getServerTime()).toISOString(),
     async saveEdits(drafts) {
       if (drafts.length === 0) return;

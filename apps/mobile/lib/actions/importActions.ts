@@ -6,7 +6,6 @@ import { readJson } from '../storage/keyValueStorage';
 import { getUserKeys } from '../storage/storageKeys';
 import type { EditDraft } from '../store/edits';
 import type { Entity } from '../store/entities';
-import { SessionEndedError } from '../sync/localCopy';
 import type { ActionContext } from './actionContext';
 import { buildImportEdits } from './importEdits';
 
@@ -23,13 +22,8 @@ function listRecordIds(edits: readonly EditDraft[], entity: Entity): string[] {
 }
 
 export function createImportActions(context: ActionContext): ImportActions {
-  const { services, store, saveEdits, getTimestamp } = context;
-
-  function getLastImportKey(): string {
-    const { account } = store.getState();
-    if (!account) throw new SessionEndedError();
-    return getUserKeys(account.user.id).lastImportKey;
-  }
+  const { services, store, saveEdits, getTimestamp, getUser } = context;
+  const getLastImportKey = (): string => getUserKeys(getUser().id).lastImportKey;
 
   return {
     async saveImport(plan, options = {}) {

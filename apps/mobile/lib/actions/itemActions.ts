@@ -40,7 +40,7 @@ export function buildItemCreateEdits(
 }
 
 /** Sends quantity and unit price together, so that a merge never multiplies one device's by another's. */
-export function buildItemUpdateEdit(state: AppState, itemId: string, changes: Partial<ItemInput>): EditDraft {
+function buildItemUpdateEdit(state: AppState, itemId: string, changes: Partial<ItemInput>): EditDraft {
   const item = state.tables.item.getRecord(itemId);
   const changesPrice = 'quantity' in changes || 'unitPriceMinor' in changes;
   const price = item && changesPrice ? { quantity: item.quantity, unitPriceMinor: item.unitPriceMinor } : {};

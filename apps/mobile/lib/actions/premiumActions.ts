@@ -2,7 +2,6 @@ import { ApiError, ConnectionError } from '../api/apiErrors';
 import type { User } from '../api/generated/client';
 import { BillingError, type BillingResult, type Buyer } from '../services/billing';
 import { selectIsPremium } from '../store/premiumSelectors';
-import { SessionEndedError } from '../sync/localCopy';
 import type { Session } from '../sync/sessionManager';
 import type { ActionContext } from './actionContext';
 import { assertBelowFreeLimit, type RecordLimit } from './freeLimits';
@@ -26,28 +25,22 @@ function createBuyer({ api }: Session, user: User): Buyer {
       try {
         await api.verifyPurchase(request);
       } catch (error) {
-        const isVerdict = error instanceof ApiError && error.code.startsWith('purchase_');
-        if (!isVerdict) throw new BillingError('unverified', error);
+        const isPurchaseRefusal = error instanceof ApiError && error.code.startsWith('purchase_');
+        if (!isPurchaseRefusal) throw new BillingError('unverified', error);
         throw error.code === 'purchase_pending' ? new BillingError('pending', error) : error;
       }
     },
   };
 }
 
-export function createPremiumActions({ services, store, sessions }: ActionContext): PremiumActions {
+export function createPremiumActions({ services, store, sessions, getUser }: ActionContext): PremiumActions {
   const { billing } = services;
-
-  function getUser(): User {
-    const { account } = store.getState();
-    if (!account) throw new SessionEndedError();
-    return account.user;
-  }
 
   async function unlockPremium(request: (buyer: Buyer) => Promise<BillingResult>): Promise<boolean> {
     const session = sessions.getSession();
     const { premium } = await request(createBuyer(session, getUser()));
     if (!premium) return false;
-    // The sync resends the edits that a limit rejected. It also outlasts any pull from before the
+    // The sync resends the edits that a limit rejected. It also ends after any pull from before the
     // purchase, which would overwrite the flag. Setting the flag here covers a failed sync.
     const isSynced = await session.scheduler.requestSync();
     if (!isSynced) await session.localCopy.updateAccount({ user: { ...getUser(), premium } });

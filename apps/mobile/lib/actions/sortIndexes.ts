@@ -25,18 +25,18 @@ export function buildMoveEdits(
   targetId: string,
 ): EditDraft[] {
   const targetIndex = siblings.findIndex((sibling) => sibling.id === targetId);
-  const others = siblings.filter((sibling) => sibling.id !== recordId);
-  if (targetIndex === -1 || others.length === siblings.length || recordId === targetId) return [];
+  const otherSiblings = siblings.filter((sibling) => sibling.id !== recordId);
+  if (targetIndex === -1 || otherSiblings.length === siblings.length || recordId === targetId) return [];
 
-  const before = others[targetIndex - 1]?.sortIndex;
-  const after = others[targetIndex]?.sortIndex;
-  const lowerBound = before ?? (after ?? 0) - 2;
-  const upperBound = after ?? lowerBound + 2;
+  const previousSortIndex = otherSiblings[targetIndex - 1]?.sortIndex;
+  const nextSortIndex = otherSiblings[targetIndex]?.sortIndex;
+  const lowerBound = previousSortIndex ?? (nextSortIndex ?? 0) - 2;
+  const upperBound = nextSortIndex ?? lowerBound + 2;
   const sortIndex = (lowerBound + upperBound) / 2;
   if (lowerBound < sortIndex && sortIndex < upperBound)
     return [buildReorderEdit(entity, recordId, sortIndex)];
 
-  const orderedIds = others.map((sibling) => sibling.id);
+  const orderedIds = otherSiblings.map((sibling) => sibling.id);
   orderedIds.splice(targetIndex, 0, recordId);
   return orderedIds.map((id, index) => buildReorderEdit(entity, id, index));
 }

@@ -13,6 +13,8 @@ export {
   pullChangesResponseRecordsProjectItemNameMax as MAX_PROJECT_NAME_LENGTH,
   pullChangesResponseRecordsQuoteItemNoteMax as MAX_QUOTE_NOTE_LENGTH,
   pullChangesResponseRecordsQuoteItemPhoneMax as MAX_QUOTE_PHONE_LENGTH,
+  sendChatMessageBodyContextOneItemsMax as MAX_CONTEXT_ITEM_COUNT,
+  sendChatMessageBodyMessagesMax as MAX_SENT_MESSAGE_COUNT,
   signUpBodyPasswordMax as MAX_PASSWORD_LENGTH,
   signUpBodyPasswordMin as MIN_PASSWORD_LENGTH,
 } from './generated/schemas';

@@ -1,14 +1,9 @@
+import { MAX_CONTEXT_ITEM_COUNT, MAX_SENT_MESSAGE_COUNT } from '../api/fieldLimits';
 import type { ChatContext, ChatRequest } from '../api/generated/client';
-import {
-  sendChatMessageBodyContextOneItemsMax as MAX_CONTEXT_ITEM_COUNT,
-  sendChatMessageBodyMessagesMax,
-} from '../api/generated/schemas';
 import type { AppState } from '../store/appStore';
 import { selectConversation } from '../store/chatSelectors';
 import { selectChildren, selectVisibleRecord } from '../store/recordSelectors';
 import { selectProjectTotals } from '../store/totalsSelectors';
-
-export const MAX_SENT_MESSAGE_COUNT = sendChatMessageBodyMessagesMax;
 
 function buildChatContext(state: AppState, projectId: string | null): ChatContext | null {
   const project = projectId === null ? undefined : selectVisibleRecord(state, 'project', projectId);

@@ -1,7 +1,6 @@
-import { Mutex } from 'async-mutex';
-
 import type { ApiClient } from '../api/apiClient';
 import { ApiError } from '../api/apiErrors';
+import { CoalescedTask } from '../async/coalescedTask';
 import type { Bytes } from '../services/fileStore';
 import type { AppStore, PhotoUploadStatus } from '../store/appStore';
 import { isPhotoFileObsolete, isPhotoUploadable } from '../store/photoSelectors';
@@ -17,8 +16,7 @@ const STATUSES_BY_ERROR_CODE: Record<string, PhotoUploadStatus | undefined> = {
 
 /** Uploads one session's pending files, one at a time, and publishes their statuses as `photoUploads`. */
 export class PhotoUploader {
-  private readonly mutex = new Mutex();
-  private hasWaitingRun = false;
+  private readonly task = new CoalescedTask(() => this.processFiles());
   private hasDeletedObsoleteFiles = false;
   private isStopped = false;
 
@@ -53,22 +51,21 @@ export class PhotoUploader {
 
   /** Returns at once. A file whose upload fails stays pending until the next call. */
   requestUploads(): void {
-    if (this.hasWaitingRun) return;
-    this.hasWaitingRun = true;
-    void this.mutex.runExclusive(async () => {
-      this.hasWaitingRun = false;
-      await this.uploadPendingFiles();
-      // A failed cleanup loses nothing, and the next run repeats it.
-      if (!this.hasDeletedObsoleteFiles) await this.deleteObsoleteFiles().catch(() => undefined);
-    });
+    void this.task.requestRun();
   }
 
   waitUntilIdle(): Promise<void> {
-    return this.mutex.waitForUnlock();
+    return this.task.waitUntilIdle();
   }
 
   stop(): void {
     this.isStopped = true;
+  }
+
+  private async processFiles(): Promise<void> {
+    await this.uploadPendingFiles();
+    // A failed cleanup loses nothing, and the next run repeats it.
+    if (!this.hasDeletedObsoleteFiles) await this.deleteObsoleteFiles().catch(() => undefined);
   }
 
   private async uploadPendingFiles(): Promise<void> {

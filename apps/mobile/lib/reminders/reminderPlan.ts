@@ -5,9 +5,9 @@ const MAX_SCHEDULED_REMINDERS = 60;
 
 export interface ReminderPlan {
   /** The earliest future reminders: what the system should hold. */
-  upcoming: Reminder[];
+  upcomingReminders: Reminder[];
   /** What the system holds and should not. */
-  obsolete: ScheduledReminder[];
+  obsoleteReminders: ScheduledReminder[];
 }
 
 /** Runs after every edit. Sorting only the times is several times faster than sorting every reminder. */
@@ -21,16 +21,21 @@ function listEarliestReminders(reminders: readonly Reminder[]): Reminder[] {
 }
 
 export function planReminders(
-  expected: readonly Reminder[],
-  scheduled: readonly ScheduledReminder[],
+  expectedReminders: readonly Reminder[],
+  scheduledReminders: readonly ScheduledReminder[],
   now: number,
 ): ReminderPlan {
-  const upcoming = listEarliestReminders(expected.filter(({ fireAt }) => fireAt > now));
+  const upcomingReminders = listEarliestReminders(expectedReminders.filter(({ fireAt }) => fireAt > now));
 
   // An inexact Android alarm stays pending past its time, and will still be delivered.
-  const scheduledTimes = new Map(scheduled.map(({ id, fireAt }) => [id, fireAt]));
-  const late = expected.filter(({ id, fireAt }) => fireAt <= now && scheduledTimes.get(id) === fireAt);
+  const scheduledTimes = new Map(scheduledReminders.map(({ id, fireAt }) => [id, fireAt]));
+  const lateReminders = expectedReminders.filter(
+    ({ id, fireAt }) => fireAt <= now && scheduledTimes.get(id) === fireAt,
+  );
 
-  const retainedIds = new Set([...upcoming, ...late].map(({ id }) => id));
-  return { upcoming, obsolete: scheduled.filter(({ id }) => !retainedIds.has(id)) };
+  const retainedIds = new Set([...upcomingReminders, ...lateReminders].map(({ id }) => id));
+  return {
+    upcomingReminders,
+    obsoleteReminders: scheduledReminders.filter(({ id }) => !retainedIds.has(id)),
+  };
 }

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { CoalescedTask } from '../async/coalescedTask';
 import type { Reminder, ScheduledReminder } from '../services/notifier';
 import type { Services, Unsubscribe } from '../services/services';
 import type { AppState, AppStore } from '../store/appStore';
@@ -20,8 +21,7 @@ export class ReminderReconciler {
    * force stop, Android still lists the requests whose alarms it has dropped.
    */
   private readonly confirmedReminders = new Map<string, Reminder>();
-  private lastRun: Promise<void> = Promise.resolve();
-  private hasWaitingRun = false;
+  private readonly task = new CoalescedTask(() => this.attemptReconcile());
 
   constructor(
     private readonly services: Pick<Services, 'notifier' | 'getTime' | 'locale'>,
@@ -39,15 +39,10 @@ export class ReminderReconciler {
 
   /** Resolves after a run that starts after this call, and never rejects. Waiting callers share one run. */
   requestReconcile(): Promise<void> {
-    if (!this.hasWaitingRun) {
-      this.hasWaitingRun = true;
-      this.lastRun = this.lastRun.then(() => this.startWaitingRun());
-    }
-    return this.lastRun;
+    return this.task.requestRun();
   }
 
-  private async startWaitingRun(): Promise<void> {
-    this.hasWaitingRun = false;
+  private async attemptReconcile(): Promise<void> {
     // Before the local copy has loaded, the store looks signed out.
     if (this.store.getState().launchStatus !== 'ready') return;
     const hasReminderFailure = !(await this.reconcileReminders().catch(() => false));
@@ -59,21 +54,28 @@ export class ReminderReconciler {
   private async reconcileReminders(): Promise<boolean> {
     const { notifier, getTime, locale } = this.services;
     // These native calls come first so that the edit that caused this run renders before the scan.
-    const [scheduled] = await Promise.all([notifier.listScheduled(), this.refreshPermissions()]);
+    const [scheduledReminders] = await Promise.all([notifier.listScheduled(), this.refreshPermissions()]);
     const state = this.store.getState();
-    const { upcoming, obsolete } = planReminders(listExpectedReminders(state, locale), scheduled, getTime());
+    const { upcomingReminders, obsoleteReminders } = planReminders(
+      listExpectedReminders(state, locale),
+      scheduledReminders,
+      getTime(),
+    );
 
     // Cancelling first keeps the pending count under the iOS limit.
-    const cancellable = obsolete.filter((reminder) => !isAwaitingDownload(state, reminder));
-    const cancelResults = await Promise.allSettled(cancellable.map(({ id }) => this.cancelReminder(id)));
+    const cancellableReminders = obsoleteReminders.filter((reminder) => !isAwaitingDownload(state, reminder));
+    const cancelResults = await Promise.allSettled(
+      cancellableReminders.map(({ id }) => this.cancelReminder(id)),
+    );
     if (state.account === null) await notifier.dismissDelivered();
 
-    const scheduledIds = new Set(scheduled.map(({ id }) => id));
+    const scheduledIds = new Set(scheduledReminders.map(({ id }) => id));
     const isOutdated = (reminder: Reminder): boolean =>
       !scheduledIds.has(reminder.id) || !shallow(this.confirmedReminders.get(reminder.id), reminder);
-    const outdated = state.notificationPermission === 'granted' ? upcoming.filter(isOutdated) : [];
+    const outdatedReminders =
+      state.notificationPermission === 'granted' ? upcomingReminders.filter(isOutdated) : [];
     const scheduleResults = await Promise.allSettled(
-      outdated.map((reminder) => this.scheduleReminder(reminder)),
+      outdatedReminders.map((reminder) => this.scheduleReminder(reminder)),
     );
 
     return [...cancelResults, ...scheduleResults].every(({ status }) => status === 'fulfilled');

@@ -31,7 +31,7 @@ export interface Billing {
   addPurchaseListener(listener: () => void): () => void;
 }
 
-/** `pending` awaits payment or approval. `unverified` is paid, but the server gave no verdict. */
+/** `pending` awaits payment or approval. `unverified` is paid, but the server has neither accepted nor refused it. */
 export type BillingErrorCode = 'pending' | 'unverified' | 'network' | 'unavailable' | 'failed';
 
 export class BillingError extends Error {

@@ -15,6 +15,8 @@ export interface Account {
   deletionRequestedAt?: string;
 }
 
+export type SyncFailure = 'connection' | 'storage' | 'server';
+
 export type ChatRequestStatus = 'pending' | 'noResponse' | 'timeout' | 'unavailable' | 'limitReached';
 
 /** Every status but `waiting` is a refusal by the server. */
@@ -29,7 +31,7 @@ export interface SessionState {
   /** Null until the records have been downloaded in full. */
   lastSyncedAt: string | null;
   isSyncing: boolean;
-  syncFailure: 'connection' | 'storage' | 'server' | null;
+  syncFailure: SyncFailure | null;
   storageFailure: 'write' | 'unreadableEdits' | null;
   /** Running and failed requests for a reply, by the id of the user's message. Not persisted. */
   chatRequests: Readonly<Record<string, ChatRequestStatus | undefined>>;

@@ -42,6 +42,7 @@ export function getParentId(entity: Entity, fields: object): string | null {
 
 /** Orders siblings. The id breaks ties, so that every device shows the same order. */
 export function compareRecords(entity: Entity, first: AnyRecord, second: AnyRecord): number {
+  // The cast names a key that every record has, since TypeScript cannot relate `entity` to the records.
   const field = ENTITY_DEFINITIONS[entity].sortField as 'id';
   const key = first[field] === second[field] ? 'id' : field;
   return first[key] < second[key] ? -1 : 1;

@@ -3,8 +3,8 @@ import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { weakMapMemoize } from 'reselect';
 
-import { normalizeSearchText, parseSearchTerms } from '../format/searchText';
 import type { Project } from '../api/generated/client';
+import { normalizeSearchText, parseSearchTerms } from '../format/searchText';
 import type { AppState } from './appStore';
 import { selectVisibleProjects } from './recordSelectors';
 import type { Tables } from './tables';

@@ -7,7 +7,7 @@ import { openSessionPhotos, type SessionPhotos } from '../photos/sessionPhotos';
 import type { Services } from '../services/services';
 import { readJson, StorageWriteError } from '../storage/keyValueStorage';
 import { ACCOUNT_KEY, EXPIRED_SESSION_EMAIL_KEY } from '../storage/storageKeys';
-import { SIGNED_OUT_STATE, type Account, type AppStore } from '../store/appStore';
+import { SIGNED_OUT_STATE, type Account, type AppStore, type SyncFailure } from '../store/appStore';
 import { LocalCopy, SessionEndedError } from './localCopy';
 import { runSync } from './runSync';
 import { SyncScheduler } from './syncScheduler';
@@ -149,7 +149,7 @@ export class SessionManager {
   }
 }
 
-function classifySyncError(error: unknown): 'connection' | 'storage' | 'server' {
+function classifySyncError(error: unknown): SyncFailure {
   if (error instanceof ConnectionError) return 'connection';
   return error instanceof StorageWriteError ? 'storage' : 'server';
 }

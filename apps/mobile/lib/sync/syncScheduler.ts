@@ -1,3 +1,5 @@
+import { CoalescedTask } from '../async/coalescedTask';
+
 /** Lets a burst of edits share one push. */
 const EDIT_DELAY_MS = 300;
 const POLL_INTERVAL_MS = 30_000;
@@ -12,14 +14,13 @@ type Timer = ReturnType<typeof setTimeout> | undefined;
  */
 export function calculateSyncDelay(failureCount: number, random: number): number {
   if (failureCount === 0) return POLL_INTERVAL_MS;
-  const delay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return delay * (0.5 + random / 2);
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  return delayMs * (0.5 + random / 2);
 }
 
 /** Runs one sync at a time: on request, after an edit, periodically, and with backoff after a failure. */
 export class SyncScheduler {
-  private lastSync: Promise<boolean> = Promise.resolve(true);
-  private hasWaitingSync = false;
+  private readonly task = new CoalescedTask(() => this.runRequestedSync());
   private editTimer: Timer;
   private pollTimer: Timer;
   private failureCount = 0;
@@ -31,11 +32,7 @@ export class SyncScheduler {
 
   /** Resolves to the success of a sync that starts after this call. Waiting callers share one sync. */
   requestSync(): Promise<boolean> {
-    if (!this.hasWaitingSync) {
-      this.hasWaitingSync = true;
-      this.lastSync = this.lastSync.then(() => this.runWaitingSync());
-    }
-    return this.lastSync;
+    return this.task.requestRun();
   }
 
   scheduleSyncAfterEdit(): void {
@@ -43,7 +40,7 @@ export class SyncScheduler {
     if (!this.isStopped) this.editTimer = setTimeout(() => void this.requestSync(), EDIT_DELAY_MS);
   }
 
-  /** Syncs in both directions: leaving the foreground is the last chance to send before suspension. */
+  /** Also syncs on leaving the foreground, to send the queue before the system suspends the app. */
   setForeground(isForeground: boolean): void {
     if (isForeground === this.isForeground) return;
     this.isForeground = isForeground;
@@ -55,15 +52,14 @@ export class SyncScheduler {
     this.clearTimers();
   }
 
-  private async runWaitingSync(): Promise<boolean> {
-    this.hasWaitingSync = false;
+  private async runRequestedSync(): Promise<boolean> {
     if (this.isStopped) return false;
     this.clearTimers();
     const hasSucceeded = await this.attemptSync();
     this.failureCount = hasSucceeded ? 0 : this.failureCount + 1;
     if (this.isForeground && !this.isStopped) {
-      const delay = calculateSyncDelay(this.failureCount, Math.random());
-      this.pollTimer = setTimeout(() => void this.requestSync(), delay);
+      const delayMs = calculateSyncDelay(this.failureCount, Math.random());
+      this.pollTimer = setTimeout(() => void this.requestSync(), delayMs);
     }
     return hasSucceeded;
   }

@@ -21,7 +21,7 @@ import {
   type PremiumProduct,
 } from '../billing';
 
-export const PREMIUM_PRODUCT_ID = 'lintel_premium';
+const PREMIUM_PRODUCT_ID = 'lintel_premium';
 
 const BILLING_ERROR_CODES: Partial<Record<ErrorCode, BillingErrorCode>> = {
   [ErrorCode.Pending]: 'pending',
