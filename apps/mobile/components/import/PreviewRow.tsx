@@ -47,7 +47,7 @@ export function PreviewRow({ entry, isDuplicate, onPress }: PreviewRowProps): Re
     <ListRow
       icon={KIND_ICONS[row.kind]}
       title={row.title}
-      titleLines={2}
+      maxTitleLineCount={2}
       captions={[
         joinParts([
           `${formatAmount(calculateItemActual(row))} of ${formatAmount(row.budgetMinor)}`,

@@ -21,7 +21,7 @@ function OverrunRow({ item, forecastMinor, overrunMinor }: Overrun<Item>): React
   return (
     <ListRow
       title={item.title}
-      titleLines={2}
+      maxTitleLineCount={2}
       captions={[
         `${money.formatAmount(forecastMinor)} of ${money.formatAmount(item.budgetMinor)} · ${projectName}`,
       ]}
@@ -38,7 +38,7 @@ function BalanceRow({ item, owedMinor }: ItemBalance<Item>): ReactElement {
   return (
     <ListRow
       title={item.title}
-      titleLines={2}
+      maxTitleLineCount={2}
       captions={[projectName, owedMinor < 0 && 'Refund due to you']}
       value={money.formatAmount(owedMinor)}
       hasDivider={false}

@@ -32,7 +32,7 @@ function ShareRow({ share, hasDivider }: { share: PaymentShare<Item>; hasDivider
   return (
     <ListRow
       title={item.title}
-      titleLines={2}
+      maxTitleLineCount={2}
       value={money.formatAmount(amountMinor)}
       hasDivider={hasDivider}
       captions={[

@@ -18,7 +18,7 @@ export type MoneyRowData = { id: string } & (
   | { type: 'expand'; sectionKey: string; hiddenRowCount: number }
 );
 
-export interface MoneySection {
+interface MoneySection {
   key: string;
   title: string;
   data: MoneyRowData[];

@@ -77,7 +77,7 @@ export function ReceiptForm({ items, onSubmit, onSkip, onDone }: ReceiptFormProp
           />
         }
         title={item.title}
-        titleLines={2}
+        maxTitleLineCount={2}
         titleColor={isSelected ? undefined : 'placeholder'}
         captions={[
           priceText === null ? 'No price yet' : priceText !== amountText && `Was ${priceText}`,

@@ -18,7 +18,7 @@ export interface ListRowContentProps {
   titleVariant?: TextVariant;
   titleColor?: ColorName;
   /** Maximum line count of the title; unlimited by default. */
-  titleLines?: number;
+  maxTitleLineCount?: number;
   titleAccessory?: ReactNode;
   icon?: IconName;
   iconColor?: ColorName;
@@ -34,7 +34,7 @@ export function ListRowContent({
   title,
   titleVariant = 'rowTitle',
   titleColor,
-  titleLines,
+  maxTitleLineCount,
   titleAccessory,
   icon,
   iconColor,
@@ -50,7 +50,7 @@ export function ListRowContent({
       <View style={isStacked ? styles.stacked : styles.inline}>
         <View style={!isStacked && styles.inlineText}>
           <Row gap="xs">
-            <Text variant={titleVariant} color={titleColor} numberOfLines={titleLines}>
+            <Text variant={titleVariant} color={titleColor} numberOfLines={maxTitleLineCount}>
               {title}
             </Text>
             {titleAccessory}
