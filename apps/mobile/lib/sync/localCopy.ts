@@ -83,12 +83,16 @@ export class LocalCopy {
     return this.services.getTime() + this.cursor.clockOffsetMs;
   }
 
-  /** A pull that succeeds after a deletion request's timeout shows that the server did not apply it. */
   hasUnconfirmedDeletion(): boolean {
+    return this.account.deletionRequestedAt !== undefined;
+  }
+
+  /** A pull that the server answered after a deletion request's timeout shows that it was not applied. */
+  async clearTimedOutDeletion(pulledAt: string): Promise<void> {
     const { deletionRequestedAt } = this.account;
-    const { syncedAt } = this.cursor;
-    if (!deletionRequestedAt) return false;
-    return !syncedAt || Date.parse(syncedAt) <= Date.parse(deletionRequestedAt) + REQUEST_TIMEOUT_MS;
+    if (deletionRequestedAt && Date.parse(pulledAt) > Date.parse(deletionRequestedAt) + REQUEST_TIMEOUT_MS) {
+      await this.updateAccount({ deletionRequestedAt: undefined });
+    }
   }
 
   enqueueEdits(drafts: readonly EditDraft[]): Promise<void> {

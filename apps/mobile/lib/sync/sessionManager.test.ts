@@ -251,4 +251,21 @@ describe('account deletion', () => {
 
     expect(listKeys(device, '/queue/')).toHaveLength(1);
   });
+
+  it('keeps the queue on a 401 during a new download, long after the request was dropped', async () => {
+    const app = await createSyncedApp();
+    app.server.routes['DELETE /account'] = () => Promise.reject(new Error('Connection reset'));
+    await expect(app.actions.deleteAccount()).rejects.toThrow(ConnectionError);
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + 1);
+    await app.actions.requestSync();
+    await app.actions.updateItem(app.itemId, { budgetMinor: 200 });
+    app.device.storage.values.set(listKeys(app.device, '/records/')[0], 'not JSON');
+    const { actions } = await restartOffline(app);
+    app.server.endAllSessions();
+
+    app.device.setOnline(true);
+    await actions.requestSync();
+
+    expect(listKeys(app.device, '/queue/')).toHaveLength(1);
+  });
 });
