@@ -1,5 +1,5 @@
 import { createApiClient } from '../api/apiClient';
-import { ApiError, ConnectionError } from '../api/apiErrors';
+import { ApiError } from '../api/apiErrors';
 import type { LogInRequest, PasswordResetConfirmation, SignUpRequest } from '../api/generated/client';
 import { selectUnsentPhotoCount } from '../store/photoSelectors';
 import type { Session } from '../sync/sessionManager';
@@ -28,6 +28,7 @@ export function createAccountActions({
   store,
   sessions,
   getTimestamp,
+  assertServerReachable,
 }: ActionContext): AccountActions {
   const publicApi = createApiClient(services);
   /** The code of a reset that the server may have applied although the device did not sign in. */
@@ -91,7 +92,7 @@ export function createAccountActions({
       const { api, scheduler } = sessions.getSession();
       // Queued amounts go first, so that the server checks them against the new currency's maximum.
       await scheduler.requestSync();
-      if (store.getState().syncFailure === 'connection') throw new ConnectionError();
+      assertServerReachable();
       await api.updateAccount({ currency });
       // The device takes the new currency from a pull, together with the records that are in it.
       return scheduler.requestSync();

@@ -1,3 +1,4 @@
+import { ConnectionError } from '../api/apiErrors';
 import type { User } from '../api/generated/client';
 import type { Services } from '../services/services';
 import type { AppStore } from '../store/appStore';
@@ -19,6 +20,8 @@ export interface ActionContext {
    * with `LimitReachedError`, and saves none of them, if they would exceed a free limit.
    */
   saveEdits(drafts: readonly EditDraft[]): Promise<void>;
+  /** Throws `ConnectionError` if the last sync did not reach the server. */
+  assertServerReachable(): void;
 }
 
 export function createActionContext(
@@ -43,6 +46,9 @@ export function createActionContext(
       await localCopy.enqueueEdits(drafts);
       if (store.getState().storageFailure === 'write') store.setState({ storageFailure: null });
       if (store.getState().isOnline) scheduler.scheduleSyncAfterEdit();
+    },
+    assertServerReachable() {
+      if (store.getState().syncFailure === 'connection') throw new ConnectionError();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { ApiError, ConnectionError } from '../api/apiErrors';
+import { ApiError } from '../api/apiErrors';
 import type { ChatMessage, ChatReply } from '../api/generated/client';
 import { buildChatRequest } from '../chat/chatRequest';
 import { deriveReplyId } from '../chat/derivedIds';
@@ -75,7 +75,7 @@ function classifyRequestError(error: unknown): ChatRequestStatus {
 }
 
 export function createChatActions(context: ActionContext): ChatActions {
-  const { services, store, sessions, saveEdits, getTimestamp } = context;
+  const { services, store, sessions, saveEdits, getTimestamp, assertServerReachable } = context;
 
   function setRequestStatus(messageId: string, status: ChatRequestStatus | undefined): void {
     store.setState(({ chatRequests }) => ({ chatRequests: { ...chatRequests, [messageId]: status } }));
@@ -143,7 +143,7 @@ export function createChatActions(context: ActionContext): ChatActions {
       const { api, scheduler } = sessions.getSession();
       // The server copies its own record of the reply, which may still be queued here.
       await scheduler.requestSync();
-      if (store.getState().syncFailure === 'connection') throw new ConnectionError();
+      assertServerReachable();
       await api.reportReply({ replyId });
     },
 

@@ -1,4 +1,4 @@
-import { ApiError, ConnectionError } from '../api/apiErrors';
+import { ApiError } from '../api/apiErrors';
 import type { User } from '../api/generated/client';
 import { BillingError, type BillingResult, type Buyer } from '../services/billing';
 import { selectIsPremium } from '../store/premiumSelectors';
@@ -33,7 +33,13 @@ function createBuyer({ api }: Session, user: User): Buyer {
   };
 }
 
-export function createPremiumActions({ services, store, sessions, getUser }: ActionContext): PremiumActions {
+export function createPremiumActions({
+  services,
+  store,
+  sessions,
+  getUser,
+  assertServerReachable,
+}: ActionContext): PremiumActions {
   const { billing } = services;
 
   async function unlockPremium(request: (buyer: Buyer) => Promise<BillingResult>): Promise<boolean> {
@@ -53,7 +59,7 @@ export function createPremiumActions({ services, store, sessions, getUser }: Act
       // Nobody should pay while the server is unreachable, or after buying on another device.
       await sessions.getSession().scheduler.requestSync();
       if (selectIsPremium(store.getState())) return true;
-      if (store.getState().syncFailure === 'connection') throw new ConnectionError();
+      assertServerReachable();
       return unlockPremium((buyer) => billing.buy(buyer));
     },
     restorePremium: () => unlockPremium((buyer) => billing.restore(buyer)),
