@@ -1,3 +1,4 @@
+import type { EntityRecord } from '../store/deletedSelectors';
 import { buildDeleteEdit, buildUpdateEdit } from '../store/edits';
 import { getParentId, type Entity, type FieldsOf, type OrderedEntity } from '../store/entities';
 import { selectChildren } from '../store/recordSelectors';
@@ -14,6 +15,7 @@ export interface RecordActions {
   ): Promise<void>;
   deleteRecord(entity: Entity, id: string): Promise<void>;
   restoreRecord(entity: Entity, id: string): Promise<void>;
+  restoreRecords(records: readonly EntityRecord[]): Promise<void>;
   /** Moves a record to the position of its sibling `targetId`. Siblings that a filter hides keep their order. */
   reorderRecord(entity: OrderedEntity, id: string, targetId: string): Promise<void>;
 }
@@ -25,6 +27,8 @@ export function createRecordActions({ store, saveEdits, getTimestamp }: ActionCo
     },
     deleteRecord: (entity, id) => saveEdits([buildDeleteEdit(entity, id, getTimestamp())]),
     restoreRecord: (entity, id) => saveEdits([buildUpdateEdit(entity, id, {})]),
+    restoreRecords: (records) =>
+      saveEdits(records.map(({ entity, record }) => buildUpdateEdit(entity, record.id, {}))),
     async reorderRecord(entity, id, targetId) {
       const state = store.getState();
       const record = state.tables[entity].getRecord(id);

@@ -1,5 +1,5 @@
-import { findAncestors, type EntityRecord } from '../store/deletedSelectors';
-import { buildUpdateEdit, type EditDraft } from '../store/edits';
+import { findAncestors } from '../store/deletedSelectors';
+import type { EditDraft } from '../store/edits';
 import { selectRejectedChanges, type RejectedChange } from '../store/queueSelectors';
 import type { Tables } from '../store/tables';
 import type { ActionContext } from './actionContext';
@@ -9,7 +9,6 @@ export interface SyncActions {
   requestSync(): Promise<boolean>;
   /** Removes a rejected edit from the queue, with the edits that depend on it. */
   discardEdit(editId: string): Promise<void>;
-  restoreRecords(records: readonly EntityRecord[]): Promise<void>;
   dismissStorageFailure(): Promise<void>;
 }
 
@@ -28,7 +27,7 @@ function buildReplacementEdits(tables: Tables, { edit, dependentEdits }: Rejecte
   });
 }
 
-export function createSyncActions({ store, sessions, saveEdits }: ActionContext): SyncActions {
+export function createSyncActions({ store, sessions }: ActionContext): SyncActions {
   return {
     requestSync: async () => sessions.findSession()?.scheduler.requestSync() ?? false,
     async discardEdit(editId) {
@@ -41,8 +40,6 @@ export function createSyncActions({ store, sessions, saveEdits }: ActionContext)
       await localCopy.removeEdits(new Set([editId, ...change.dependentEdits.map((edit) => edit.id)]));
       scheduler.scheduleSyncAfterEdit();
     },
-    restoreRecords: (records) =>
-      saveEdits(records.map(({ entity, record }) => buildUpdateEdit(entity, record.id, {}))),
     async dismissStorageFailure() {
       if (store.getState().storageFailure === 'unreadableEdits') {
         await sessions.getSession().localCopy.discardUnreadableEdits();
