@@ -57,7 +57,13 @@ export const FIELD_ARBITRARIES: Record<Entity, Record<string, fc.Arbitrary<unkno
     acceptedAt: fc.option(timestamp),
     createdAt: timestamp,
   },
-  priceChange: { previousMinor: amount, amountMinor: amount, reason: text, createdAt: timestamp },
+  priceChange: {
+    kind: fc.constantFrom('adjustment', 'return'),
+    previousMinor: amount,
+    amountMinor: amount,
+    reason: text,
+    createdAt: timestamp,
+  },
   photo: {
     kind: fc.constantFrom('receipt', 'progress'),
     width: dimension,

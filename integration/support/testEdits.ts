@@ -94,6 +94,7 @@ export function buildQuoteEdit(item: TestEdit, fields: Fields = {}) {
 
 export function buildPriceChangeEdit(item: TestEdit, fields: Fields = {}) {
   return buildItemChildEdit('priceChange', item, {
+    kind: 'adjustment',
     previousMinor: 10_000,
     amountMinor: 12_000,
     reason: '',

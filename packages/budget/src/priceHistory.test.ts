@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import sum from 'lodash/sum';
 import { describe, expect, it } from 'vitest';
 
-import { buildPriceHistory, buildReturnReason, sumLatestReturns } from './index';
+import { buildPriceHistory, sumLatestReturns } from './index';
 
 function summarizeHistory(actualMinor, steps) {
   const changes = steps.map(([previousMinor, amountMinor]) => ({ previousMinor, amountMinor }));
@@ -61,23 +61,23 @@ it('sums to the actual for any changes', () => {
 });
 
 describe('sumLatestReturns', () => {
-  const firstReturn = { previousMinor: 100, amountMinor: 75, reason: buildReturnReason('') };
+  const firstReturn = { kind: 'return', previousMinor: 100, amountMinor: 75 };
 
-  it('adds up returns with and without a note', () => {
-    const secondReturn = { previousMinor: 75, amountMinor: 65, reason: buildReturnReason('Spare box') };
+  it('adds up consecutive returns', () => {
+    const secondReturn = { kind: 'return', previousMinor: 75, amountMinor: 65 };
 
     expect(sumLatestReturns(65, [firstReturn, secondReturn])).toBe(35);
   });
 
   it('leaves out a return that precedes another price change', () => {
-    const correction = { previousMinor: 75, amountMinor: 60, reason: 'Discount' };
+    const correction = { kind: 'adjustment', previousMinor: 75, amountMinor: 60 };
 
     expect(sumLatestReturns(60, [firstReturn, correction])).toBe(0);
   });
 
-  it('is 0 after an increase whose typed reason starts like a return', () => {
-    const fee = { previousMinor: 100, amountMinor: 105, reason: 'Return: restocking fee' };
+  it('is 0 after an adjustment whose reason is "Return"', () => {
+    const adjustment = { ...firstReturn, kind: 'adjustment', reason: 'Return' };
 
-    expect(sumLatestReturns(105, [fee])).toBe(0);
+    expect(sumLatestReturns(75, [adjustment])).toBe(0);
   });
 });

@@ -3,8 +3,11 @@ import type { BudgetItem } from './totals';
 
 type PricedItem = Omit<BudgetItem, 'budgetMinor'>;
 
+export type PriceChangeKind = 'adjustment' | 'return';
+
 interface PriceChange {
   id: string;
+  kind: PriceChangeKind;
   previousMinor: number;
   amountMinor: number;
   reason: string;
@@ -74,16 +77,12 @@ export function buildPriceHistory(actualMinor: number, changes: readonly PriceCh
   return { originalMinor: priceMinor, entries: entries.reverse() };
 }
 
-/** A price change has no kind, so a return is recognized by the start of its reason, also a typed one. */
 const RETURN_REASON = 'Return';
 export const RETURN_REASON_PREFIX = `${RETURN_REASON}: `;
 
+/** Returns text for display only. A return is identified by its `kind`. */
 export function buildReturnReason(note: string): string {
   return note === '' ? RETURN_REASON : RETURN_REASON_PREFIX + note;
-}
-
-function isReturn({ reason }: PriceChange): boolean {
-  return reason === RETURN_REASON || reason.startsWith(RETURN_REASON_PREFIX);
 }
 
 /** Returns the value of the returns that led to `actualMinor` since the price was last set in another way. */
@@ -91,8 +90,7 @@ export function sumLatestReturns(actualMinor: number, changes: readonly PriceCha
   let returnedMinor = 0;
   for (const { change, differenceMinor, isSuperseded } of buildPriceHistory(actualMinor, changes).entries) {
     if (isSuperseded) continue;
-    returnedMinor = change && isReturn(change) ? returnedMinor - differenceMinor : 0;
+    returnedMinor = change?.kind === 'return' ? returnedMinor - differenceMinor : 0;
   }
-  // A typed reason such as "Return: restocking fee" can raise the price.
-  return Math.max(returnedMinor, 0);
+  return returnedMinor;
 }

@@ -152,6 +152,7 @@ export const priceChanges = pgTable(
   {
     ...createRecordColumns(),
     itemId: uuid('item_id').notNull(),
+    kind: text('kind').notNull().default('adjustment'),
     previousMinor: integer('previous_minor').notNull(),
     amountMinor: integer('amount_minor').notNull(),
     reason: text('reason').notNull(),

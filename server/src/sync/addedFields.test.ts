@@ -13,6 +13,7 @@ describe.each([
     values: { spendingLimitMinor: 4_000_000, contingencyPercent: 15 },
   },
   { entity: 'item', defaults: { supplier: '', unit: '' }, values: { supplier: 'Tile & Co', unit: 'box' } },
+  { entity: 'priceChange', defaults: { kind: 'adjustment' }, values: { kind: 'return' } },
 ])('a $entity create without the added fields', ({ entity, defaults, values }) => {
   function buildEarlierCreate(fields: object, overrides = {}) {
     const entries = Object.entries(fields).filter(([field]) => !(field in defaults));

@@ -124,6 +124,7 @@ export const ENTITIES: Record<EntityName, EntityDefinition> = {
     label: 'price change',
     table: priceChanges,
     fieldsSchema: priceChangeFieldsSchema,
+    addedFieldDefaults: { kind: 'adjustment' },
     parent: { entity: 'item', field: 'itemId' },
     moneyFields: ['previousMinor', 'amountMinor'],
   },

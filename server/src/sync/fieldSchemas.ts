@@ -126,6 +126,9 @@ export const quoteFieldsSchema = z
 export const priceChangeFieldsSchema = z
   .object({
     itemId: idSchema,
+    kind: z
+      .enum(['adjustment', 'return'])
+      .openapi({ description: '`return` records returned goods, and `adjustment` any other change.' }),
     previousMinor: amountMinorSchema,
     amountMinor: amountMinorSchema.openapi({ description: 'The new price, not the difference.' }),
     reason: textSchema.max(200),

@@ -154,6 +154,14 @@ describe('Item detail', () => {
     await expectTiles('Actual: $76.50');
   });
 
+  it('lists a return with its note in the price history', async () => {
+    const app = await renderItem([], BOUGHT_TILE);
+
+    await act(() => app.actions.recordReturn(app.itemId, 2550, 'Spare box'));
+
+    expect(await screen.findByText('Return: Spare box')).toBeOnTheScreen();
+  });
+
   it('cancels a job at the cost of its deposit', async () => {
     const app = await renderItem([DEPOSIT, BALANCE]);
 

@@ -114,6 +114,19 @@ it('keeps a return that was recorded before the receipt', async () => {
   expect(app.listActuals()).toEqual([8_300, 5_400]);
 });
 
+it.each(['Return', 'Return: second visit'])(
+  'does not count the typed reason %j as a return',
+  async (reason) => {
+    const app = await buyMaterials();
+    await act(() => app.actions.setItemPrices([{ itemId: app.itemIds[0], actualMinor: 7_500 }], reason));
+
+    await enterReceiptTotal('135');
+    await pressButton('Save');
+
+    expect(app.listActuals()).toEqual([8_100, 5_400]);
+  },
+);
+
 it('keeps the offer after a restart', async () => {
   const app = await buyMaterials();
   await screen.unmount();

@@ -108,7 +108,7 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
       );
       const note = buildReturnReason(reason);
       return saveReversibleEdits(context, [
-        ...buildPriceEdits(context, item, actualMinor, note),
+        ...buildPriceEdits(context, item, actualMinor, note, 'return'),
         // Of two concurrent returns the later one sets the actual, so it must also set the refund.
         ...buildPaidTodayEdits(itemId, 'return', { kind: 'refund', amountMinor: refundMinor, note }),
         ...reduceScheduledPayments(payments, scheduleReductionMinor).map((reduction) =>

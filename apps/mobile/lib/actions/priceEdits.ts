@@ -1,4 +1,4 @@
-import { calculateItemActual, isAgreedPriceChange } from '@lintel/budget';
+import { calculateItemActual, isAgreedPriceChange, type PriceChangeKind } from '@lintel/budget';
 
 import type { Item } from '../api/generated/client';
 import { buildCreateEdit, buildUpdateEdit, type EditDraft } from '../store/edits';
@@ -11,12 +11,14 @@ export function buildPriceHistoryEdits(
   item: Item,
   changes: Partial<Item>,
   reason: string,
+  kind: PriceChangeKind = 'adjustment',
 ): EditDraft[] {
   const changedItem = { ...item, ...changes };
   if (!isAgreedPriceChange(item, changedItem)) return [];
   return [
     buildCreateEdit('priceChange', context.services.createId(), {
       itemId: item.id,
+      kind,
       previousMinor: calculateItemActual(item),
       amountMinor: calculateItemActual(changedItem),
       reason,
@@ -31,10 +33,11 @@ export function buildPriceEdits(
   item: Item,
   actualMinor: number,
   reason: string,
+  kind?: PriceChangeKind,
 ): EditDraft[] {
   if (actualMinor === item.actualMinor) return [];
   return [
     buildUpdateEdit('item', item.id, { actualMinor }),
-    ...buildPriceHistoryEdits(context, item, { actualMinor }, reason),
+    ...buildPriceHistoryEdits(context, item, { actualMinor }, reason, kind),
   ];
 }

@@ -13,6 +13,7 @@ export const SCHEMA_CHANGES: readonly SchemaChange[] = [
     priceChange: {},
     photo: {},
   },
+  { priceChange: { kind: 'adjustment' } },
 ];
 
 /** Stored with each shard and with the cursor. Version 0 stored none. */

@@ -1,0 +1,1 @@
+ALTER TABLE "price_changes" ADD COLUMN "kind" text DEFAULT 'adjustment' NOT NULL;
