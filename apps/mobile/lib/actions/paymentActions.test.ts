@@ -182,6 +182,21 @@ describe('two devices that have not synced', () => {
     expect(app.getForecast().paidMinor).toBe(145_000);
   });
 
+  it.each([{ date: '2027-01-07' }, { status: 'scheduled' }, { note: 'Damaged socket' }])(
+    'keep refunds that differ only in %j',
+    async (difference) => {
+      const app = await createPaymentApp([DEPOSIT]);
+
+      await runOnBothDevices(
+        app,
+        (actions) => actions.createPayment(app.itemId, REFUND),
+        (actions) => actions.createPayment(app.itemId, { ...REFUND, ...difference }),
+      );
+
+      expect(app.listPayments().filter(({ kind }) => kind === 'refund')).toHaveLength(2);
+    },
+  );
+
   it('take the actual and the refund from the later return', async () => {
     const app = await createPaymentApp([{ ...DEPOSIT, amountMinor: 10_200 }], BOUGHT_TILE);
 

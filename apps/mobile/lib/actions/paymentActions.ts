@@ -65,7 +65,9 @@ export function createPaymentActions(context: ActionContext): PaymentActions {
   function buildRefundEdits(item: Item, payments: readonly Payment[], input: PaymentInput): EditDraft[] {
     // A first record ends the assumption that the material was paid for, so the purchase is recorded too.
     const amountMinor = isImplicitlyPaid(item, payments) ? calculateExpectedCost(item) : 0;
-    const refundId = derivePaymentId(context, item.id, `refund/${input.amountMinor}`);
+    // The key has every entered field, so that a merge cannot overwrite another device's values.
+    const idempotencyKey = `refund/${input.amountMinor}/${input.date}/${input.status}/${input.note}`;
+    const refundId = derivePaymentId(context, item.id, idempotencyKey);
     return [
       ...buildPaidTodayEdits(item.id, 'purchase', { kind: 'payment', amountMinor, note: 'Purchase' }),
       buildPaymentCreateEdit(context, item.id, input, refundId),
