@@ -80,6 +80,10 @@ describe.each(['en-US', 'de-DE'])('in %s', (locale) => {
       expect((await previewFixture(fileName, { locale })).totals).toMatchObject(expectedTotals);
     });
 
+    it('raises no amount question', async () => {
+      expect((await previewFixture(fileName, { locale })).amountQuestion).toBeNull();
+    });
+
     it.each(Object.entries(VARIANTS))('gives the same items when saved %s', async (_name, saveRows) => {
       const [original] = await readFixture(fileName);
       const [variant] = await readWorkbook(saveRows(original.rows), 'variant');

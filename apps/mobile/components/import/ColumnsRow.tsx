@@ -1,4 +1,4 @@
-import { COLUMN_ROLES, type ColumnRole, type ImportColumn } from '@lintel/spreadsheet';
+import { COLUMN_ROLES, type ColumnRole, type ImportColumn, type ImportPreview } from '@lintel/spreadsheet';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
@@ -9,12 +9,13 @@ import { describeUnmappedColumn, getColumnName, quoteCell, ROLE_LABELS } from '.
 const SUMMABLE_ROLES = ['budget', 'actual', 'paid'] as const;
 
 interface ColumnsRowProps {
-  columns: readonly ImportColumn[];
+  preview: ImportPreview;
   onOverride(action: OverrideAction): void;
 }
 
 /** Lists the guessed roles, and opens the sheet in which they are changed. */
-export function ColumnsRow({ columns, onOverride }: ColumnsRowProps): ReactElement {
+export function ColumnsRow({ preview, onOverride }: ColumnsRowProps): ReactElement {
+  const { columns, amountQuestion } = preview;
   const [isOpen, setIsOpen] = useState(false);
   const showMenu = useMenu();
   const roleLabels = columns.flatMap(({ role }) => (role ? [ROLE_LABELS[role]] : []));
@@ -24,7 +25,8 @@ export function ColumnsRow({ columns, onOverride }: ColumnsRowProps): ReactEleme
     const createOption = (label: string, role: ColumnRole | null, isSummed = false): MenuOption => ({
       label,
       isSelected: role === column.role,
-      onPress: () => onOverride({ type: 'setColumnRole', columnIndex, role, isSummed, columns }),
+      onPress: () =>
+        onOverride({ type: 'setColumnRole', columnIndex, role, isSummed, columns, amountQuestion }),
     });
     const canAddTo = (role: ColumnRole): boolean =>
       column.contentType === 'number' && role !== column.role && columns.some((other) => other.role === role);

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../app/runtimeContext';
 import { useFormatDate } from '../common/useFormatDate';
-import { Card, Chip, Row, Stack, Text } from '../ui';
 import { getColumnName, quoteCell, ROLE_LABELS } from './importLabels';
+import { QuestionCard } from './QuestionCard';
 
 interface FormatQuestionCardProps {
   question: FormatQuestion;
@@ -16,7 +16,6 @@ export function FormatQuestionCard({ question, column, onAnswer }: FormatQuestio
   const { locale } = useServices();
   const formatDate = useFormatDate();
   const isDate = question.type === 'date_order';
-  const title = `Which ${isDate ? 'date' : 'number'} is ${quoteCell(question.sample)}?`;
 
   function formatChoice(value: string): string {
     if (isDate) return formatDate(value, 'fullDate');
@@ -25,25 +24,12 @@ export function FormatQuestionCard({ question, column, onAnswer }: FormatQuestio
   }
 
   return (
-    <Card tone={question.isAnswered ? undefined : 'warning'}>
-      <Stack gap="sm">
-        <Stack gap="xxs">
-          <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption" color="textSecondary">
-            Your answer applies to all of “{column ? getColumnName(column) : ROLE_LABELS[question.role]}”.
-          </Text>
-        </Stack>
-        <Row wrap role="radiogroup" aria-label={title}>
-          {question.choices.map(({ answer, value }) => (
-            <Chip
-              key={answer}
-              label={formatChoice(value)}
-              isSelected={question.isAnswered && question.answer === answer}
-              onPress={() => onAnswer(answer)}
-            />
-          ))}
-        </Row>
-      </Stack>
-    </Card>
+    <QuestionCard
+      title={`Which ${isDate ? 'date' : 'number'} is ${quoteCell(question.sample)}?`}
+      caption={`Your answer applies to all of “${column ? getColumnName(column) : ROLE_LABELS[question.role]}”.`}
+      choices={question.choices.map(({ answer, value }) => ({ answer, label: formatChoice(value) }))}
+      selectedAnswer={question.isAnswered ? question.answer : null}
+      onAnswer={onAnswer}
+    />
   );
 }

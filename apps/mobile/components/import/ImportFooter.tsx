@@ -24,13 +24,18 @@ function selectAvailableProjectCount(state: AppState): number {
   return Math.max(0, limits.projects - selectVisibleProjects(state).length);
 }
 
+function countOpenQuestions({ formatQuestions, amountQuestion }: ImportPreview): number {
+  const formatQuestionCount = formatQuestions.filter((question) => !question.isAnswered).length;
+  return formatQuestionCount + (amountQuestion?.answer === null ? 1 : 0);
+}
+
 export function ImportFooter({ preview, planState, onImport }: ImportFooterProps): ReactElement {
   const { plan, defaultProject, existingProjects } = planState;
   const availableCount = useAppStore(selectAvailableProjectCount);
   const openPurchaseSheet = usePurchaseSheet();
   const showMenu = useMenu();
   const newProjectCount = plan.projects.filter((project) => project.id === null).length;
-  const questionCount = preview.formatQuestions.filter((question) => !question.isAnswered).length;
+  const questionCount = countOpenQuestions(preview);
 
   function importIntoProject(project: ImportTarget): void {
     onImport({ ...plan, projects: [planSingleProject(preview.items, project)] });

@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 
 import type { OverrideAction } from '../../lib/import/importOverrides';
 import { contentStyles, EmptyState, SegmentedControl, Stack } from '../ui';
+import { AmountQuestionCard } from './AmountQuestionCard';
 import { ColumnsRow } from './ColumnsRow';
 import { DestinationRows } from './DestinationRows';
 import { FormatQuestionCard } from './FormatQuestionCard';
@@ -63,6 +64,12 @@ export function PreviewList({ preview, planState, onOverride }: PreviewListProps
       ListEmptyComponent={<EmptyState {...EMPTY_STATES[filter]} />}
       ListHeaderComponent={
         <Stack>
+          {preview.amountQuestion && (
+            <AmountQuestionCard
+              question={preview.amountQuestion}
+              onAnswer={(answer) => onOverride({ type: 'setAmountAnswer', answer })}
+            />
+          )}
           {preview.formatQuestions.map((question) => (
             <FormatQuestionCard
               key={question.columnIndex}
@@ -88,7 +95,7 @@ export function PreviewList({ preview, planState, onOverride }: PreviewListProps
               planState={planState}
               unassignedCount={preview.items.filter((item) => item.projectName === null).length}
             />
-            <ColumnsRow columns={preview.columns} onOverride={onOverride} />
+            <ColumnsRow preview={preview} onOverride={onOverride} />
           </View>
           <View onLayout={({ nativeEvent }) => (filterOffsetRef.current = nativeEvent.layout.y)}>
             <SegmentedControl

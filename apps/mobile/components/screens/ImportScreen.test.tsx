@@ -219,6 +219,64 @@ describe('the preview', () => {
   });
 });
 
+describe('amounts that may be planned or spent', () => {
+  const EXPENSE_LOG = 'Date,Description,Amount,Store\n2026-03-14,Studs,84.12,Timber yard\n,Primer,45.99,';
+
+  it('blocks the import until the user says which', async () => {
+    await renderPreview(EXPENSE_LOG);
+
+    expect(screen.getByText('Are these amounts planned or already spent?')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import 2 items' })).toBeDisabled();
+  });
+
+  it('saves a planned amount as a budget', async () => {
+    const app = await renderPreview(EXPENSE_LOG);
+
+    await pressRadio('Planned');
+    await pressButtons('Import 2 items');
+
+    expect(listItems(app)[0]).toMatchObject({ budgetMinor: 8412, actualMinor: null });
+  });
+
+  it('saves a spent amount as an actual cost that was paid on its date', async () => {
+    const app = await renderPreview(EXPENSE_LOG);
+
+    await pressRadio('Already spent');
+    await pressButtons('Import 2 items');
+
+    const [item] = listItems(app);
+    expect(item).toMatchObject({ budgetMinor: 0, actualMinor: 8412, dueAt: null });
+    expect(selectChildren(app.getState(), 'payment', item.id)).toMatchObject([
+      { status: 'paid', amountMinor: 8412, date: '2026-03-14' },
+    ]);
+  });
+
+  it('still asks after another column gets a role', async () => {
+    await renderPreview(EXPENSE_LOG);
+
+    await pressButtons(/Check columns/, /“Timber yard”/, 'Notes', 'Done');
+
+    expect(screen.getByRole('button', { name: 'Import 2 items' })).toBeDisabled();
+  });
+
+  it('keeps the answer after another column gets a role', async () => {
+    await renderPreview(EXPENSE_LOG);
+
+    await pressRadio('Already spent');
+    await pressButtons(/Check columns/, /“Timber yard”/, 'Notes', 'Done');
+
+    expect(screen.getByLabelText('Paid: $130.11')).toBeOnTheScreen();
+  });
+
+  it('stops asking after the amount column gets a role', async () => {
+    await renderPreview(EXPENSE_LOG);
+
+    await pressButtons(/Check columns/, /“84.12”/, 'Actual cost', 'Done');
+
+    expect(screen.getByRole('button', { name: 'Import 2 items' })).toBeEnabled();
+  });
+});
+
 describe('saving', () => {
   it('imports once after a double tap', async () => {
     const app = await renderPreview(TWO_ITEMS);

@@ -1,4 +1,5 @@
 import { EXPORT_COLUMNS } from '../export/columns';
+import { findAmountQuestion } from './amountQuestion';
 import { findColumnMeaning } from './columnMeaning';
 import { profileColumns } from './columnProfiles';
 import { isExportHeader } from './findHeader';
@@ -8,6 +9,7 @@ import { assignGuessedRoles } from './roleRules';
 import type { SourceRow } from './sourceRow';
 import {
   COLUMN_ROLES,
+  type AmountQuestion,
   type ColumnIndexes,
   type ColumnRole,
   type ImportColumn,
@@ -32,14 +34,14 @@ function toImportColumn(column: Column, role: ColumnRole | null): ImportColumn {
 export function guessColumns(
   labels: readonly string[],
   rows: readonly SourceRow[],
-  overrides: ImportOptions['columnIndexes'],
-): { columnIndexes: ColumnIndexes; columns: ImportColumn[] } {
+  options: ImportOptions,
+): { columnIndexes: ColumnIndexes; columns: ImportColumn[]; amountQuestion: AmountQuestion | null } {
   const columns = profileColumns(rows, labels.length).map((profile): Column => {
     const header = labels[profile.columnIndex] ?? '';
     return { ...profile, header, meaning: findColumnMeaning(header, profile) };
   });
 
-  const assignment = new RoleAssignment(columns, overrides);
+  const assignment = new RoleAssignment(columns, options.columnIndexes);
   if (isExportHeader(labels)) {
     for (const role of COLUMN_ROLES)
       assignment.assignRole(role, columns[EXPORT_COLUMNS.findIndex(({ key }) => key === role)]);
@@ -47,7 +49,14 @@ export function guessColumns(
     assignGuessedRoles(assignment, rows);
   }
 
+  const amountQuestion = findAmountQuestion(assignment, options);
+  if (amountQuestion?.answer === 'spent') {
+    assignment.reassignColumn(amountQuestion.amountColumnIndex, 'actual');
+    assignment.reassignColumn(amountQuestion.dateColumnIndex, 'paidDate');
+  }
+
   return {
+    amountQuestion,
     columnIndexes: assignment.columnIndexes,
     columns: columns
       .filter(({ header, values }) => header !== '' || values.length > 0)

@@ -92,7 +92,7 @@ function buildCosts(
 export function readItemAmounts(
   reader: RowReader,
   state: ItemState,
-  { isExport, columnIndexes }: SheetLayout,
+  { isExport, isExpenseLog, columnIndexes }: SheetLayout,
 ): ItemAmounts {
   const paidFlag = readPaidFlag(reader);
   const exact: ExactValues = {
@@ -107,7 +107,7 @@ export function readItemAmounts(
 
   const paidDate = reader.readDate('paidDate');
   const isMarkedPaid =
-    paidDate !== null || PAID_PATTERN.test(normalizePhrase(String(reader.getCell('status'))));
+    isExpenseLog || paidDate !== null || PAID_PATTERN.test(normalizePhrase(String(reader.getCell('status'))));
   const isPaidInFull = paidFlag ?? (isMarkedPaid && columnIndexes.paid === undefined ? true : null);
   let paidMinor = reader.roundValue('paid', exact.paid);
   if (isPaidInFull !== null) paidMinor = isPaidInFull ? calculateExpectedCost(costs) : 0;

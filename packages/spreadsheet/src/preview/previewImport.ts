@@ -49,7 +49,7 @@ function* generatePreview(rows: readonly Row[], options: ImportOptions): Steps<I
   const labels = header?.labels ?? [];
   const bodyRows = sourceRows.filter(({ rowIndex }) => rowIndex > (header?.lastRowIndex ?? -1));
   yield 0.1;
-  const { columnIndexes, columns } = guessColumns(labels, bodyRows, options.columnIndexes);
+  const { columnIndexes, columns, amountQuestion } = guessColumns(labels, bodyRows, options);
   const isExport = isExportHeader(labels);
   const { formats, formatQuestions } = yield* decideColumnFormats(
     bodyRows,
@@ -57,7 +57,8 @@ function* generatePreview(rows: readonly Row[], options: ImportOptions): Steps<I
     options,
     [0.1, 0.3],
   );
-  const layout = { columnIndexes, columns, formats, currency, fieldLimits, isExport };
+  const isExpenseLog = amountQuestion?.answer === 'spent';
+  const layout = { columnIndexes, columns, formats, currency, fieldLimits, isExport, isExpenseLog };
 
   const parsedRows = yield* mapInSteps(sourceRows, [0.3, 0.7], (row) => parseRow(row, layout));
   const leadingRowCount = sourceRows.length - bodyRows.length;
@@ -78,6 +79,7 @@ function* generatePreview(rows: readonly Row[], options: ImportOptions): Steps<I
     columnIndexes,
     columns,
     formatQuestions,
+    amountQuestion,
   };
 }
 

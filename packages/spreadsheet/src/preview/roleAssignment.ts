@@ -7,7 +7,7 @@ export interface Column extends ColumnProfile {
   meaning: HeaderMeaning | null;
 }
 
-/** Gives each column at most one role. The first assignment wins. */
+/** Gives each column at most one role. The first assignment wins, except in `reassignColumn`. */
 export class RoleAssignment {
   /** The first column of each role. */
   readonly columnIndexes: ColumnIndexes = {};
@@ -26,6 +26,10 @@ export class RoleAssignment {
     return roles.some((role) => role in this.columnIndexes);
   }
 
+  listAssigned(role: ColumnRole): Column[] {
+    return this.columns.filter(({ columnIndex }) => this.rolesByColumnIndex.get(columnIndex) === role);
+  }
+
   listUnassigned(...meanings: (HeaderMeaning | null)[]): Column[] {
     const columns = this.columns.filter(({ columnIndex }) => !this.rolesByColumnIndex.has(columnIndex));
     return meanings.flatMap((meaning) => columns.filter((column) => column.meaning === meaning));
@@ -42,6 +46,13 @@ export class RoleAssignment {
     if (!firstColumn || !isPart(firstColumn) || this.overrides[role] !== undefined) return;
     for (const { columnIndex } of this.listUnassigned(firstColumn.meaning).filter(isPart))
       this.addColumn(role, columnIndex);
+  }
+
+  /** Replaces the column's role, which no other column may share. */
+  reassignColumn(columnIndex: number, role: ColumnRole): void {
+    const previousRole = this.rolesByColumnIndex.get(columnIndex);
+    if (previousRole) delete this.columnIndexes[previousRole];
+    this.addColumn(role, columnIndex);
   }
 
   private addColumn(role: ColumnRole, columnIndex: number): void {

@@ -22,6 +22,8 @@ export interface SheetLayout {
   fieldLimits: FieldLimits;
   /** Whether the app exported this sheet. */
   isExport: boolean;
+  /** Whether the user answered that the amounts are spent, so that a row is paid even without a date. */
+  isExpenseLog: boolean;
 }
 
 /** Returns a prefix that leaves room for an ellipsis and does not split a surrogate pair. */

@@ -33,6 +33,11 @@ export type DateOrder = 'day_first' | 'month_first';
 
 export type FormatAnswer = DecimalSeparator | DateOrder;
 
+export type AmountAnswer = 'planned' | 'spent';
+
+/** The roles that an `AmountAnswer` decides. If `columnIndexes` overrides any of them, there is no question. */
+export const AMOUNT_QUESTION_ROLES: readonly ColumnRole[] = ['budget', 'actual', 'dueDate', 'paidDate'];
+
 export type RowOverride = 'item' | 'skip' | 'heading';
 
 /** Maximum lengths, in UTF-16 code units. */
@@ -47,6 +52,8 @@ export interface ImportOptions extends MoneyFormat {
   headerRowIndex?: number | null;
   /** Answers to `formatQuestions`, by column index. */
   formatAnswers?: Readonly<Record<number, FormatAnswer>>;
+  /** The answer to `amountQuestion`; ignored if the sheet raises none. */
+  amountAnswer?: AmountAnswer;
   /** By zero-based row index. */
   rowOverrides?: Readonly<Record<number, RowOverride>>;
   /** A field without a limit is unlimited. */
@@ -168,6 +175,14 @@ export interface FormatQuestion {
   isAnswered: boolean;
 }
 
+/** Asks whether a sheet's only amount is planned or spent, because neither its header nor the date's says so. */
+export interface AmountQuestion {
+  amountColumnIndex: number;
+  dateColumnIndex: number;
+  /** Null without an `amountAnswer`, in which case the preview reads the amounts as planned. */
+  answer: AmountAnswer | null;
+}
+
 export type TotalRole = 'budget' | 'actual' | 'paid';
 
 export interface TotalMismatch extends RowReference {
@@ -197,6 +212,8 @@ export interface ImportPreview {
   columns: ImportColumn[];
   /** A question stays listed after it is answered. */
   formatQuestions: FormatQuestion[];
+  /** Stays set after it is answered. */
+  amountQuestion: AmountQuestion | null;
   /** The items' distinct project names, in order of appearance. */
   projectNames: string[];
   totals: ImportTotals;

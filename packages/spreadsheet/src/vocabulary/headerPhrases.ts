@@ -73,6 +73,7 @@ export const HEADER_PATTERNS = {
   schedule: createSearchPattern(
     'start*, begin*, install*, deliver*, target, liefer*, début, livraison, inicio, inizio',
   ),
+  prospective: createSearchPattern('quote, quoted, bid, forecast, schedul*, angebot, devis, offerte'),
   supplier:
     createSearchPattern(`supplier, vendor, contractor, subcontractor, store, shop, retailer, company, payee,
     paid to, source, who, lieferant, firma, händler, handwerker, unternehmer,
