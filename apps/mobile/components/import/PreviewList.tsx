@@ -2,6 +2,7 @@ import type { ImportPreview } from '@lintel/spreadsheet';
 import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { formatInteger } from '../../lib/format/counts';
 import type { OverrideAction } from '../../lib/import/importOverrides';
 import { contentStyles, EmptyState, SegmentedControl, Stack } from '../ui';
 import { AmountQuestionCard } from './AmountQuestionCard';
@@ -103,9 +104,9 @@ export function PreviewList({ preview, planState, onOverride }: PreviewListProps
               value={filter}
               onChange={setFilter}
               options={[
-                { value: 'items', label: `Items ${entries.items.length}` },
-                { value: 'skipped', label: `Skipped ${entries.skipped.length}` },
-                { value: 'flagged', label: `To check ${entries.flagged.length}` },
+                { value: 'items', label: `Items ${formatInteger(entries.items.length)}` },
+                { value: 'skipped', label: `Skipped ${formatInteger(entries.skipped.length)}` },
+                { value: 'flagged', label: `To check ${formatInteger(entries.flagged.length)}` },
               ]}
             />
           </View>

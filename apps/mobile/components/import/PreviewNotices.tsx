@@ -1,7 +1,7 @@
 import type { ImportPreview } from '@lintel/spreadsheet';
 import type { ReactElement } from 'react';
 
-import { formatCount } from '../../lib/format/counts';
+import { formatCount, formatInteger } from '../../lib/format/counts';
 import { useMoney } from '../common/useMoney';
 import { Banner } from '../ui';
 import { describeMismatch, describeUncountedColumns, isUnreadableRow } from './importLabels';
@@ -48,7 +48,7 @@ export function PreviewNotices({
         <Banner
           isInline
           tone="warning"
-          message={`“${plan.home.name}” already has ${duplicateRowIndexes.size} of these items.`}
+          message={`“${plan.home.name}” already has ${formatInteger(duplicateRowIndexes.size)} of these items.`}
           actionLabel="Skip repeats"
           onAction={onSkipDuplicates}
         />
@@ -84,7 +84,7 @@ export function PreviewNotices({
       {homeCount > 1 && (
         <Banner
           isInline
-          message={`The sheet names ${homeCount} homes. All of its items go into “${plan.home.name}”.`}
+          message={`The sheet names ${formatInteger(homeCount)} homes. All of its items go into “${plan.home.name}”.`}
         />
       )}
     </>

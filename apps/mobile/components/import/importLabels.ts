@@ -8,6 +8,7 @@ import type {
   TotalMismatch,
 } from '@lintel/spreadsheet';
 
+import { formatInteger } from '../../lib/format/counts';
 import { truncateText } from '../../lib/format/truncateText';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -71,7 +72,9 @@ export function quoteCell(text: string): string {
 /** Returns "A, B and 2 more" for four `names` and a `maxCount` of 2. */
 export function formatNameList(names: readonly string[], maxCount: number): string {
   const listText = names.slice(0, maxCount).join(', ');
-  return names.length > maxCount ? `${listText} and ${names.length - maxCount} more` : listText;
+  return names.length > maxCount
+    ? `${listText} and ${formatInteger(names.length - maxCount)} more`
+    : listText;
 }
 
 /** Returns the header, or else the column's letters, from "Column A" to "Column ZZ". */

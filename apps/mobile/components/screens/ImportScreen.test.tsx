@@ -145,6 +145,14 @@ describe('the preview', () => {
     expect(screen.getAllByText(/^Part \d+$/).length).toBeLessThan(50);
   });
 
+  it('groups the digits of a large item count', async () => {
+    const lines = Array.from({ length: 1000 }, (_, index) => `Part ${index},5`);
+
+    await renderPreview(['Item,Budget', ...lines].join('\n'));
+
+    expect(screen.getByRole('radio', { name: 'Items 1,000' })).toBeOnTheScreen();
+  });
+
   it('recalculates when a column gets another role', async () => {
     await renderPreview(TWO_ITEMS);
 
