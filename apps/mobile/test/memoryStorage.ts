@@ -31,6 +31,15 @@ export function createMemoryStorage(values = new Map<string, string>()): MemoryS
   return storage;
 }
 
+/** Makes every later `setItem` take `durationMs`. */
+export function delayWrites(storage: KeyValueStorage, durationMs: number): void {
+  const { setItem } = storage;
+  storage.setItem = async (key, value) => {
+    await new Promise<void>((resolve) => setTimeout(resolve, durationMs));
+    await setItem(key, value);
+  };
+}
+
 export function createMemoryTokenStore(): TokenStore {
   let storedToken: string | null = null;
   return {

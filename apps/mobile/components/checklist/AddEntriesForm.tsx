@@ -5,7 +5,6 @@ import { formatCount } from '../../lib/format/counts';
 import { useActions } from '../app/runtimeContext';
 import { useRunAction } from '../common/useRunAction';
 import { FormTextField } from '../forms/FormTextField';
-import { useSingleFlight } from '../forms/useSingleFlight';
 import { Button, Stack, useSheetDiscardGuard } from '../ui';
 import { useEntryForm, type EntryValues } from './useEntryForm';
 
@@ -16,29 +15,26 @@ export function AddEntriesForm({ itemId, onDone }: { itemId: string; onDone(): v
   const hasText = useWatch({ control: form.control, name: 'text' }).trim() !== '';
   const [addedCount, setAddedCount] = useState(0);
   const runAction = useRunAction();
-  const runOnce = useSingleFlight();
   useSheetDiscardGuard(hasText);
 
   async function saveEntry({ text }: EntryValues): Promise<boolean> {
-    // Clearing after the write would erase the first letters of the next step.
+    // Clearing before the write frees the field for the next step, and leaves a double tap nothing to save.
     form.reset({ text: '' }, { keepFieldsRef: true });
     const isSaved = await runAction(() => createChecklistEntry(itemId, text));
     if (isSaved) setAddedCount((count) => count + 1);
-    else form.setValue('text', text + form.getValues('text'));
+    else form.setValue('text', `${text} ${form.getValues('text')}`.trim());
     return isSaved;
   }
 
   function saveAndContinue(): void {
     form.setFocus('text');
-    void runOnce(form.handleSubmit(saveEntry));
+    void form.handleSubmit(saveEntry)();
   }
 
   function saveAndClose(): void {
-    void runOnce(
-      form.handleSubmit(async (values) => {
-        if (await saveEntry(values)) onDone();
-      }),
-    );
+    void form.handleSubmit(async (values) => {
+      if (await saveEntry(values)) onDone();
+    })();
   }
 
   return (

@@ -2,7 +2,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { createKitchenApp } from '../../test/appFixture';
-import { fillField, pressButton, pressCheckbox, renderApp } from '../../test/renderApp';
+import { delayWrites } from '../../test/memoryStorage';
+import {
+  advanceTime,
+  fillField,
+  finishAnimations,
+  pressButton,
+  pressCheckbox,
+  renderApp,
+} from '../../test/renderApp';
 import { dropRow } from '../../test/rowEvents';
 
 async function renderItem(fields = {}, entryTexts = []) {
@@ -165,6 +173,36 @@ describe('adding steps', () => {
     await expectEntries(['Measure', 'Cut', 'Fit']);
   });
 
+  it('adds steps in order while earlier ones are still being written', async () => {
+    const app = await renderItem();
+    await pressButton('Add step');
+    delayWrites(app.device.storage, 1_000);
+
+    for (const text of ['Measure', 'Cut', 'Fit']) await submitEntry(text);
+    await advanceTime(3_000);
+
+    expect(selectChildren(app.getState(), 'checklistEntry', app.itemId)).toMatchObject([
+      { text: 'Measure', sortIndex: 0 },
+      { text: 'Cut', sortIndex: 1 },
+      { text: 'Fit', sortIndex: 2 },
+    ]);
+  });
+
+  it.each(['Save', 'Save and add another'])('adds one step for a double tap on %s', async (name) => {
+    const app = await renderItem();
+    await pressButton('Add step');
+    await fillField('Step', 'Measure');
+    const { onClick } = screen.getByRole('button', { name }).props;
+
+    await act(() => {
+      onClick({});
+      onClick({});
+    });
+    await finishAnimations();
+
+    expect(selectChildren(app.getState(), 'checklistEntry', app.itemId)).toHaveLength(1);
+  });
+
   it.each([
     ['a blank step', '  ', 'Describe the step.'],
     ['a step of 201 characters', 'x'.repeat(201), 'Use 200 characters or fewer.'],
@@ -187,6 +225,19 @@ describe('adding steps', () => {
 
     expect(await screen.findByText(/^That wasn’t saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Step')).toHaveDisplayValue('Measure');
+  });
+
+  it('keeps the text of the next step too when the save fails', async () => {
+    const app = await renderItem();
+    await pressButton('Add step');
+    jest.spyOn(app.device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    delayWrites(app.device.storage, 1_000);
+
+    await submitEntry('Measure');
+    await fillField('Step', 'Cut');
+    await advanceTime(1_000);
+
+    expect(screen.getByLabelText('Step')).toHaveDisplayValue('Measure Cut');
   });
 
   it('asks before discarding typed text', async () => {

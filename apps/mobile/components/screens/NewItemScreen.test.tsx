@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 
 import { pickDueDate, pickReminder, renderNewItemForm } from '../../test/itemForm';
+import { delayWrites } from '../../test/memoryStorage';
 import { advanceTime, fillField, fillFields, pressButton, pressRadio } from '../../test/renderApp';
 
 const getLastFocusedLabel = () =>
@@ -226,9 +227,7 @@ describe('Save and add another', () => {
 
 it('creates one item for a double tap on Save', async () => {
   const app = await renderNewItemForm();
-  const { setItem } = app.device.storage;
-  app.device.storage.setItem = (key, value) =>
-    new Promise((resolve) => setTimeout(resolve, 50)).then(() => setItem(key, value));
+  delayWrites(app.device.storage, 50);
   await fillField('Title', 'Paint');
 
   await pressButton('Save');

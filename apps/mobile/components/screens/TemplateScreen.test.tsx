@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { selectChildren, selectVisibleProjects } from '../../lib/store/recordSelectors';
 import { createSignedInApp } from '../../test/appFixture';
 import { createAppAtFreeLimits } from '../../test/premiumFixture';
+import { delayWrites } from '../../test/memoryStorage';
 import { fillField, finishAnimations, pressButton, pressCheckbox, renderApp } from '../../test/renderApp';
 
 const listProjects = (app) => selectVisibleProjects(app.getState());
@@ -106,9 +107,7 @@ it('keeps the name and start date entered before the template was chosen', async
 
 it('creates one project on a double tap', async () => {
   const app = await openTemplate();
-  const { setItem } = app.device.storage;
-  app.device.storage.setItem = (key, value) =>
-    new Promise((resolve) => setTimeout(resolve, 50)).then(() => setItem(key, value));
+  delayWrites(app.device.storage, 50);
 
   await pressButton('Create project');
   await pressButton('Create project');

@@ -1,4 +1,5 @@
 import { getStatusAfterTick } from '@lintel/budget';
+import { Mutex } from 'async-mutex';
 
 import type { ChecklistEntry } from '../api/generated/client';
 import { buildCreateEdit, buildUpdateEdit } from '../store/edits';
@@ -12,12 +13,17 @@ export interface ChecklistActions {
 }
 
 export function createChecklistActions({ services, store, saveEdits }: ActionContext): ChecklistActions {
+  const creationMutex = new Mutex();
+
   return {
     createChecklistEntry(itemId, text) {
-      const sortIndex = getNextSortIndex(store.getState(), 'checklistEntry', itemId);
-      return saveEdits([
-        buildCreateEdit('checklistEntry', services.createId(), { itemId, text, done: false, sortIndex }),
-      ]);
+      // `sortIndex` follows the previous entry, which is in the store only once its write has finished.
+      return creationMutex.runExclusive(() => {
+        const sortIndex = getNextSortIndex(store.getState(), 'checklistEntry', itemId);
+        return saveEdits([
+          buildCreateEdit('checklistEntry', services.createId(), { itemId, text, done: false, sortIndex }),
+        ]);
+      });
     },
     setChecklistEntryDone(entry, done) {
       const edits = [buildUpdateEdit('checklistEntry', entry.id, { done })];
