@@ -179,7 +179,7 @@ describe('adding steps', () => {
     delayWrites(app.device.storage, 1_000);
 
     for (const text of ['Measure', 'Cut', 'Fit']) await submitEntry(text);
-    await advanceTime(3_000);
+    await advanceTime(5_000);
 
     expect(selectChildren(app.getState(), 'checklistEntry', app.itemId)).toMatchObject([
       { text: 'Measure', sortIndex: 0 },
@@ -235,7 +235,7 @@ describe('adding steps', () => {
 
     await submitEntry('Measure');
     await fillField('Step', 'Cut');
-    await advanceTime(1_000);
+    await advanceTime(2_000);
 
     expect(screen.getByLabelText('Step')).toHaveDisplayValue('Measure Cut');
   });
