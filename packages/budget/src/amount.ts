@@ -42,15 +42,3 @@ export function formatAmountInput(amountMinor: number, { currency, locale }: Mon
     .toFixed(exponent)
     .replace('.', getDecimalSeparator(locale));
 }
-
-/** Returns whether the face value of `amountMinor` in `fromCurrency` is above the maximum in `toCurrency`. */
-export function exceedsMaximumInCurrency(
-  amountMinor: number,
-  fromCurrency: string,
-  toCurrency: string,
-): boolean {
-  return (
-    amountMinor * 10 ** getCurrencyExponent(toCurrency) >
-    MAX_AMOUNT_MINOR * 10 ** getCurrencyExponent(fromCurrency)
-  );
-}

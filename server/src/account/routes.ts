@@ -24,17 +24,14 @@ const updateAccountRoute = createRoute({
   operationId: 'updateAccount',
   tags: ['account'],
   description:
-    'Changes the currency. If the ISO 4217 exponent changes, amounts are rescaled and other sessions end. ' +
-    'A deleted record that holds an amount above the maximum is erased with its descendants.',
+    'Changes the currency. If the ISO 4217 exponent changes, amounts are rescaled and other sessions end.',
   security: BEARER_SECURITY,
   request: { body: describeJsonBody(updateAccountRequestSchema) },
   responses: {
     200: describeJsonResponse(updateAccountResponseSchema, 'The updated user.'),
     400: INVALID_RESPONSE,
     401: UNAUTHORIZED_RESPONSE,
-    409: describeErrorResponse(
-      '`amount_too_large`: a rescaled amount of a visible record would exceed the maximum.',
-    ),
+    409: describeErrorResponse('`amount_too_large`: a rescaled amount would exceed the maximum.'),
   },
 });
 

@@ -49,8 +49,8 @@ function createRecordColumns() {
 /**
  * Devices choose the ids, so every key includes the owner: an id means nothing in another account.
  *
- * Parent ids have no foreign key. A push checks them under the owner's lock, and a row is erased
- * only with its descendants. PostgreSQL can plan such a key's check on the revision index, which
+ * Parent ids have no foreign key. A push checks them under the owner's lock, and rows are erased
+ * only with their account. PostgreSQL can plan such a key's check on the revision index, which
  * scans the account's parents once for each inserted child.
  */
 function createRecordKeys(table: Record<'ownerId' | 'id' | 'revision', ExtraConfigColumn>) {

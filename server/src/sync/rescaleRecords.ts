@@ -3,7 +3,6 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Transaction } from '../db/client';
 import { ApiError } from '../http/errors';
 import { ENTITIES, ENTITY_NAMES, type EntityName } from './entities';
-import { eraseDeletedRecords } from './eraseRecords';
 import { createRecordMaps, saveRecords, type StoredRecord } from './recordStore';
 import { rescaleFields } from './rescale';
 import { findRecordError } from './validation';
@@ -34,24 +33,22 @@ async function* readRecordChunks(
   } while (lastId);
 }
 
-/** Returns undefined if an amount is above the maximum in `toCurrency`. */
 function rescaleRecord(
   entity: EntityName,
   record: StoredRecord,
   fromCurrency: string,
   toCurrency: string,
-): StoredRecord | undefined {
+): StoredRecord {
   const rescaled = { ...record, ...rescaleFields(entity, record, fromCurrency, toCurrency) };
   if (!findRecordError(entity, rescaled)) return rescaled;
   // A user cannot lower a suggested budget, so a list with one past the maximum is dropped instead.
   if (entity === 'chatMessage') return { ...rescaled, suggestedTasks: null };
-  return undefined;
+  throw new ApiError(409, 'amount_too_large', `currency: an amount is above the maximum in ${toCurrency}.`);
 }
 
 /**
  * Rescales every amount of the account, in deleted records too. A changed record takes a new
  * revision and keeps its timestamps, so edits that are still queued on a device are merged as before.
- * An amount above the maximum erases a deleted record, and refuses the change in a visible one.
  * The caller must hold the owner's user row lock.
  */
 export async function rescaleRecords(
@@ -63,19 +60,11 @@ export async function rescaleRecords(
   for (const entity of MONEY_ENTITY_NAMES) {
     for await (const chunk of readRecordChunks(transaction, ownerId, entity)) {
       const changedRecords = createRecordMaps();
-      const oversizedRecords: StoredRecord[] = [];
       for (const record of chunk) {
         const rescaled = rescaleRecord(entity, record, fromCurrency, toCurrency);
-        if (!rescaled) oversizedRecords.push(record);
-        else if (!isDeepStrictEqual(rescaled, record)) changedRecords[entity].set(record.id, rescaled);
+        if (!isDeepStrictEqual(rescaled, record)) changedRecords[entity].set(record.id, rescaled);
       }
       await saveRecords(transaction, ownerId, changedRecords);
-      // Erasing comes second, because the upsert would insert an erased sibling again.
-      const areAllErased = await eraseDeletedRecords(transaction, ownerId, entity, oversizedRecords);
-      if (!areAllErased) {
-        const message = `currency: a visible ${entity} has an amount above the maximum in ${toCurrency}.`;
-        throw new ApiError(409, 'amount_too_large', message);
-      }
     }
   }
 }

@@ -7,8 +7,7 @@ import {
   formatCurrencyName,
 } from '../../lib/account/currencyText';
 import { ApiError } from '../../lib/api/apiErrors';
-import { selectItemWithOversizedHistory } from '../../lib/store/currencySelectors';
-import { useActions, useAppStore, useRuntime } from '../app/runtimeContext';
+import { useActions, useAppStore } from '../app/runtimeContext';
 import { describeError, NEEDS_CONNECTION_MESSAGE } from '../common/describeError';
 import { useMoney } from '../common/useMoney';
 import { useSingleFlight } from '../forms/useSingleFlight';
@@ -24,7 +23,6 @@ interface CurrencyChange {
 
 export function useCurrencyChange(): CurrencyChange {
   const { changeCurrency } = useActions();
-  const { store } = useRuntime();
   const { currency: currentCurrency, locale } = useMoney();
   const isOnline = useAppStore((state) => state.isOnline);
   const navigation = useNavigation();
@@ -42,15 +40,9 @@ export function useCurrencyChange(): CurrencyChange {
     if (navigation.isFocused()) goBack();
   }
 
-  function describeFailure(currency: string, error: unknown): string {
-    const isAmountTooLarge = error instanceof ApiError && error.code === 'amount_too_large';
-    if (!isAmountTooLarge) return describeError(error);
-    const historyItem = selectItemWithOversizedHistory(store.getState(), currentCurrency, currency);
-    return describeAmountTooLarge({ currency, locale }, historyItem);
-  }
-
   function handleFailure(currency: string, error: unknown): void {
-    setErrorMessage(describeFailure(currency, error));
+    const isAmountTooLarge = error instanceof ApiError && error.code === 'amount_too_large';
+    setErrorMessage(isAmountTooLarge ? describeAmountTooLarge({ currency, locale }) : describeError(error));
     setIsChanging(false);
     if (!navigation.isFocused()) showToast('The currency wasn’t changed');
   }

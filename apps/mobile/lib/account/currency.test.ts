@@ -33,8 +33,4 @@ describe('describeCurrencyChange', () => {
   ])('warns of rounding from %s to %s', (oldCurrency, newCurrency, expectedText) => {
     expect(describeCurrencyChange(oldCurrency, newCurrency, 'en-US')).toContain(expectedText);
   });
-
-  it('warns that a larger exponent erases deleted records above the maximum', () => {
-    expect(describeCurrencyChange('KRW', 'USD', 'en-US')).toMatch(/deleted.+over \$9,999,999\.99.+erased/);
-  });
 });

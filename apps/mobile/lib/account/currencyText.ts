@@ -1,13 +1,10 @@
 import {
   formatAmount,
   getCurrencyExponent,
-  hasItemActual,
   listCurrencies,
   MAX_AMOUNT_MINOR,
   type MoneyFormat,
 } from '@lintel/budget';
-
-import type { Item } from '../api/generated/client';
 
 const EXAMPLE_FACE_VALUE = 1_000;
 
@@ -30,35 +27,20 @@ function describeRounding(oldCurrency: string, newCurrency: string): string {
   return `Amounts will be rounded to ${precision}, and switching back won’t undo that.`;
 }
 
-function describeErasure(format: MoneyFormat): string {
-  const maximum = formatAmount(MAX_AMOUNT_MINOR, format);
-  return `Anything you deleted that has an amount over ${maximum} will be erased for good, with everything in it.`;
-}
-
 /** Returns what the user must know before confirming a change of currency. */
 export function describeCurrencyChange(oldCurrency: string, newCurrency: string, locale: string): string {
   const example = `${formatExampleAmount(oldCurrency, locale)} becomes ${formatExampleAmount(newCurrency, locale)}`;
   const summary = `No exchange rate is applied: ${example}.`;
-  const exponentShift = getCurrencyExponent(newCurrency) - getCurrencyExponent(oldCurrency);
-  if (exponentShift === 0) return summary;
+  if (getCurrencyExponent(oldCurrency) === getCurrencyExponent(newCurrency)) return summary;
   return [
     summary,
     describeRounding(oldCurrency, newCurrency),
-    ...(exponentShift > 0 ? [describeErasure({ currency: newCurrency, locale })] : []),
     'You’ll need to sign in again on your other devices.',
   ].join('\n\n');
 }
 
-function describeOversizedHistory(item: Item): string {
-  const instruction = `The price history of “${item.title}” has such an amount. Tap each change to or from it and choose Delete from history.`;
-  return hasItemActual(item)
-    ? instruction
-    : `${instruction} Give the item an actual cost to see its history.`;
-}
-
-/** `historyItem` is an item whose price history is above the maximum, which lowering its price does not fix. */
-export function describeAmountTooLarge(format: MoneyFormat, historyItem: Item | undefined): string {
+/** The server also rescales deleted records and price changes, which the user may not think of. */
+export function describeAmountTooLarge(format: MoneyFormat): string {
   const maximum = formatAmount(MAX_AMOUNT_MINOR, format);
-  const summary = `Nothing was changed. One of your amounts would be over the limit of ${maximum}. Lower or delete every such amount, then try again.`;
-  return historyItem ? `${summary}\n\n${describeOversizedHistory(historyItem)}` : summary;
+  return `Nothing was changed. One of your amounts would be over the limit of ${maximum}. It may be a current amount, one in something you deleted, or an earlier price in an item’s price history.`;
 }
