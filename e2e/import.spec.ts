@@ -38,8 +38,10 @@ test('a CSV imported offline into an empty account reaches a second device with 
 
   const secondPage = await openDevice(account);
   await secondPage.getByText('My home').click();
+  // The card on Homes has the same figures, and stays visible until Home detail has opened.
+  await expect(secondPage.getByRole('heading', { name: 'My home' })).toBeVisible();
   await expect(getTile(secondPage, 'Actual: $7,750.00')).toBeVisible();
-  await secondPage.getByText('Heading for $9,550.00').filter({ visible: true }).click();
+  await getButton(secondPage, /^Heading for \$9,550\.00/).click();
   await expect(secondPage.getByLabel(/^Paid.*: \$4,110\.00$/)).toBeVisible();
 });
 

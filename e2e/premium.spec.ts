@@ -27,6 +27,12 @@ async function clickAddProject(page: Page) {
   await clickButton(page, 'Add project');
 }
 
+/** Waits until the sheet has slid in, since a click misses a button that moves between press and release. */
+async function clickPurchaseSheetButton(page: Page, name: string) {
+  await expect(page.getByRole('button', { name: 'Not now' })).toBeInViewport({ ratio: 1 });
+  await clickButton(page, name);
+}
+
 async function addProjectOffline(page: Page, projectName: string, itemTitle: string) {
   await clickAddProject(page);
   await goOffline(page);
@@ -46,7 +52,7 @@ test('acceptance check 11: a fourth project opens the purchase sheet and can be 
 
   await clickAddProject(page);
   await expect(page.getByRole('heading', { name: 'You’ve used your 3 free projects' })).toBeVisible();
-  await clickButton(page, BUY_LABEL);
+  await clickPurchaseSheetButton(page, BUY_LABEL);
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
   await fillFields(page, { Name: 'Attic' });
   await saveForm(page);
@@ -78,7 +84,7 @@ test('a successful Restore lifts the limits without a restart', async ({ account
   }, `fake-receipt:${randomUUID()}`);
 
   await clickButton(page, 'Add home');
-  await clickButton(page, 'Restore purchase');
+  await clickPurchaseSheetButton(page, 'Restore purchase');
   await fillFields(page, { Name: 'Lake cabin' });
   await saveForm(page);
 
@@ -104,7 +110,7 @@ test('of two third projects added offline, one syncs and the other follows with 
   expect(await readServerState(account)).toMatchObject({ projectNames: ['Attic', 'Bathroom', 'Kitchen'] });
 
   await clickButton(secondPage, 'Get Premium');
-  await clickButton(secondPage, BUY_LABEL);
+  await clickPurchaseSheetButton(secondPage, BUY_LABEL);
 
   await expect(secondPage.getByText('No rejected changes')).toBeVisible();
   expect(await readServerState(account)).toEqual({
