@@ -114,6 +114,14 @@ export function defineApiContractTests(getTarget: () => ContractTarget): void {
     expect((await pullChanges()).error.code).toBe('unauthorized');
   });
 
+  it('reports a deleted account to its token', async () => {
+    const { token, pullChanges } = await signUp();
+
+    await sendRequest('DELETE', '/account', { token });
+
+    expect((await pullChanges()).error.code).toBe('account_deleted');
+  });
+
   it('refuses a login after the account is deleted', async () => {
     const { token, credentials } = await signUp();
 

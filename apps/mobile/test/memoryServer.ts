@@ -134,7 +134,9 @@ export function createMemoryServer() {
     const account = accounts.get(emailsByToken.get(token) ?? '')!;
     const isPublic = config.url?.startsWith('/auth/') && config.url !== '/auth/logout';
     if (!route) return createErrorResponse(404, 'not_found');
-    if (!account && !isPublic) return createErrorResponse(401, 'unauthorized');
+    if (!account && !isPublic) {
+      return createErrorResponse(401, emailsByToken.has(token) ? 'account_deleted' : 'unauthorized');
+    }
     return route({ body: config.data && JSON.parse(config.data), params: config.params, token, account });
   }
 

@@ -1,9 +1,9 @@
 import { z } from '@hono/zod-openapi';
 import { eq, sql } from 'drizzle-orm';
+import { createAccountDeletedError } from '../auth/sessionErrors';
 import { users, type UserRow } from '../db/accounts';
 import type { Transaction } from '../db/client';
 import { definePreparedQuery } from '../db/preparedQuery';
-import { ApiError } from '../http/errors';
 import { currencySchema } from '../money/currency';
 
 export const userSchema = z
@@ -34,6 +34,6 @@ const getLockQuery = definePreparedQuery((database) =>
 /** Takes the row lock that serializes an account's writes, and returns the user as of that lock. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
   const [row] = await getLockQuery(transaction).execute({ userId });
-  if (!row) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
+  if (!row) throw createAccountDeletedError();
   return serializeUser(row);
 }

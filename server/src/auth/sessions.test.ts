@@ -15,10 +15,17 @@ it.each([undefined, 'unknown-token'])('refuses the token %s', async (token) => {
   expect(await getSyncStatus(token)).toBe(401);
 });
 
+it('refuses a token that has only the user id right', async () => {
+  const { user } = await signUp();
+
+  expect(await getSyncStatus(`${user.id}.unknown-secret`)).toBe(401);
+});
+
 it('does not store the token', async () => {
   const { token } = await signUp();
+  const [, secret] = token.split('.');
 
-  expect(JSON.stringify(await database.select().from(sessions))).not.toContain(token);
+  expect(JSON.stringify(await database.select().from(sessions))).not.toContain(secret);
 });
 
 it('expires a session after 180 idle days', async () => {

@@ -1,11 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { z } from '@hono/zod-openapi';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import { serializeUser, type User } from '../account/user';
 import { sessions, users } from '../db/accounts';
 import type { Database, Transaction } from '../db/client';
 import { definePreparedQuery } from '../db/preparedQuery';
-import { ApiError } from '../http/errors';
+import { createAccountDeletedError, createUnauthorizedError } from './sessionErrors';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 export const IDLE_TIMEOUT_MS = 180 * DAY_MS;
@@ -35,15 +36,17 @@ function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
 
-function createUnauthorizedError(): ApiError {
-  return new ApiError(401, 'unauthorized', 'The bearer token is missing, unknown or expired.', {
-    'WWW-Authenticate': 'Bearer',
-  });
+async function isAccountDeleted(database: Database, token: string): Promise<boolean> {
+  const { data: userId } = z.uuid().safeParse(token.split('.')[0]);
+  return userId !== undefined && (await database.$count(users, eq(users.id, userId))) === 0;
 }
 
-/** Returns the bearer token. Only its hash is stored. */
+/**
+ * Returns the bearer token. Only its hash is stored. It starts with `userId`, because a deleted account
+ * leaves no row by which its token could be told from an expired one.
+ */
 export async function createSession(database: Database | Transaction, userId: string): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = `${userId}.${randomBytes(TOKEN_BYTE_COUNT).toString('base64url')}`;
   await database.insert(sessions).values({ tokenHash: hashToken(token), userId, lastUsedAt: new Date() });
   return token;
 }
@@ -78,7 +81,11 @@ export function requireSession(database: Database): MiddlewareHandler<SessionEnv
       tokenHash,
       idleCutoff: new Date(now - IDLE_TIMEOUT_MS),
     });
-    if (!session) throw createUnauthorizedError();
+    if (!session) {
+      throw (await isAccountDeleted(database, token))
+        ? createAccountDeletedError()
+        : createUnauthorizedError();
+    }
 
     if (now - session.lastUsedAt.getTime() > RENEWAL_INTERVAL_MS) {
       await database

@@ -25,7 +25,7 @@ export function describeErrorResponse(description: string): JsonResponse<typeof 
 
 export const INVALID_RESPONSE = describeErrorResponse('`invalid`: the message names the invalid field.');
 export const UNAUTHORIZED_RESPONSE = describeErrorResponse(
-  '`unauthorized`: the token is missing, unknown or expired.',
+  '`unauthorized`: the token is missing, unknown or expired. `account_deleted`: its account does not exist.',
 );
 export const RATE_LIMITED_RESPONSE = describeErrorResponse(
   '`rate_limited`: retry after `Retry-After` seconds.',

@@ -1,10 +1,10 @@
 import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import { serializeUser } from '../account/user';
+import { createAccountDeletedError } from '../auth/sessionErrors';
 import { usageCounters, users, type UserRow } from '../db/accounts';
 import type { Database, Transaction } from '../db/client';
 import { definePreparedQuery } from '../db/preparedQuery';
 import { syncStates } from '../db/records';
-import { ApiError } from '../http/errors';
 import { ENTITIES, ENTITY_NAMES, mapEntities, type EntityName, type Fields } from './entities';
 import { FREE_LIMITS, getUsageMonth, MAX_RECORDS_PER_PAGE } from './limits';
 import { recordSchemas, type SyncPage } from './schemas';
@@ -50,7 +50,7 @@ async function readAccount(
   month: string,
 ): Promise<AccountState> {
   const [account] = await getAccountQuery(database).execute({ ownerId, month });
-  if (!account) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
+  if (!account) throw createAccountDeletedError();
   return account;
 }
 

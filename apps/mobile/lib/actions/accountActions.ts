@@ -1,8 +1,7 @@
 import { createApiClient } from '../api/apiClient';
-import { ApiError } from '../api/apiErrors';
+import { ApiError, isAccountDeletedError } from '../api/apiErrors';
 import type { LogInRequest, PasswordResetConfirmation, SignUpRequest } from '../api/generated/client';
 import { selectUnsentPhotoCount } from '../store/photoSelectors';
-import type { Session } from '../sync/sessionManager';
 import type { ActionContext } from './actionContext';
 
 export const FLUSH_TIMEOUT_MS = 4_000;
@@ -27,7 +26,6 @@ export function createAccountActions({
   services,
   store,
   sessions,
-  getTimestamp,
   assertServerReachable,
 }: ActionContext): AccountActions {
   const publicApi = createApiClient(services);
@@ -38,13 +36,6 @@ export function createAccountActions({
     const { data } = await publicApi.logIn(request);
     await sessions.startSession(data.token, data.user);
     interruptedResetCode = null;
-  }
-
-  async function requestDeletion({ api, localCopy }: Session): Promise<void> {
-    // A 401 after `deletionRequestedAt` erases the queue, so the connection and the token are checked first.
-    await api.pullChanges({ since: localCopy.getCursor().revision });
-    await localCopy.updateAccount({ deletionRequestedAt: getTimestamp() });
-    await api.deleteAccount();
   }
 
   return {
@@ -99,15 +90,11 @@ export function createAccountActions({
     },
     async deleteAccount() {
       const session = sessions.getSession();
-      const { localCopy } = session;
+      await session.localCopy.updateAccount({ isDeletionRequested: true });
       try {
-        await requestDeletion(session);
+        await session.api.deleteAccount();
       } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
-        const isUnauthorized = error.status === 401;
-        if (isUnauthorized && localCopy.hasUnconfirmedDeletion()) return;
-        if (!isUnauthorized) await localCopy.updateAccount({ deletionRequestedAt: undefined });
-        throw error;
+        if (!isAccountDeletedError(error)) throw error;
       }
       await sessions.endSession(session, 'signOut');
     },

@@ -11,7 +11,7 @@ export type ApiClient = ReturnType<typeof getLintelAPI>;
 
 export interface ApiCredentials {
   getToken(): string;
-  onUnauthorized(): Promise<void>;
+  onUnauthorized(error: ApiError): Promise<void>;
 }
 
 interface ErrorBody {
@@ -61,7 +61,7 @@ export function createApiClient(
   });
   instance.interceptors.response.use(requireApiResponse, async (cause: unknown) => {
     const error = convertError(cause);
-    if (error instanceof ApiError && error.status === 401) await credentials?.onUnauthorized();
+    if (error instanceof ApiError && error.status === 401) await credentials?.onUnauthorized(error);
     throw error;
   });
   return getLintelAPI(instance);

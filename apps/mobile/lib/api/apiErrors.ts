@@ -16,3 +16,7 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+export function isAccountDeletedError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'account_deleted';
+}

@@ -11,8 +11,8 @@ export interface Account {
   usage: Usage | null;
   /** The free limits. Null until the first pull. */
   limits: Limits | null;
-  /** When this device last sent a request to delete the account that the server has not answered. */
-  deletionRequestedAt?: string;
+  /** Whether the user has asked on this device to delete the account. */
+  isDeletionRequested?: boolean;
 }
 
 export type SyncFailure = 'connection' | 'storage' | 'server';

@@ -3,7 +3,6 @@ import { createCheckpoint } from '@lintel/slices';
 import { Mutex } from 'async-mutex';
 import chunk from 'lodash/chunk';
 
-import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
 import type { Services } from '../services/services';
 import { QueueStorage } from '../storage/queueStorage';
 import {
@@ -83,16 +82,8 @@ export class LocalCopy {
     return this.services.getTime() + this.cursor.clockOffsetMs;
   }
 
-  hasUnconfirmedDeletion(): boolean {
-    return this.account.deletionRequestedAt !== undefined;
-  }
-
-  /** A pull that the server answered after a deletion request's timeout shows that it was not applied. */
-  async clearTimedOutDeletion(pulledAt: string): Promise<void> {
-    const { deletionRequestedAt } = this.account;
-    if (deletionRequestedAt && Date.parse(pulledAt) > Date.parse(deletionRequestedAt) + REQUEST_TIMEOUT_MS) {
-      await this.updateAccount({ deletionRequestedAt: undefined });
-    }
+  isDeletionRequested(): boolean {
+    return this.account.isDeletionRequested === true;
   }
 
   enqueueEdits(drafts: readonly EditDraft[]): Promise<void> {

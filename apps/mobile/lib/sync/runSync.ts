@@ -66,7 +66,6 @@ async function pullPage({ api, localCopy, getTime }: SyncContext): Promise<boole
   const { data: page } = await api.pullChanges({ since: cursor.revision });
   const responseTime = getTime();
 
-  await localCopy.clearTimedOutDeletion(page.serverTime);
   await localCopy.updateAccount({ user: page.user, usage: page.usage, limits: page.limits });
   const hasErasedRecords = localCopy.getCursor().revision !== cursor.revision;
   if (hasErasedRecords) return true;

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { createApiClient, type ApiClient } from '../api/apiClient';
-import { ConnectionError } from '../api/apiErrors';
+import { ConnectionError, isAccountDeletedError } from '../api/apiErrors';
 import type { User } from '../api/generated/client';
 import { openSessionPhotos, type SessionPhotos } from '../photos/sessionPhotos';
 import type { Services } from '../services/services';
@@ -110,9 +110,11 @@ export class SessionManager {
     const acceptedIds = new Set<string>();
     const api = createApiClient(this.services, {
       getToken: () => token,
-      // When the response to a deletion was lost, the next 401 is what confirms it.
-      onUnauthorized: () =>
-        this.endSession(session, localCopy.hasUnconfirmedDeletion() ? 'signOut' : 'expired'),
+      onUnauthorized: (error) => {
+        // The code alone must not erase the queue: a server on an incomplete database sends it too.
+        const isDeletionConfirmed = isAccountDeletedError(error) && localCopy.isDeletionRequested();
+        return this.endSession(session, isDeletionConfirmed ? 'signOut' : 'expired');
+      },
     });
     const session: Session = {
       api,
