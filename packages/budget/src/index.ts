@@ -1,6 +1,7 @@
 export * from './amount';
 export * from './calculators';
 export * from './currency';
+export * from './describeQuantity';
 export * from './forecast';
 export * from './itemCost';
 export { getDecimalSeparator, type DecimalSeparator, type MoneyFormat } from './locale';

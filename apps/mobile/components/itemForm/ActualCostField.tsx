@@ -1,10 +1,9 @@
-import { MAX_AMOUNT_MINOR } from '@lintel/budget';
+import { formatQuantityWithUnit, MAX_AMOUNT_MINOR } from '@lintel/budget';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useMoney, type Money } from '../common/useMoney';
 import { FormAmountField } from '../forms/FormAmountField';
-import { formatQuantityWithUnit } from '../items/describeQuantity';
 import { FULL_PRICE_HINT } from '../prices/priceLabels';
 import { parseLineTotal, type ItemFormMethods, type LineTotal } from './itemFormSchema';
 

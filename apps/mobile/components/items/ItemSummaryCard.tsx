@@ -2,6 +2,7 @@ import {
   calculateItemActual,
   calculateItemProgress,
   calculateItemVariance,
+  describeQuantity,
   hasItemActual,
   toProgressPercent,
 } from '@lintel/budget';
@@ -19,7 +20,6 @@ import { VarianceBadge } from '../common/VarianceBadge';
 import { BalanceTiles } from '../payments/BalanceTiles';
 import { PaidInFullOffer } from '../payments/PaidInFullOffer';
 import { Badge, Card, Icon, ProgressBar, Row, StatGrid, StatTile, Text, type IconName } from '../ui';
-import { describeQuantity } from './describeQuantity';
 import { isItemOverdue, KIND_LABELS, REMINDER_LABELS, STATUS_LABELS } from './itemLabels';
 
 /** The screen header can cut a longer title short on a small phone, so the card repeats it in full. */

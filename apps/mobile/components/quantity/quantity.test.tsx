@@ -10,7 +10,6 @@ import {
   pressRadio,
   renderApp,
 } from '../../test/renderApp';
-import { describeQuantity } from '../items/describeQuantity';
 
 async function openCalculator(itemTexts, locale = 'en-US') {
   const app = await renderNewItemForm({ kind: 'material', locale });
@@ -153,13 +152,6 @@ describe('unit', () => {
     await pressButton(/^Share/);
 
     expect(app.device.sharedTexts[0]).toContain('• Tile · 11 boxes × $25.50');
-  });
-
-  it.each([
-    [{ unitPriceMinor: null }, '11 boxes'],
-    [{ quantity: null, unit: 'm²' }, '$25.50 each (m²)'],
-  ])('describes %j as %s', (fields, expectedText) => {
-    expect(describeQuantity({ ...TILE, ...fields }, { currency: 'USD', locale: 'en-US' })).toBe(expectedText);
   });
 
   it('is rejected past 20 characters', async () => {

@@ -1,10 +1,10 @@
+import { describeQuantity } from '@lintel/budget';
 import { memo, type ReactElement } from 'react';
 
 import type { Item } from '../../lib/api/generated/client';
 import { truncateText } from '../../lib/format/truncateText';
 import { useFormatDate } from '../common/useFormatDate';
 import { useMoney } from '../common/useMoney';
-import { describeQuantity } from '../items/describeQuantity';
 import { describeDueDate } from '../items/itemLabels';
 import { useSetItemDone } from '../items/useSetItemDone';
 import { Badge, Checkbox, ListRow, useSheet } from '../ui';

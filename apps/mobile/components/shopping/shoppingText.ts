@@ -1,6 +1,7 @@
 import {
   calculateExpectedCost,
   calculateReceiptDifference,
+  describeQuantity,
   formatAmount,
   hasItemActual,
   type MoneyFormat,
@@ -10,7 +11,6 @@ import {
 import type { Item } from '../../lib/api/generated/client';
 import { truncateText } from '../../lib/format/truncateText';
 import type { ShoppingList } from '../../lib/store/shoppingSelectors';
-import { describeQuantity } from '../items/describeQuantity';
 
 const MAX_SHARED_NOTES_LENGTH = 200;
 

@@ -1,6 +1,6 @@
 import {
   calculateItemForecast,
-  formatQuantity,
+  describeQuantity,
   hasItemActual,
   isOverBudget,
   type ForecastTotals,
@@ -37,17 +37,6 @@ function buildAmountCells(budgetMinor: number, forecast: ItemForecast, format: R
 
 function buildTotalRow(forecast: ForecastTotals, format: ReportFormat): ReportRow {
   return [{ text: 'Total' }, ...buildAmountCells(forecast.budgetMinor, forecast, format)];
-}
-
-/** Returns "4 boxes × $25.50", or null for an item without a quantity. */
-function describeQuantity(
-  { kind, quantity, unit, unitPriceMinor }: ExportItem,
-  format: ReportFormat,
-): string | null {
-  if (kind !== 'material' || quantity === null) return null;
-  const quantityText = `${formatQuantity(quantity, format)} ${unit}`.trim();
-  if (unitPriceMinor !== null) return `${quantityText} × ${format.formatAmount(unitPriceMinor)}`;
-  return unit ? quantityText : `Quantity ${quantityText}`;
 }
 
 function describeItem(item: ExportItem, format: ReportFormat): string {

@@ -1,6 +1,14 @@
-import { formatAmount, formatQuantity, type MoneyFormat } from '@lintel/budget';
+import { formatAmount } from './amount';
+import type { ItemKind } from './itemCost';
+import type { MoneyFormat } from './locale';
+import { formatQuantity } from './quantity';
 
-import type { Item } from '../../lib/api/generated/client';
+interface QuantityFields {
+  kind: ItemKind;
+  quantity: number | null;
+  unit: string;
+  unitPriceMinor: number | null;
+}
 
 /** Returns "4 boxes", or "4" when `unit` is blank. */
 export function formatQuantityWithUnit(quantity: number, unit: string, format: MoneyFormat): string {
@@ -9,7 +17,7 @@ export function formatQuantityWithUnit(quantity: number, unit: string, format: M
 
 /** Returns "4 boxes × $25.50", "4 boxes", "Quantity 4" or "$25.50 each", or null when none applies. */
 export function describeQuantity(
-  { kind, quantity, unit, unitPriceMinor }: Item,
+  { kind, quantity, unit, unitPriceMinor }: QuantityFields,
   format: MoneyFormat,
 ): string | null {
   if (kind !== 'material') return null;
