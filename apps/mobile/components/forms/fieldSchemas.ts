@@ -12,6 +12,7 @@ import {
 } from '@lintel/budget';
 import * as z from 'zod';
 
+import { formatInteger } from '../../lib/format/counts';
 import { removeUnstorableCharacters } from '../../lib/format/unstorableCharacters';
 
 // The app stays on Zod 3: Metro bundles Zod 4 whole, with every locale, which adds 0.6 MB.
@@ -52,7 +53,10 @@ export function createTextSchema(maxLength: number, requiredMessage?: string): F
     .string()
     .transform((text) => removeUnstorableCharacters(text).trim())
     .refine((text) => !requiredMessage || text !== '', requiredMessage)
-    .refine((text) => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
+    .refine(
+      (text) => countCodePoints(text) <= maxLength,
+      `Use ${formatInteger(maxLength)} characters or fewer.`,
+    );
 }
 
 /** An amount in minor units, or null for an empty field. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
 import type { Item } from '../../lib/api/generated/client';
+import { formatInteger } from '../../lib/format/counts';
 import { selectChildren } from '../../lib/store/recordSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
 import { buildMoveOptions } from '../common/useReorderableRow';
@@ -24,7 +25,7 @@ export function ItemMenuButton({ item }: { item: Item }): ReactElement {
   async function reorderItem({ to }: ReorderableListReorderEvent): Promise<void> {
     const target = siblings[to];
     if (target && (await runAction(() => reorderRecord('item', item.id, target.id))))
-      showToast(`Now number ${to + 1} of ${siblings.length} in the project`);
+      showToast(`Now number ${formatInteger(to + 1)} of ${formatInteger(siblings.length)} in the project`);
   }
 
   function openMenu(): void {

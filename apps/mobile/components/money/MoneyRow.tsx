@@ -2,6 +2,7 @@ import type { ItemBalance, Overrun } from '@lintel/budget';
 import type { ReactElement } from 'react';
 
 import type { Home, Item } from '../../lib/api/generated/client';
+import { formatInteger } from '../../lib/format/counts';
 import { useAppStore } from '../app/runtimeContext';
 import { useMoney } from '../common/useMoney';
 import { VarianceBadge } from '../common/VarianceBadge';
@@ -75,7 +76,10 @@ export function MoneyRow({ home, row, onExpand }: MoneyRowProps): ReactElement {
       );
     case 'expand':
       return (
-        <TextButton label={`Show ${row.hiddenRowCount} more`} onPress={() => onExpand(row.sectionKey)} />
+        <TextButton
+          label={`Show ${formatInteger(row.hiddenRowCount)} more`}
+          onPress={() => onExpand(row.sectionKey)}
+        />
       );
   }
 }

@@ -2,6 +2,7 @@ import type { SupplierBalance } from '@lintel/budget';
 import type { ReactElement } from 'react';
 
 import type { Home, Item } from '../../lib/api/generated/client';
+import { formatInteger } from '../../lib/format/counts';
 import { truncateText } from '../../lib/format/truncateText';
 import { useMoney } from '../common/useMoney';
 import { ListRow, Text, useSheet } from '../ui';
@@ -12,7 +13,7 @@ const MAX_TITLE_LENGTH = 32;
 /** Returns "Wiring", or "Wiring and 2 more". */
 function describeItems({ balances }: SupplierBalance<Item>): string {
   const firstTitle = truncateText(balances[0]?.item.title ?? '', MAX_TITLE_LENGTH);
-  return balances.length > 1 ? `${firstTitle} and ${balances.length - 1} more` : firstTitle;
+  return balances.length > 1 ? `${firstTitle} and ${formatInteger(balances.length - 1)} more` : firstTitle;
 }
 
 export function SupplierRow({

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { formatInteger } from '../../lib/format/counts';
 import { ITEM_FILTERS, selectItemsByFilter, type ItemFilter } from '../../lib/store/itemSelectors';
 import { ReorderableRecordList } from '../common/ReorderableRecordList';
 import { useFocusedAppStore } from '../common/useFocusedAppStore';
@@ -30,7 +31,7 @@ export function ProjectItemList({ projectId }: { projectId: string }): ReactElem
   const hasItems = itemsByFilter.all.length > 0;
   const filterOptions = ITEM_FILTERS.map((value) => ({
     value,
-    label: `${FILTER_LABELS[value]} ${itemsByFilter[value].length}`,
+    label: `${FILTER_LABELS[value]} ${formatInteger(itemsByFilter[value].length)}`,
   }));
 
   function addItem(): void {

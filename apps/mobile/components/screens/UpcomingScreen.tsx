@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { formatInteger } from '../../lib/format/counts';
 import {
   groupByDuePeriod,
   selectUpcomingRows,
@@ -31,7 +32,7 @@ export function UpcomingScreen(): ReactElement {
     <AppScreen title="Upcoming">
       <GroupedList<UpcomingRow, DueSection<UpcomingRow>>
         sections={groupByDuePeriod(rows, now)}
-        getSectionTitle={({ key, data }) => `${PERIOD_TITLES[key]} · ${data.length}`}
+        getSectionTitle={({ key, data }) => `${PERIOD_TITLES[key]} · ${formatInteger(data.length)}`}
         renderItem={({ item: row }) =>
           'payment' in row ? <PaymentRow payment={row.payment} /> : <UpcomingItemRow item={row} now={now} />
         }

@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 
-import { formatCount } from '../../lib/format/counts';
+import { formatCount, formatInteger } from '../../lib/format/counts';
 import { truncateText } from '../../lib/format/truncateText';
 import type { DeletedRecord, EntityRecord } from '../../lib/store/deletedSelectors';
 import { selectRestoresExcessRefund } from '../../lib/store/paymentSelectors';
@@ -35,7 +35,8 @@ export function DeletedRecordRow({ deletedRecord }: { deletedRecord: DeletedReco
     ? `group of ${formatCount(groupedRecords.length + 1, ENTITY_LABELS[entity].noun)}`
     : getRecordNoun(entity, record);
   const amountText = 'amountMinor' in record ? ` of ${formatAmount(record.amountMinor)}` : '';
-  const name = getRecordName(entity, record) + (isGroup ? ` and ${groupedRecords.length} more` : '');
+  const name =
+    getRecordName(entity, record) + (isGroup ? ` and ${formatInteger(groupedRecords.length)} more` : '');
   const [parent] = ancestors;
   const locationText = parent
     ? ` in “${truncateText(getRecordName(parent.entity, parent.record), MAX_PARENT_NAME_LENGTH)}”`

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { formatCount } from '../../lib/format/counts';
+import { formatCount, formatInteger } from '../../lib/format/counts';
 import { selectUnsentPhotoCount } from '../../lib/store/photoSelectors';
 import { selectRejectedChangeCount, selectWaitingEditCount } from '../../lib/store/queueSelectors';
 import { useActions, useAppStore } from '../app/runtimeContext';
@@ -57,7 +57,7 @@ export function SyncStatusRows(): ReactElement {
         <ListRow
           icon="warning-outline"
           title="Rejected changes"
-          trailing={<Badge label={String(rejectedCount)} tone="warning" />}
+          trailing={<Badge label={formatInteger(rejectedCount)} tone="warning" />}
           hasChevron
           onPress={() => router.navigate('/rejected-changes')}
         />
