@@ -25,8 +25,10 @@ export function ColumnsRow({ preview, onOverride }: ColumnsRowProps): ReactEleme
     const createOption = (label: string, role: ColumnRole | null, isSummed = false): MenuOption => ({
       label,
       isSelected: role === column.role,
-      onPress: () =>
-        onOverride({ type: 'setColumnRole', columnIndex, role, isSummed, columns, amountQuestion }),
+      onPress: () => {
+        if (role === column.role) return;
+        onOverride({ type: 'setColumnRole', columnIndex, role, isSummed, columns, amountQuestion });
+      },
     });
     const canAddTo = (role: ColumnRole): boolean =>
       column.contentType === 'number' && role !== column.role && columns.some((other) => other.role === role);
@@ -37,8 +39,7 @@ export function ColumnsRow({ preview, onOverride }: ColumnsRowProps): ReactEleme
         ...SUMMABLE_ROLES.filter(canAddTo).map((role) =>
           createOption(`Add to ${ROLE_LABELS[role]}`, role, true),
         ),
-        // Choosing the current role again keeps the columns that it is summed with.
-        ...COLUMN_ROLES.map((role) => createOption(ROLE_LABELS[role], role, role === column.role)),
+        ...COLUMN_ROLES.map((role) => createOption(ROLE_LABELS[role], role)),
       ],
     });
   }

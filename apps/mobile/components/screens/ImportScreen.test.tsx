@@ -276,6 +276,25 @@ describe('amounts that may be planned or spent', () => {
     expect(screen.getByLabelText('Paid: $130.11')).toBeOnTheScreen();
   });
 
+  it('keeps the answer after the amount column gets the role that it has', async () => {
+    await renderPreview(EXPENSE_LOG);
+
+    await pressRadio('Already spent');
+    await pressButtons(/Check columns/, /“84.12”/, 'Actual cost', 'Done');
+
+    expect(screen.getByLabelText('Paid: $130.11')).toBeOnTheScreen();
+  });
+
+  it('keeps planned amounts as the budget after another column becomes Paid', async () => {
+    await renderPreview('Date,Description,Amount,So far\n2026-03-14,Studs,700,250');
+
+    await pressRadio('Planned');
+    await pressButtons(/Check columns/, /“250”/, 'Paid', 'Done');
+
+    expect(screen.getByLabelText('Paid: $250.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Budget: $700.00')).toBeOnTheScreen();
+  });
+
   it('stops asking after the amount column gets a role', async () => {
     await renderPreview(EXPENSE_LOG);
 

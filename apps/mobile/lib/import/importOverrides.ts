@@ -43,7 +43,7 @@ export type OverrideAction =
 function listQuestionRoles({ columnIndex, role, amountQuestion }: RoleAssignment): readonly ColumnRole[] {
   if (!amountQuestion) return [];
   const overridesQuestion =
-    columnIndex === amountQuestion.amountColumnIndex ||
+    amountQuestion.amountColumnIndexes.includes(columnIndex) ||
     columnIndex === amountQuestion.dateColumnIndex ||
     (role !== null && AMOUNT_QUESTION_ROLES.includes(role));
   return overridesQuestion ? [] : AMOUNT_QUESTION_ROLES;

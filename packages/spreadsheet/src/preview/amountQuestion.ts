@@ -23,14 +23,14 @@ export function findAmountQuestion(
   if (AMOUNT_QUESTION_ROLES.some((role) => columnIndexes[role] !== undefined)) return null;
   if (assignment.hasRole('actual', 'unitPrice', 'unitBudget', 'paid', 'paidDate')) return null;
 
-  const [amountColumn, secondAmountColumn] = assignment.listAssigned('budget');
+  const amountColumns = assignment.listAssigned('budget');
   const dateColumn =
     assignment.listAssigned('dueDate')[0] ??
     assignment.listUnassigned(null).find(({ contentType }) => contentType === 'date');
-  if (!amountColumn || secondAmountColumn || !dateColumn) return null;
-  if (!isAmbiguousColumn(amountColumn) || !isAmbiguousColumn(dateColumn)) return null;
+  if (amountColumns.length === 0 || !dateColumn) return null;
+  if (!amountColumns.every(isAmbiguousColumn) || !isAmbiguousColumn(dateColumn)) return null;
   return {
-    amountColumnIndex: amountColumn.columnIndex,
+    amountColumnIndexes: amountColumns.map((column) => column.columnIndex),
     dateColumnIndex: dateColumn.columnIndex,
     answer: amountAnswer ?? null,
   };

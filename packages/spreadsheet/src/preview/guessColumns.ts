@@ -51,8 +51,8 @@ export function guessColumns(
 
   const amountQuestion = findAmountQuestion(assignment, options);
   if (amountQuestion?.answer === 'spent') {
-    assignment.reassignColumn(amountQuestion.amountColumnIndex, 'actual');
-    assignment.reassignColumn(amountQuestion.dateColumnIndex, 'paidDate');
+    assignment.reassignColumns(amountQuestion.amountColumnIndexes, 'actual');
+    assignment.reassignColumns([amountQuestion.dateColumnIndex], 'paidDate');
   }
 
   return {

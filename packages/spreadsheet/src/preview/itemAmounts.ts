@@ -11,6 +11,7 @@ import type Big from 'big.js';
 
 import { NO_PATTERN, PAID_PATTERN, YES_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
+import { isBlankValue } from './numberCell';
 import type { NumberRole } from './columnFormats';
 import type { RowReader, SheetLayout } from './rowReader';
 import type { ImportedPayment, TotalRole } from './types';
@@ -106,8 +107,11 @@ export function readItemAmounts(
   const costs = buildCosts(reader, exact, state, isExport);
 
   const paidDate = reader.readDate('paidDate');
-  const isMarkedPaid =
-    isExpenseLog || paidDate !== null || PAID_PATTERN.test(normalizePhrase(String(reader.getCell('status'))));
+  const statusCell = reader.getCell('status');
+  // An expense log also dates its open invoices, which have a status such as "Unpaid" or "Pending".
+  const isMarkedPaid = isExpenseLog
+    ? isBlankValue(statusCell) || state.status !== 'todo'
+    : paidDate !== null || PAID_PATTERN.test(normalizePhrase(String(statusCell)));
   const isPaidInFull = paidFlag ?? (isMarkedPaid && columnIndexes.paid === undefined ? true : null);
   let paidMinor = reader.roundValue('paid', exact.paid);
   if (isPaidInFull !== null) paidMinor = isPaidInFull ? calculateExpectedCost(costs) : 0;

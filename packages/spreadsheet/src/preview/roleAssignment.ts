@@ -7,7 +7,7 @@ export interface Column extends ColumnProfile {
   meaning: HeaderMeaning | null;
 }
 
-/** Gives each column at most one role. The first assignment wins, except in `reassignColumn`. */
+/** Gives each column at most one role. The first assignment wins, except in `reassignColumns`. */
 export class RoleAssignment {
   /** The first column of each role. */
   readonly columnIndexes: ColumnIndexes = {};
@@ -48,11 +48,13 @@ export class RoleAssignment {
       this.addColumn(role, columnIndex);
   }
 
-  /** Replaces the column's role, which no other column may share. */
-  reassignColumn(columnIndex: number, role: ColumnRole): void {
-    const previousRole = this.rolesByColumnIndex.get(columnIndex);
-    if (previousRole) delete this.columnIndexes[previousRole];
-    this.addColumn(role, columnIndex);
+  /** Replaces the columns' role, which no other column may share. */
+  reassignColumns(columnIndexes: readonly number[], role: ColumnRole): void {
+    for (const columnIndex of columnIndexes) {
+      const previousRole = this.rolesByColumnIndex.get(columnIndex);
+      if (previousRole) delete this.columnIndexes[previousRole];
+      this.addColumn(role, columnIndex);
+    }
   }
 
   private addColumn(role: ColumnRole, columnIndex: number): void {

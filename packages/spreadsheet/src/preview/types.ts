@@ -35,8 +35,16 @@ export type FormatAnswer = DecimalSeparator | DateOrder;
 
 export type AmountAnswer = 'planned' | 'spent';
 
-/** The roles that an `AmountAnswer` decides. If `columnIndexes` overrides any of them, there is no question. */
-export const AMOUNT_QUESTION_ROLES: readonly ColumnRole[] = ['budget', 'actual', 'dueDate', 'paidDate'];
+/** If `columnIndexes` overrides any of these roles, there is no `amountQuestion`. */
+export const AMOUNT_QUESTION_ROLES: readonly ColumnRole[] = [
+  'budget',
+  'actual',
+  'unitPrice',
+  'unitBudget',
+  'paid',
+  'dueDate',
+  'paidDate',
+];
 
 export type RowOverride = 'item' | 'skip' | 'heading';
 
@@ -177,7 +185,8 @@ export interface FormatQuestion {
 
 /** Asks whether a sheet's only amount is planned or spent, because neither its header nor the date's says so. */
 export interface AmountQuestion {
-  amountColumnIndex: number;
+  /** Several if the amount is a sum, such as of labour and materials. */
+  amountColumnIndexes: number[];
   dateColumnIndex: number;
   /** Null without an `amountAnswer`, in which case the preview reads the amounts as planned. */
   answer: AmountAnswer | null;
