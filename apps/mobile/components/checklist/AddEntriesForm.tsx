@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { formatCount } from '../../lib/format/counts';
@@ -14,27 +14,38 @@ export function AddEntriesForm({ itemId, onDone }: { itemId: string; onDone(): v
   const form = useEntryForm();
   const hasText = useWatch({ control: form.control, name: 'text' }).trim() !== '';
   const [addedCount, setAddedCount] = useState(0);
+  const lastSaveRef = useRef<Promise<void> | null>(null);
   const runAction = useRunAction();
   useSheetDiscardGuard(hasText);
 
-  async function saveEntry({ text }: EntryValues): Promise<boolean> {
+  const isFieldBlank = (): boolean => form.getValues('text').trim() === '';
+
+  async function saveEntry({ text }: EntryValues): Promise<void> {
     // Clearing before the write frees the field for the next step, and leaves a double tap nothing to save.
     form.reset({ text: '' }, { keepFieldsRef: true });
-    const isSaved = await runAction(() => createChecklistEntry(itemId, text));
-    if (isSaved) setAddedCount((count) => count + 1);
+    if (await runAction(() => createChecklistEntry(itemId, text))) setAddedCount((count) => count + 1);
     else form.setValue('text', `${text} ${form.getValues('text')}`.trim());
-    return isSaved;
+  }
+
+  /** Resolves once the text is validated, without waiting for its write. */
+  function startSave(): Promise<void> {
+    return form.handleSubmit((values) => {
+      lastSaveRef.current = saveEntry(values);
+    })();
   }
 
   function saveAndContinue(): void {
     form.setFocus('text');
-    void form.handleSubmit(saveEntry)();
+    // The blank field that follows a step is not a step with missing text.
+    const isBlankAfterSave = lastSaveRef.current !== null && isFieldBlank();
+    if (!isBlankAfterSave) void startSave();
   }
 
-  function saveAndClose(): void {
-    void form.handleSubmit(async (values) => {
-      if (await saveEntry(values)) onDone();
-    })();
+  async function saveAndClose(): Promise<void> {
+    if (!isFieldBlank()) await startSave();
+    await lastSaveRef.current;
+    // Text that was refused or not written is in the field, and keeps the sheet open.
+    if (isFieldBlank()) onDone();
   }
 
   return (
@@ -57,7 +68,7 @@ export function AddEntriesForm({ itemId, onDone }: { itemId: string; onDone(): v
       />
       <Stack gap="sm">
         <Button variant="outline" label="Save and add another" onPress={saveAndContinue} />
-        <Button label={hasText ? 'Save' : 'Done'} onPress={hasText ? saveAndClose : onDone} />
+        <Button label={hasText ? 'Save' : 'Done'} onPress={saveAndClose} />
       </Stack>
     </Stack>
   );

@@ -203,6 +203,17 @@ describe('adding steps', () => {
     expect(selectChildren(app.getState(), 'checklistEntry', app.itemId)).toHaveLength(1);
   });
 
+  it('does not refuse the blank field that follows a step', async () => {
+    await renderItem();
+    await pressButton('Add step');
+    await submitEntry('Measure');
+
+    await pressButton('Save and add another');
+    await finishAnimations();
+
+    expect(screen.getByText('1 step added')).toBeOnTheScreen();
+  });
+
   it.each([
     ['a blank step', '  ', 'Describe the step.'],
     ['a step of 201 characters', 'x'.repeat(201), 'Use 200 characters or fewer.'],
@@ -238,6 +249,30 @@ describe('adding steps', () => {
     await advanceTime(2_000);
 
     expect(screen.getByLabelText('Step')).toHaveDisplayValue('Measure Cut');
+  });
+
+  it('keeps the text when the save fails after Done was pressed', async () => {
+    const app = await renderItem();
+    await pressButton('Add step');
+    jest.spyOn(app.device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    delayWrites(app.device.storage, 1_000);
+
+    await submitEntry('Measure');
+    await pressButton('Done');
+    await advanceTime(2_000);
+    await finishAnimations();
+
+    expect(screen.getByLabelText('Step')).toHaveDisplayValue('Measure');
+  });
+
+  it('closes on Done after a step is saved', async () => {
+    await renderItem();
+    await pressButton('Add step');
+    await submitEntry('Measure');
+
+    await pressButton('Done');
+
+    await expectEntries(['Measure']);
   });
 
   it('asks before discarding typed text', async () => {
