@@ -94,6 +94,8 @@ export function createAccountActions({
       try {
         await session.api.deleteAccount();
       } catch (error) {
+        const isRefused = error instanceof ApiError && error.status !== 401;
+        if (isRefused) await session.localCopy.updateAccount({ isDeletionRequested: false });
         if (!isAccountDeletedError(error)) throw error;
       }
       await sessions.endSession(session, 'signOut');

@@ -248,6 +248,17 @@ describe('account deletion', () => {
     expect(listKeys(device, '/queue/')).toHaveLength(1);
   });
 
+  it('keeps the queue when the server lacks an account that it refused to delete', async () => {
+    const { actions, device, server } = await createAppWithUnsentData();
+    server.routes['DELETE /account'] = () => createErrorResponse(500, 'internal');
+    await expect(actions.deleteAccount()).rejects.toThrow(ApiError);
+    server.accounts.clear();
+
+    await actions.requestSync();
+
+    expect(listKeys(device, '/queue/')).toHaveLength(1);
+  });
+
   it('keeps the queue when the server lacks an account that this device did not delete', async () => {
     const { actions, device, server } = await createAppWithUnsentData();
     server.accounts.clear();
