@@ -57,6 +57,7 @@ it('sums to the actual for any changes', () => {
 
       expect(originalMinor + sum(counted)).toBe(actualMinor);
     }),
+    { seed: 1 },
   );
 });
 

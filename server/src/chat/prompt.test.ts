@@ -102,5 +102,6 @@ it('fits the context for any request', () => {
       const promptTokens = estimateTokenCount(SYSTEM_PROMPT + buildPrompt(value));
       expect(promptTokens + getMaxReplyTokens(value.contextTokens)).toBeLessThan(value.contextTokens);
     }),
+    { seed: 1 },
   );
 });

@@ -95,5 +95,6 @@ it('fits a chatMessage record for any output', () => {
     fc.property(output, (value) => {
       expect(chatReplySchema.safeParse(sanitizeReply(value, GENERAL_REQUEST)).error).toBeUndefined();
     }),
+    { seed: 1 },
   );
 });

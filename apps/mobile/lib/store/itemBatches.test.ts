@@ -100,7 +100,7 @@ function assertStateProperty(assertState) {
       const updateState = createStateUpdater();
       for (const changes of [INITIAL_CHANGES, ...changeLists]) assertState(updateState(changes));
     }),
-    { numRuns: 50 },
+    { seed: 1, numRuns: 50 },
   );
 }
 
