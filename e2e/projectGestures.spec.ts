@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildHomeEdit, buildItemEdit, buildProjectEdit } from '../integration/support/testEdits';
 import { test as baseTest, expect } from './support/fixtures';
+import { waitForPush } from './support/push';
 import {
   dragRow,
   LONG_PRESS_DURATION_MS,
@@ -43,7 +44,8 @@ test('a drag under a filter keeps the hidden items in order, after a restart too
 }) => {
   await page.getByRole('radio', { name: 'Materials 3' }).tap();
 
-  await dragRow(getRow(page, 'M3'), getRow(page, 'M2'));
+  // The list shows the new order before it is stored, whereas a push follows the write.
+  await Promise.all([waitForPush(page, '"sortIndex"'), dragRow(getRow(page, 'M3'), getRow(page, 'M2'))]);
 
   await expectOrder(page, ['M1', 'M3', 'M2']);
   await page.reload();
@@ -69,10 +71,10 @@ test('a left swipe deletes an item after confirmation', async ({ projectPage: pa
 
 test('the second tap of a double tap does not confirm a delete', async ({ projectPage: page }) => {
   const dialog = page.getByRole('dialog', { name: 'Delete this item?' });
-  await page.clock.install();
   await performTouch(getRow(page, 'T2'), { holdMs: LONG_PRESS_DURATION_MS });
   const menuOption = page.getByRole('dialog', { name: 'T2' }).getByRole('button', { name: /^Delete/ });
   await menuOption.hover({ trial: true });
+  await page.clock.install();
   await pauseClock(page);
 
   await tapCenter(menuOption);
