@@ -6,6 +6,7 @@ import {
   MAX_UNPACKED_BYTES,
 } from '@lintel/spreadsheet';
 
+import { formatInteger } from '../../lib/format/counts';
 import { EmptyClipboardError } from '../../lib/import/importSource';
 
 const formatMegabytes = (byteCount: number): string => `${byteCount / (1024 * 1024)} MB`;
@@ -23,9 +24,9 @@ export function describeImportError(error: unknown): string {
     case 'unpacked_too_large':
       return `This workbook unpacks to more than the ${formatMegabytes(MAX_UNPACKED_BYTES)} Lintel can open. Save just the budget sheet as CSV UTF-8.`;
     case 'too_many_rows':
-      return `That’s more than the ${MAX_ROW_COUNT.toLocaleString('en')} rows Lintel can import at once. Split the sheet and import each part.`;
+      return `That’s more than the ${formatInteger(MAX_ROW_COUNT)} rows Lintel can import at once. Split the sheet and import each part.`;
     case 'row_number_too_large':
-      return `A sheet has something in row ${error.rowNumber?.toLocaleString('en')}, far past the ${MAX_ROW_COUNT.toLocaleString('en')} rows Lintel can import. Delete the rows below your table and try again.`;
+      return `A sheet has something in row ${formatInteger(error.rowNumber!)}, far past the ${formatInteger(MAX_ROW_COUNT)} rows Lintel can import. Delete the rows below your table and try again.`;
     case 'too_many_columns':
       return `That’s more than the ${MAX_COLUMN_COUNT} columns Lintel can read. Delete the columns you don’t need and try again.`;
     case 'empty_file':
