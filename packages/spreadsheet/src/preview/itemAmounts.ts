@@ -11,8 +11,8 @@ import type Big from 'big.js';
 
 import { NO_PATTERN, PAID_PATTERN, YES_PATTERN } from '../vocabulary/cellPhrases';
 import { normalizePhrase } from '../vocabulary/phrases';
-import { isBlankValue } from './numberCell';
 import type { NumberRole } from './columnFormats';
+import { isBlankValue } from './numberCell';
 import type { RowReader, SheetLayout } from './rowReader';
 import type { ImportedPayment, TotalRole } from './types';
 

@@ -22,7 +22,7 @@ export interface SheetLayout {
   fieldLimits: FieldLimits;
   /** Whether the app exported this sheet. */
   isExport: boolean;
-  /** Whether the user answered that the amounts are spent, so that a row is paid even without a date. */
+  /** Whether the user answered that the amounts are spent, so that a row's status, not its date, says if it is paid. */
   isExpenseLog: boolean;
 }
 
